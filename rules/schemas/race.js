@@ -1,0 +1,107 @@
+import { formatCount } from '../format.js';
+import { LIMITS } from '../limits.js';
+import { categoryStartAt } from '../raceState.js';
+import { readLadder } from '../typing/ladder.js';
+import {
+  id,
+  list,
+  optionalId,
+  position,
+  shape,
+  text,
+  time,
+  typedOrSent,
+  wholeNumber,
+} from './fields.js';
+
+const MOST_POINTS = 1_000_000;
+const MOST_ENTRIES = 1_000_000;
+const LONGEST_OFFSET_MIN = 7 * 24 * 60;
+
+const ladderProblem = (ladder) => {
+  if (!Array.isArray(ladder) || ladder.length === 0) return 'Enter the points, like 10, 5, 2.';
+  if (ladder.length > LIMITS.ladderPlaces) {
+    return `A ladder can have ${formatCount(LIMITS.ladderPlaces)} places at most.`;
+  }
+  const isPoints = (points) => Number.isInteger(points) && points >= 0 && points <= MOST_POINTS;
+  return !ladder.every(isPoints) && `Points are whole numbers up to ${formatCount(MOST_POINTS)}.`;
+};
+
+/** Lets a wrong or missing time be reported once, at its own field. */
+const isLater = (later, earlier) =>
+  !Number.isFinite(later) || !Number.isFinite(earlier) || later > earlier;
+
+const flyingTimes = {
+  startAt: time('start'),
+  endAt: time('end').test('after-start', 'The end must be after the start.', (endAt, { parent }) =>
+    isLater(endAt, parent.startAt),
+  ),
+};
+
+const startsBeforeEnd = (startOffsetMin, { from: [, { value: race }] }) =>
+  !Number.isFinite(race.startAt) ||
+  !isLater(race.endAt, race.startAt) ||
+  isLater(race.endAt, categoryStartAt(race, { startOffsetMin }));
+
+const hasOwnName = (name, { parent, from: [, { value: race }] }) =>
+  race.categories.find((other) => other?.name === name) === parent;
+
+const categorySchema = shape({
+  id: optionalId('category'),
+  name: text('category name').test(
+    'distinct',
+    'Another category has this name.',
+    (name, context) => (name ? hasOwnName(name, context) : true),
+  ),
+  colour: text('colour').matches(/^#[0-9a-f]{6}$/i, 'A colour is written like #FFCC00.'),
+  startOffsetMin: wholeNumber('start offset', 0, LONGEST_OFFSET_MIN).test(
+    'before-end',
+    'The category must start before the race ends.',
+    startsBeforeEnd,
+  ),
+  pointsLadder: typedOrSent(readLadder, ladderProblem, 'Enter the points, like 10, 5, 2.'),
+  maxPerMember: wholeNumber('limit per member', 1, MOST_ENTRIES),
+  maxTotal: wholeNumber('total limit', 1, MOST_ENTRIES),
+});
+
+export const raceSchema = shape({
+  name: text('race name'),
+  liberation: position('liberation point'),
+  ...flyingTimes,
+  categories: list('categories', categorySchema, LIMITS.categories).min(1, 'Add a category.'),
+});
+
+const overlapsAnother = (pause, pauses) =>
+  pauses.some(
+    (other) =>
+      other !== pause &&
+      [pause.from, other?.from, other?.to ?? 0].every(Number.isFinite) &&
+      other.from <= pause.from &&
+      pause.from < (other.to ?? Infinity),
+  );
+
+const pauseSchema = shape({
+  from: time('start of the pause').test(
+    'apart',
+    'This pause begins inside another.',
+    (_, { parent, from: [, { value: times }] }) => !overlapsAnother(parent, times.pauses),
+  ),
+  to: time('end of the pause')
+    .notRequired()
+    .default(null)
+    .test('after-from', 'A pause must end after it begins.', (to, { parent }) =>
+      isLater(to, parent.from),
+    ),
+});
+
+export const reasonSchema = shape({ reason: text('reason', LIMITS.reasonChars) });
+
+export const timesSchema = reasonSchema.shape({
+  ...flyingTimes,
+  pauses: list('pauses', pauseSchema, LIMITS.pauses),
+});
+
+export const enrolmentSchema = shape({
+  categoryId: id('category'),
+  birdIds: list('birds', id('bird'), LIMITS.birdsPerLoft).min(1, 'Choose at least one bird.'),
+});
