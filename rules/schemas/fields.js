@@ -8,7 +8,7 @@ import { readCoordinates } from '../typing/coordinates.js';
 const CONTROL_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f]/g;
 
 // yup's own coercion would turn `true` into a name and `[5]` into a number.
-const uncoerced = (schema) => schema.clone({ coerce: false });
+const uncoerced = (schema) => Object.assign(schema, { transforms: [] });
 
 export const ifText = (change) => (value) => (typeof value === 'string' ? change(value) : value);
 
