@@ -1,0 +1,23 @@
+import { migrate } from './migrate.js';
+import { openPostgres } from './postgres.js';
+import { openSqlite } from './sqlite.js';
+
+export { lockRow, prepared, preparedRow } from './prepared.js';
+
+/**
+ * A migrated Kysely instance: PostgreSQL if there is a `url`, else SQLite in `file`.
+ *
+ * `db.write(async (trx) => ...)` is the one way to write, and settles once the commit is on disk.
+ * `db.snapshot(async (trx) => ...)` makes several reads of one moment.
+ * Inside either, use only `trx` and wait for nothing but the database.
+ */
+export const openDatabase = async ({ url, file = ':memory:' } = {}) => {
+  const db = url ? openPostgres(url) : await openSqlite(file);
+  try {
+    await migrate(db);
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+  return db;
+};

@@ -1,0 +1,27 @@
+import { sql } from 'kysely';
+import { firstRelease } from './migrations/001-first-release.js';
+
+/** The format's version is the number of these that have run. Add to the end, and edit none. */
+const MIGRATIONS = [firstRelease];
+
+/** One transaction, so that a crash leaves nothing half made and a second process waits. */
+export const migrate = (db) =>
+  db.write(async (trx) => {
+    if (db.engine === 'postgres') {
+      await sql`select pg_advisory_xact_lock(hashtext('pigeon-race migrations'))`.execute(trx);
+    }
+    await sql`create table if not exists migrations (version integer primary key)`.execute(trx);
+    const { length: stored } = await trx.selectFrom('migrations').selectAll().execute();
+    if (stored > MIGRATIONS.length) {
+      throw new Error(
+        `The database has format ${stored}, from a newer release; this one knows up to ` +
+          `${MIGRATIONS.length}. Upgrade pigeon-race, or restore a backup that it made.`,
+      );
+    }
+    for (let version = stored + 1; version <= MIGRATIONS.length; version += 1) {
+      for (const statement of MIGRATIONS[version - 1](db.engine)) {
+        await sql.raw(statement).execute(trx);
+      }
+      await trx.insertInto('migrations').values({ version }).execute();
+    }
+  });
