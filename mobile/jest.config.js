@@ -1,0 +1,30 @@
+const preset = require('@react-native/jest-preset');
+
+const UNBUILT_PACKAGES = [
+  'react-native[^/]*',
+  '@react-native[^/]*',
+  '@react-navigation',
+  '@noble',
+  '@reduxjs',
+  'immer',
+  'pdfkit',
+  'react-redux',
+  'uuid',
+];
+
+const project = (platform) => ({
+  ...preset,
+  displayName: platform,
+  haste: { ...preset.haste, defaultPlatform: platform },
+  roots: ['<rootDir>/src', '<rootDir>/test'],
+  testMatch: ['<rootDir>/test/**/*.test.js'],
+  setupFiles: [...preset.setupFiles, '<rootDir>/test/device/setup.js'],
+  transform: {
+    // Named outright, so that it also covers rules/ and the hoisted packages.
+    '\\.(m?js|tsx?)$': ['babel-jest', { configFile: require.resolve('./babel.config.js') }],
+    '\\.(png|jpg|ttf)$': require.resolve('@react-native/jest-preset/jest/assetFileTransformer'),
+  },
+  transformIgnorePatterns: [`node_modules/(?!(${UNBUILT_PACKAGES.join('|')}|@expo-google-fonts)/)`],
+});
+
+module.exports = { projects: ['android', 'ios'].map(project), testTimeout: 120_000 };

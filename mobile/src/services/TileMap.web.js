@@ -1,0 +1,2 @@
+export const hasTileMap = false;
+export const TileMap = () => null;

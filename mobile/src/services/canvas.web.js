@@ -1,0 +1,18 @@
+import { toByteArray } from 'base64-js';
+
+const LONGEST_SIDE = 1600;
+
+export const drawScaled = (source, width, height) => {
+  const scale = Math.min(1, LONGEST_SIDE / Math.max(width, height));
+  const canvas = document.createElement('canvas');
+  canvas.width = Math.round(width * scale);
+  canvas.height = Math.round(height * scale);
+  canvas.getContext('2d').drawImage(source, 0, 0, canvas.width, canvas.height);
+  return canvas;
+};
+
+/** Not toBlob, which waits until the browser is idle: a photo must reach the disk at once. */
+export const canvasToJpeg = (canvas, quality = 0.8) => {
+  const [, base64] = canvas.toDataURL('image/jpeg', quality).split(',');
+  return new Blob([toByteArray(base64)], { type: 'image/jpeg' });
+};

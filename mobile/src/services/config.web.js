@@ -1,0 +1,2 @@
+export const serverUrl = window.location.origin;
+export const mapboxToken = undefined;

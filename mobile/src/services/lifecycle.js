@@ -1,0 +1,11 @@
+import { AppState } from 'react-native';
+
+const onAppState = (wanted) => (listener) => {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (state === wanted) listener();
+  });
+  return () => subscription.remove();
+};
+
+export const onForeground = onAppState('active');
+export const onBackground = onAppState('background');

@@ -1,0 +1,5 @@
+export const onReconnect = (listener) => {
+  const onOnline = () => listener();
+  window.addEventListener('online', onOnline);
+  return () => window.removeEventListener('online', onOnline);
+};

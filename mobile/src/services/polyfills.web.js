@@ -1,0 +1,2 @@
+// Browsers already have everything that the phone's twin adds.
+export {};

@@ -1,0 +1,22 @@
+/** Each mock follows its package's source, including how it fails. */
+export const MOCKS = {
+  '@dr.pogodin/react-native-fs': () => require('./fs'),
+  '@notifee/react-native': () => require('./notifee'),
+  '@react-native-async-storage/async-storage': () => require('./asyncStorage'),
+  '@react-native-community/datetimepicker': () => require('./dateTimePicker'),
+  '@react-native-community/geolocation': () => require('./geolocation'),
+  '@react-native-community/netinfo': () => require('./netInfo'),
+  '@react-native-picker/picker': () => require('./picker'),
+  '@rnmapbox/maps': () => require('./mapbox'),
+  'react-native-background-fetch': () => require('./backgroundFetch'),
+  'react-native-contacts': () => require('./contacts'),
+  'react-native-device-info': () => require('./deviceInfo'),
+  'react-native-image-picker': () => require('./imagePicker'),
+  'react-native-keychain': () => require('./keychain'),
+  'react-native-nitro-device-info': () => require('./nitroDeviceInfo'),
+  'react-native-pdf': () => require('./pdf'),
+  'react-native-permissions': () => require('./permissions'),
+  'react-native-share': () => require('./share'),
+  'react-native-view-shot': () => require('./viewShot'),
+  'react-native-vision-camera': () => require('./visionCamera'),
+};
