@@ -6,7 +6,7 @@ import { ValidationError } from 'yup';
  */
 export const checkInput = (schema, input) => {
   try {
-    return { value: schema.validateSync(input, { abortEarly: false, stripUnknown: true }) };
+    return { value: schema.validateSync(input, { abortEarly: false }) };
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
     const problems = error.inner.map(({ path = '', message }) => [

@@ -12,8 +12,17 @@ const uncoerced = (schema) => Object.assign(schema, { transforms: [] });
 
 export const ifText = (change) => (value) => (typeof value === 'string' ? change(value) : value);
 
+// yup's own stripUnknown trips over a key such as "constructor".
+const knownFields = (value, _, schema) =>
+  value !== null && typeof value === 'object' && !Array.isArray(value)
+    ? Object.fromEntries(Object.keys(schema.fields).map((name) => [name, value[name]]))
+    : value;
+
 export const shape = (fields) =>
-  object(fields).typeError('Send a JSON object.').required('Send a JSON object.');
+  object(fields)
+    .transform(knownFields)
+    .typeError('Send a JSON object.')
+    .required('Send a JSON object.');
 
 export const verbatim = (label) => uncoerced(string()).typeError(`The ${label} must be text.`);
 
