@@ -43,16 +43,21 @@ const startsBeforeEnd = (startOffsetMin, { from: [, { value: race }] }) =>
   !isLater(race.endAt, race.startAt) ||
   isLater(race.endAt, categoryStartAt(race, { startOffsetMin }));
 
-const hasOwnName = (name, { parent, from: [, { value: race }] }) =>
-  race.categories.find((other) => other?.name === name) === parent;
+/** A test of a list that puts `message` at `field` of the first item to clash with another. */
+const noClash =
+  (field, message, clashes) =>
+  (items, { path, createError }) => {
+    const index = (items ?? []).findIndex((item, at) =>
+      items.some(
+        (other, otherAt) => otherAt !== at && item && other && clashes(item, other, otherAt < at),
+      ),
+    );
+    return index < 0 || createError({ path: `${path}[${index}].${field}`, message });
+  };
 
 const categorySchema = shape({
   id: optionalId('category'),
-  name: text('category name').test(
-    'distinct',
-    'Another category has this name.',
-    (name, context) => (name ? hasOwnName(name, context) : true),
-  ),
+  name: text('category name'),
   colour: text('colour').matches(/^#[0-9a-f]{6}$/i, 'A colour is written like #FFCC00.'),
   startOffsetMin: wholeNumber('start offset', 0, LONGEST_OFFSET_MIN).test(
     'before-end',
@@ -64,28 +69,25 @@ const categorySchema = shape({
   maxTotal: wholeNumber('total limit', 1, MOST_ENTRIES),
 });
 
+const repeatsName = ({ name }, other, otherIsAbove) =>
+  otherIsAbove && Boolean(name) && name === other.name;
+
 export const raceSchema = shape({
   name: text('race name'),
   liberation: position('liberation point'),
   ...flyingTimes,
-  categories: list('categories', categorySchema, LIMITS.categories).min(1, 'Add a category.'),
+  categories: list('categories', categorySchema, LIMITS.categories)
+    .min(1, 'Add a category.')
+    .test(noClash('name', 'Another category has this name.', repeatsName)),
 });
 
-const overlapsAnother = (pause, pauses) =>
-  pauses.some(
-    (other) =>
-      other !== pause &&
-      [pause.from, other?.from, other?.to ?? 0].every(Number.isFinite) &&
-      other.from <= pause.from &&
-      pause.from < (other.to ?? Infinity),
-  );
+const beginsInside = ({ from }, other) =>
+  [from, other.from, other.to ?? 0].every(Number.isFinite) &&
+  other.from <= from &&
+  from < (other.to ?? Infinity);
 
 const pauseSchema = shape({
-  from: time('start of the pause').test(
-    'apart',
-    'This pause begins inside another.',
-    (_, { parent, from: [, { value: times }] }) => !overlapsAnother(parent, times.pauses),
-  ),
+  from: time('start of the pause'),
   to: time('end of the pause')
     .notRequired()
     .default(null)
@@ -98,7 +100,9 @@ export const reasonSchema = shape({ reason: text('reason', LIMITS.reasonChars) }
 
 export const timesSchema = reasonSchema.shape({
   ...flyingTimes,
-  pauses: list('pauses', pauseSchema, LIMITS.pauses),
+  pauses: list('pauses', pauseSchema, LIMITS.pauses).test(
+    noClash('from', 'This pause begins inside another.', beginsInside),
+  ),
 });
 
 export const enrolmentSchema = shape({
