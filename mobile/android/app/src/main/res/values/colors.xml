@@ -1,0 +1,3 @@
+<resources>
+    <color name="accent">#FFCC00</color>
+</resources>
