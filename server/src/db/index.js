@@ -3,6 +3,7 @@ import { openPostgres } from './postgres.js';
 import { openSqlite } from './sqlite.js';
 
 export { lockRow, prepared, preparedRow } from './prepared.js';
+export { SQLITE_FILE } from './sqlite.js';
 
 /**
  * A migrated Kysely instance: PostgreSQL if there is a `url`, else SQLite in `file`.
@@ -10,6 +11,7 @@ export { lockRow, prepared, preparedRow } from './prepared.js';
  * `db.write(async (trx) => ...)` is the one way to write, and settles once the commit is on disk.
  * `db.snapshot(async (trx) => ...)` makes several reads of one moment.
  * Inside either, use only `trx` and wait for nothing but the database.
+ * `db.copyInto(folder)` writes a copy of one moment, and gives its path.
  */
 export const openDatabase = async ({ url, file = ':memory:' } = {}) => {
   const db = url ? openPostgres(url) : await openSqlite(file);

@@ -1,4 +1,7 @@
-import { Kysely, PostgresDialect } from 'kysely';
+import { execFile } from 'node:child_process';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
 const DEADLOCK = '40P01';
@@ -8,6 +11,26 @@ const DEADLOCK_ATTEMPTS = 3;
 const types = new pg.TypeOverrides();
 types.setTypeParser(pg.types.builtins.INT8, Number);
 types.setTypeParser(pg.types.builtins.NUMERIC, Number);
+
+const dump = async (db, url, file) => {
+  const { rows } = await sql`select quote_ident(current_schema()) as name`.execute(db);
+  // Anyone on the machine can read a command line, so the password goes by the environment.
+  const address = new URL(url);
+  const password = decodeURIComponent(address.password);
+  address.password = '';
+  const env = { ...process.env, ...(password && { PGPASSWORD: password }) };
+  const options = [
+    '--format=custom',
+    '--no-password',
+    `--schema=${rows[0].name}`,
+    `--file=${file}`,
+  ];
+  await promisify(execFile)('pg_dump', [...options, address.href], { env }).catch((error) => {
+    const cause = error.code === 'ENOENT' ? 'it is not on the PATH.' : error.stderr.trim();
+    throw new Error(`A PostgreSQL backup needs pg_dump, and that failed: ${cause}`);
+  });
+  return file;
+};
 
 export const openPostgres = (url) => {
   const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 10_000 });
@@ -29,5 +52,6 @@ export const openPostgres = (url) => {
     engine: 'postgres',
     write,
     snapshot: (work) => db.transaction().setIsolationLevel('repeatable read').execute(work),
+    copyInto: (folder) => dump(db, url, join(folder, 'pigeon-race.pgdump')),
   });
 };

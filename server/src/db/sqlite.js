@@ -1,7 +1,10 @@
+import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
-import { CompiledQuery, Kysely, SqliteDialect, SqliteQueryCompiler } from 'kysely';
+import { CompiledQuery, Kysely, sql, SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
+
+export const SQLITE_FILE = 'pigeon-race.sqlite';
 
 const MOST_WRITES_PER_COMMIT = 200;
 const WAL_ATTEMPTS = 50;
@@ -96,7 +99,6 @@ export const openSqlite = async (file) => {
   await switchToWal(handle);
   handle.pragma('synchronous = FULL');
   handle.pragma('foreign_keys = ON');
-  handle.pragma('temp_store = MEMORY');
 
   const statements = new LRUCache({ max: 500, memoMethod: (text) => handle.prepare(text) });
   const database = { prepare: (text) => statements.memo(text), close: () => handle.close() };
@@ -105,5 +107,10 @@ export const openSqlite = async (file) => {
     engine: 'sqlite',
     write: sharingCommits(db, handle),
     snapshot: (work) => db.transaction().execute(work),
+    copyInto: async (folder) => {
+      const copy = join(folder, SQLITE_FILE);
+      await sql`vacuum into ${copy}`.execute(db);
+      return copy;
+    },
   });
 };

@@ -137,7 +137,7 @@ const RACES = `
   create index "entriesOfUser" on entries ("userId", "raceId");
   create index "entriesOfBird" on entries ("birdId")`;
 
-// An arrival's "revision" is its race's when the arrival last changed.
+// "receiptNumber" is the race's revision when the arrival came, and "revision" when it last changed.
 const ARRIVALS = `
   create table arrivals (
     id text primary key,
@@ -154,7 +154,9 @@ const ARRIVALS = `
     "firstContactAt" bigint,
     "photoAt" bigint,
     status text not null,
-    flags text not null,
+    "receiptFlags" text not null,
+    "raceFlags" text not null,
+    "photoMissing" integer not null default 0,
     "velocityMpm" double precision,
     "needsConfirmation" integer not null default 0,
     "decidedAt" bigint,

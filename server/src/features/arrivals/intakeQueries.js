@@ -1,0 +1,60 @@
+import { sql } from 'kysely';
+import { prepared, preparedRow } from '../../db/index.js';
+
+/** The entry, and everything stored so far that bears on a new record's flags. */
+export const findReceiptFacts = preparedRow((db, record) => {
+  const { entryId, userId, keyId, sessionId, photoSha256, ntpTime } = record;
+  const firstContactOf = (session) =>
+    sql`(select min(at) from contacts where contacts."sessionId" = ${session} and at > ${ntpTime})`;
+  return db
+    .selectFrom('entries')
+    .selectAll()
+    .select([
+      sql`(select count(*) from arrivals where "entryId" = entries.id)`.as('earlierAttempts'),
+      sql`(select min("receivedAt") from photos
+        where photos."userId" = ${userId} and sha256 = ${photoSha256})`.as('photoHeldAt'),
+      sql`(select min(at) from (
+        select ${firstContactOf(sessionId)} as at
+        union all
+        select ${firstContactOf(sql.ref('bound.sessionId'))}
+        from "keySessions" as bound join keys on keys.id = bound."keyId"
+        where keys.id = ${keyId} and keys."userId" = ${userId}
+      ) as firsts)`.as('firstContactAt'),
+    ])
+    .where('id', '=', entryId);
+});
+
+export const usesOfPhoto = prepared((db, { photoSha256 }) =>
+  db
+    .selectFrom('arrivals')
+    .innerJoin('entries', 'entries.id', 'arrivals.entryId')
+    .select(['arrivals.raceId', 'birdId', 'ntpTime', 'receivedAt', 'receiptNumber'])
+    .where('photoSha256', '=', photoSha256),
+);
+
+/** That key's records in that race at this time, and at the nearest times before and after. */
+export const neighboursInSequence = prepared((db, { userId, raceId, keyId, ntpTime }) => {
+  const sameKey = sql`"userId" = ${userId} and "raceId" = ${raceId} and "keyId" = ${keyId}`;
+  const nearest = (pick, side) =>
+    sql`coalesce((select ${pick}("ntpTime") from arrivals
+      where ${sameKey} and "ntpTime" ${side} ${ntpTime}), ${ntpTime})`;
+  return db
+    .selectFrom('arrivals')
+    .select(['ntpTime', 'seq', 'photoSha256'])
+    .where(sameKey)
+    .where('ntpTime', '>=', nearest(sql`max`, sql`<`))
+    .where('ntpTime', '<=', nearest(sql`min`, sql`>`));
+});
+
+const COLUMNS = `id raceId categoryId entryId userId keyId ntpTime seq photoSha256 receivedAt
+  receiptNumber firstContactAt photoAt status receiptFlags raceFlags velocityMpm revision
+  signature record`.split(/\s+/);
+
+/** Gives nothing if the id is taken. */
+export const insertArrival = preparedRow((db, arrival) =>
+  db
+    .insertInto('arrivals')
+    .values(Object.fromEntries(COLUMNS.map((column) => [column, arrival[column]])))
+    .onConflict((conflict) => conflict.column('id').doNothing())
+    .returning('id'),
+);

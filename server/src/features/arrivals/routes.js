@@ -1,0 +1,45 @@
+import { field } from '#rules';
+import { ownerOfArrival, ownerOrAdminOfArrival, signedIn } from '../../http/access.js';
+import { pageQuery } from '../../http/paging.js';
+import { photoPart, sendPhoto } from '../../photos/upload.js';
+import { receiveArrival } from './intakeService.js';
+import { listMyArrivals, readPhoto, receivePhoto } from './service.js';
+
+// A signature that is merely wrong is flagged, so only its kind and size are checked here.
+const signedRecordSchema = field.shape({
+  record: field.verbatim('record').required('Give the record.'),
+  signature: field
+    .verbatim('signature')
+    .matches(/^[ -~]{1,256}$/, 'The signature must be r and s in hex.')
+    .required('Give the signature.'),
+});
+
+const photoQuery = field.shape({ size: field.choice('size', ['small', 'full']).default('full') });
+
+export const arrivalRoutes = async (app, context) => {
+  app.post(
+    '/arrivals',
+    { access: signedIn, schema: { body: signedRecordSchema } },
+    ({ user, sessionId, body }) => receiveArrival(context, { userId: user.id, sessionId }, body),
+  );
+
+  app.put('/arrivals/:arrivalId/photo', { access: ownerOfArrival }, async (request) =>
+    receivePhoto(context, request.params.arrivalId, await photoPart(request)),
+  );
+
+  app.get(
+    '/arrivals/:arrivalId/photo',
+    { access: ownerOrAdminOfArrival, schema: { querystring: photoQuery } },
+    async ({ params, query }, reply) =>
+      sendPhoto(reply, await readPhoto(context, params.arrivalId, query.size)),
+  );
+
+  app.get(
+    '/me/arrivals',
+    {
+      access: signedIn,
+      schema: { querystring: pageQuery.shape({ raceId: field.optionalId('race') }) },
+    },
+    ({ user, query }) => listMyArrivals(context, user.id, query),
+  );
+};

@@ -1,0 +1,19 @@
+import { prepared, preparedRow } from '../../db/index.js';
+
+export const findKey = preparedRow((db, { id }) =>
+  db.selectFrom('keys').selectAll().where('id', '=', id),
+);
+
+const insertIfNew = (table, columns) =>
+  prepared((db, values) =>
+    db
+      .insertInto(table)
+      .values(Object.fromEntries(columns.map((column) => [column, values[column]])))
+      .onConflict((conflict) => conflict.doNothing()),
+  );
+
+export const insertKey = insertIfNew('keys', ['id', 'userId', 'publicKey', 'createdAt']);
+
+export const bindSession = insertIfNew('keySessions', ['keyId', 'sessionId']);
+
+export const insertContact = insertIfNew('contacts', ['sessionId', 'at']);

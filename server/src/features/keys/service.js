@@ -1,0 +1,57 @@
+import { LRUCache } from 'lru-cache';
+import { MINUTE } from '#rules';
+import { conflict, invalid } from '../../http/errors.js';
+import { importPublicKey, signatureVerifies } from '../../signing/verify.js';
+import { perDatabase } from '../perDatabase.js';
+import { bindSession, findKey, insertContact, insertKey } from './queries.js';
+
+// A registered key never changes, and importing one costs more than checking a signature.
+const importedKeys = perDatabase(() => new LRUCache({ max: 5000 }));
+const lastContacts = perDatabase(() => new LRUCache({ max: 50_000 }));
+
+const checkOnCurve = (publicKey) => {
+  try {
+    importPublicKey(publicKey);
+  } catch {
+    throw invalid('The public key is not a point on P-256.', 'publicKey');
+  }
+};
+
+export const registerKey = async ({ db, clock }, { userId, sessionId }, id, publicKey) => {
+  checkOnCurve(publicKey);
+  return db.write(async (trx) => {
+    await insertKey(trx, { id, userId, publicKey, createdAt: clock.now() });
+    const stored = await findKey(trx, { id });
+    if (stored.userId !== userId || stored.publicKey !== publicKey) {
+      throw conflict('This id already belongs to another key.');
+    }
+    await bindSession(trx, { keyId: id, sessionId });
+    return { id };
+  });
+};
+
+const loadKey = async (db, id) => {
+  const cache = importedKeys(db);
+  if (!cache.has(id)) {
+    const stored = await findKey(db, { id });
+    if (stored) cache.set(id, { userId: stored.userId, key: importPublicKey(stored.publicKey) });
+  }
+  return cache.get(id);
+};
+
+/** Whether `signed`, a { record, signature }, verifies against that key of that user. */
+export const isSignedBy = async (db, { userId, keyId }, signed) => {
+  const registered = await loadKey(db, keyId);
+  return registered?.userId === userId && signatureVerifies(registered.key, signed);
+};
+
+/** Evidence for the "late upload" flag. A full disk must not stop reads, so this never throws. */
+export const noteContact = async ({ db, clock, log }, sessionId) => {
+  const at = clock.now();
+  const contacts = lastContacts(db);
+  if (Math.abs(at - contacts.get(sessionId)) < MINUTE) return;
+  contacts.set(sessionId, at);
+  await db
+    .write((trx) => insertContact(trx, { sessionId, at }))
+    .catch((error) => log.error({ err: error }, 'Could not log a contact'));
+};
