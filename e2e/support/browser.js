@@ -1,0 +1,55 @@
+import { existsSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { chromium } from 'playwright-core';
+import { LOFT, PASSWORD } from '../../server/test/support/api.js';
+
+const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+export const PHONE = { width: 390, height: 844 };
+
+const findChromium = () => {
+  const onPath = process.env.PATH.split(delimiter).flatMap((folder) =>
+    NAMES.map((name) => join(folder, name)),
+  );
+  const found = process.env.CHROMIUM ?? onPath.find(existsSync);
+  if (!found) throw new Error('Install Chromium, or set CHROMIUM to its path.');
+  return found;
+};
+
+export const launchBrowser = (...args) =>
+  chromium.launch({
+    executablePath: findChromium(),
+    args: ['--use-fake-device-for-media-stream', '--disable-quic', ...args],
+  });
+
+/** A page in a context of its own, standing at the loft. A crash of the app fails the test. */
+export const openPhone = async (browser, server, options) => {
+  const context = await browser.newContext({
+    baseURL: server.url,
+    viewport: PHONE,
+    timezoneId: 'UTC',
+    permissions: ['camera', 'geolocation'],
+    geolocation: { latitude: LOFT.lat, longitude: LOFT.lng, accuracy: 8 },
+    ...options,
+  });
+  const page = await context.newPage();
+  page.on('pageerror', (error) => {
+    throw error;
+  });
+  return page;
+};
+
+/** Presses the last visible button of that name: the one in a dialog, if any. */
+export const press = (page, name) => page.getByRole('button', { name, exact: true }).last().click();
+
+export const openTab = (page, name) => page.getByRole('tab', { name }).last().click();
+
+export const see = (page, text) => page.getByText(text).filter({ visible: true }).first().waitFor();
+
+export const signIn = async (page, { login }) => {
+  await page.goto('/');
+  await page.getByLabel('Phone number or e-mail').fill(login);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await press(page, 'Sign in');
+  await page.getByRole('tab', { name: 'Profile' }).waitFor();
+};

@@ -1,0 +1,6 @@
+import { Glyph } from '../services/Glyph';
+import { colors } from '../theme/theme';
+
+export const Icon = ({ name, size = 22, tone = 'muted' }) => (
+  <Glyph name={name} size={size} color={colors[tone]} />
+);

@@ -1,0 +1,59 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radius, size, space } from '../theme/theme';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+/** For a bottom-tab navigator. Each screen's options give its `title`, `icon` and `tabBarBadge`. */
+export const TabBar = ({ state, descriptors, navigation, insets }) => (
+  <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <View role="tablist" style={styles.tabs}>
+      {state.routes.map(({ key, name, params }, index) => {
+        const { title = name, icon, tabBarBadge } = descriptors[key].options;
+        const selected = index === state.index;
+        const tone = selected ? 'accent' : 'muted';
+        return (
+          <Touchable
+            key={key}
+            role="tab"
+            label={tabBarBadge ? `${title}, ${tabBarBadge}` : title}
+            aria-selected={selected}
+            onPress={() => navigation.navigate(name, params)}
+            style={styles.tab}
+          >
+            <View>
+              <Icon name={icon} size={26} tone={tone} />
+              {Boolean(tabBarBadge) && (
+                <Text variant="caption" tone="onAccent" centered style={styles.badge}>
+                  {tabBarBadge}
+                </Text>
+              )}
+            </View>
+            <View style={[styles.mark, selected && styles.marked]} />
+            <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {title}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
+  tabs: { flexDirection: 'row', alignSelf: 'center', width: '100%', maxWidth: size.column },
+  tab: { flexGrow: 1, flexShrink: 1, alignItems: 'center', gap: 2, paddingVertical: space.sm },
+  mark: { width: space.lg, height: 3, borderRadius: radius.round },
+  marked: { backgroundColor: colors.accent },
+  badge: {
+    position: 'absolute',
+    top: -space.xs,
+    left: space.lg + 2,
+    minWidth: 20,
+    paddingHorizontal: space.xs,
+    overflow: 'hidden',
+    borderRadius: radius.sm,
+    backgroundColor: colors.accent,
+  },
+});

@@ -1,0 +1,9 @@
+import { Button } from '../Button';
+import { Notice } from '../Notice';
+
+export const SubmitButton = ({ form, ...button }) => (
+  <>
+    <Notice message={form.problem} />
+    <Button busy={form.saving} onPress={form.submit} {...button} />
+  </>
+);

@@ -1,0 +1,75 @@
+import { birdFormSchema, SEXES, tidyRingAsTyped } from '@pigeon-race/rules';
+import { useNavigation } from '@react-navigation/native';
+import {
+  ConfirmButton,
+  FormScreen,
+  LeaveGuard,
+  SelectField,
+  SubmitButton,
+  TextField,
+  useSchemaForm,
+} from '../../../components';
+import { capitalise } from '../../../utils/words';
+import { deleteBird, saveBird } from '../birdsSlice';
+
+const NEW_BIRD = { ring: '', colour: '', sex: 'unknown', birthYear: '', sireRing: '', damRing: '' };
+const SEX_OPTIONS = SEXES.map((value) => ({ value, label: capitalise(value) }));
+
+const RingField = (props) => (
+  <TextField tidy={tidyRingAsTyped} autoCapitalize="characters" autoCorrect={false} {...props} />
+);
+
+export const BirdForm = ({ bird }) => {
+  const navigation = useNavigation();
+  const form = useSchemaForm({
+    schema: birdFormSchema,
+    defaultValues: bird ?? NEW_BIRD,
+    save: (values) => saveBird({ birdId: bird?.id, bird: values }),
+    onSaved: () => navigation.goBack(),
+  });
+
+  return (
+    <FormScreen title={bird ? 'Edit bird' : 'Add a bird'}>
+      <RingField
+        form={form}
+        name="ring"
+        label="Ring number"
+        icon="ring"
+        hint="As on the ring, like TN-24-0117."
+      />
+      <TextField form={form} name="colour" label="Colour" icon="palette-outline" />
+      <SelectField
+        form={form}
+        name="sex"
+        label="Sex"
+        icon="gender-male-female"
+        options={SEX_OPTIONS}
+      />
+      <TextField
+        form={form}
+        name="birthYear"
+        label="Year of birth"
+        icon="calendar"
+        inputMode="numeric"
+      />
+      <RingField form={form} name="sireRing" label="Sire's ring (optional)" icon="gender-male" />
+      <RingField form={form} name="damRing" label="Dam's ring (optional)" icon="gender-female" />
+      <SubmitButton form={form} title="Save bird" />
+      {bird && (
+        <ConfirmButton
+          title="Delete bird"
+          icon="delete-outline"
+          command={deleteBird}
+          argument={bird.id}
+          question={{
+            title: `Delete ${bird.ring}?`,
+            message: 'It leaves your loft. Its past results stay.',
+            confirmTitle: 'Yes, delete',
+          }}
+          onDone={() => navigation.popTo('Main', { screen: 'Loft' })}
+        />
+      )}
+      <LeaveGuard form={form} />
+    </FormScreen>
+  );
+};

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { Card, Fact, ListCard, SectionTitle } from '../../../components';
+import { capitalise } from '../../../utils/words';
+
+const Parent = ({ label, icon, ring, birds }) => {
+  const navigation = useNavigation();
+  const inLoft = birds.find((bird) => bird.ring === ring);
+  return (
+    <ListCard
+      icon={icon}
+      title={ring ?? 'Not recorded'}
+      subtitle={ring && !inLoft ? `${label}, not in your loft` : label}
+      onPress={inLoft && (() => navigation.push('Bird', { birdId: inLoft.id }))}
+    />
+  );
+};
+
+export const BirdProfile = ({ bird, birds }) => (
+  <>
+    <Card>
+      <Fact label="Colour" value={bird.colour} />
+      <Fact label="Sex" value={capitalise(bird.sex)} />
+      <Fact label="Year of birth" value={bird.birthYear} />
+    </Card>
+    <SectionTitle title="Parents" />
+    <Parent label="Sire" icon="gender-male" ring={bird.sireRing} birds={birds} />
+    <Parent label="Dam" icon="gender-female" ring={bird.damRing} birds={birds} />
+  </>
+);

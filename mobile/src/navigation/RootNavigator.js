@@ -1,0 +1,42 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useSelector } from 'react-redux';
+import { me, selectSession } from '../features/accounts/accountsSlice';
+import { serverUrl } from '../services/config';
+import { navigationTheme } from '../theme/theme';
+import { ROUTES } from './routes';
+
+const Stack = createNativeStackNavigator();
+
+const linking = {
+  prefixes: ['pigeonrace://', serverUrl],
+  config: {
+    initialRouteName: 'Main',
+    screens: Object.fromEntries(ROUTES.map(({ name, path, screens }) => [name, { path, screens }])),
+  },
+};
+
+const documentTitle = { formatter: () => 'Pigeon Race' };
+
+/** The session's status, with "signedIn" told apart as "setup" (no profile yet) or "ready". */
+const selectStage = (state) => {
+  const { status } = selectSession(state);
+  if (status !== 'signedIn') return status;
+  return me.select(state)?.loft === null ? 'setup' : 'ready';
+};
+
+export const RootNavigator = () => {
+  const stage = useSelector(selectStage);
+  if (stage === 'starting') return null;
+
+  const routes = ROUTES.filter(({ stages = ['ready'] }) => stages.includes(stage));
+  return (
+    <NavigationContainer linking={linking} theme={navigationTheme} documentTitle={documentTitle}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {routes.map(({ name, component }) => (
+          <Stack.Screen key={name} name={name} component={component} />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+};

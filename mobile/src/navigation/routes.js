@@ -1,0 +1,13 @@
+import { accountRoutes } from '../features/accounts/screens/routes';
+import { birdRoutes } from '../features/birds/screens/routes';
+import { MAIN_TAB_PATHS, MainTabs } from './MainTabs';
+
+/**
+ * Each is { name, path, component }, with `screens` for the paths of its tabs, and `stages` if it
+ * is not only for a signed-in user with a profile. A stage opens on its first route.
+ */
+export const ROUTES = [
+  { name: 'Main', path: '', component: MainTabs, screens: MAIN_TAB_PATHS },
+  ...accountRoutes,
+  ...birdRoutes,
+];

@@ -1,0 +1,92 @@
+// Importing this gives a test file the stand-in server, and each of its tests a new phone at 06:00
+// on race day. Nothing from src/ may be imported before the server has an address.
+import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { at, PASSWORD } from '../../../server/test/support/api';
+import { phone } from '../device';
+import { server, startServer, stopServer } from './server';
+
+export * from '../../../server/test/support/api';
+export * from '../device/pickers';
+export { act, screen, waitFor, within } from '@testing-library/react-native';
+export { phone, server };
+
+configure({ asyncUtilTimeout: 20_000 });
+
+let running = null;
+
+/** Lets true time pass, for the phone and the server alike. Both clocks then run on. */
+export const timeIs = async (time) => {
+  await server.set({ fixedTime: null, clockOffsetMs: phone.skippedMs + time - phone.trueTime() });
+  const advance = () => phone.advance(time - phone.trueTime());
+  await (running ? act(async () => advance()) : advance());
+};
+
+export const closeApp = () => {
+  running?.view.unmount();
+  running?.app.stop();
+  running = null;
+  phone.kill();
+};
+
+/** A cold start, with whatever the phone has stored. */
+export const openApp = async () => {
+  closeApp();
+  const App = require('../../App').default;
+  const app = require('../../src/store/launch').launch();
+  running = { app, view: render(<App store={app.store} />) };
+  await screen.findAllByRole('heading');
+  return app;
+};
+
+const pressLast = async (role, name) => {
+  const found = await screen.findAllByRole(role, { name, disabled: false });
+  await act(async () => fireEvent.press(found.at(-1)));
+};
+
+/** Waits for the button, and presses the last of that name: the one in a dialog, if any. */
+export const press = (name) => pressLast('button', name);
+
+export const openTab = (name) => pressLast('tab', name);
+
+export const tick = (name) => pressLast('checkbox', name);
+
+/** Types into each labelled field: `fill({ Colour: 'Blue' })`. */
+export const fill = async (fields, index = 0) => {
+  for (const [label, text] of Object.entries(fields)) {
+    const inputs = await screen.findAllByLabelText(label);
+    await act(async () => fireEvent.changeText(inputs[index], text));
+  }
+};
+
+/** Waits until the text is on screen. */
+export const see = async (text) => expect((await screen.findAllByText(text))[0]).toBeVisible();
+
+export const signInAs = async ({ login }) => {
+  await fill({ 'Phone number or e-mail': login, Password: PASSWORD });
+  await press('Sign in');
+  await screen.findByRole('tab', { name: 'Profile' });
+};
+
+/** Opens the app, and signs in through its screens as a user from `signUp`. */
+export const openAppAs = async (user) => {
+  const app = await openApp();
+  await signInAs(user);
+  return app;
+};
+
+/** Another person picks up their own phone, at the same true time. */
+export const switchPhone = () => {
+  closeApp();
+  const { skippedMs } = phone;
+  phone.reset();
+  phone.advance(skippedMs);
+};
+
+beforeAll(startServer);
+afterAll(stopServer);
+afterEach(closeApp);
+beforeEach(async () => {
+  phone.reset();
+  await server.reset();
+  await timeIs(at('06:00'));
+});
