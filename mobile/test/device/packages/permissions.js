@@ -1,7 +1,25 @@
 import { Platform } from 'react-native';
 import { phone } from '../phone';
 
-export const { PERMISSIONS, RESULTS } = jest.requireActual('react-native-permissions/mock');
+const named = (prefix, ...names) =>
+  Object.fromEntries(names.map((name) => [name, `${prefix}.permission.${name}`]));
+
+export const PERMISSIONS = {
+  ANDROID: named(
+    'android',
+    'CAMERA',
+    'READ_CONTACTS',
+    'ACCESS_FINE_LOCATION',
+    'ACCESS_COARSE_LOCATION',
+  ),
+  IOS: named('ios', 'CAMERA', 'CONTACTS', 'LOCATION_WHEN_IN_USE'),
+};
+export const RESULTS = {
+  GRANTED: 'granted',
+  LIMITED: 'limited',
+  DENIED: 'denied',
+  BLOCKED: 'blocked',
+};
 
 const nameOf = (permission) => permission.match(/CAMERA|CONTACTS|LOCATION/)[0].toLowerCase();
 
