@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line } from 'react-native-svg';
+import Svg, { Circle, Line, Path } from 'react-native-svg';
 import { colors } from '../theme/theme';
 
 const WIDTH = 320;
@@ -33,7 +33,13 @@ const layOut = (pins, radiusM) => {
   return { points, radius: radiusM * scale };
 };
 
-const steps = (length) => Array.from({ length: length / GRID - 1 }, (_, n) => (n + 1) * GRID);
+// The grid runs past the drawing, since the box around it may be any shape.
+const steps = (length) =>
+  Array.from({ length: (5 * length) / GRID }, (_, n) => n * GRID - 2 * length);
+const GRID_LINES = [
+  ...steps(WIDTH).map((x) => `M${x} ${-2 * HEIGHT}v${5 * HEIGHT}`),
+  ...steps(HEIGHT).map((y) => `M${-2 * WIDTH} ${y}h${5 * WIDTH}`),
+].join('');
 
 export const PinDiagram = ({ pins, radiusM = 0 }) => {
   const { points, radius } = layOut(pins, radiusM);
@@ -41,12 +47,7 @@ export const PinDiagram = ({ pins, radiusM = 0 }) => {
   return (
     <View aria-hidden style={styles.fill}>
       <Svg width="100%" height="100%" viewBox={`0 0 ${WIDTH} ${HEIGHT}`}>
-        {steps(WIDTH).map((x) => (
-          <Line key={`x${x}`} x1={x} x2={x} y1={-HEIGHT} y2={2 * HEIGHT} stroke={colors.border} />
-        ))}
-        {steps(HEIGHT).map((y) => (
-          <Line key={`y${y}`} y1={y} y2={y} x1={-WIDTH} x2={2 * WIDTH} stroke={colors.border} />
-        ))}
+        <Path d={GRID_LINES} stroke={colors.border} />
         {radius > 0 && (
           <Circle
             cx={first.x}

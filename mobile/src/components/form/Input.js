@@ -70,6 +70,7 @@ const styles = StyleSheet.create({
     minHeight: size.control - 2,
     paddingVertical: space.md,
     color: colors.text,
+    outlineStyle: 'solid',
     outlineWidth: 0,
   },
 });
