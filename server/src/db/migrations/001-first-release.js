@@ -105,6 +105,7 @@ const RACES = `
     "endAt" bigint not null,
     "publishedAt" bigint,
     "closedAt" bigint,
+    "enrolmentClosedAt" bigint,
     pauses text not null default '[]',
     revision integer not null default 0
   );

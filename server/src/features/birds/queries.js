@@ -1,0 +1,82 @@
+import { sql } from 'kysely';
+import { contains } from '../../db/contains.js';
+import { notClosedAt } from '../races/queries.js';
+import { positionOf } from '../results/queries.js';
+
+const FIELDS = ['id', 'ring', 'colour', 'sex', 'birthYear', 'sireRing', 'damRing'];
+
+export const birdsOf = (db, ownerId) =>
+  db
+    .selectFrom('birds')
+    .select(FIELDS)
+    .where('ownerId', '=', ownerId)
+    .where('deletedAt', 'is', null)
+    .orderBy('ring');
+
+export const birdsWithRingLike = (db, ownerId, searchKey) =>
+  birdsOf(db, ownerId).where(contains(sql`replace(ring, '-', '')`, searchKey));
+
+export const findBird = (db, ownerId, column, value) =>
+  birdsOf(db, ownerId).where(column, '=', value).executeTakeFirst();
+
+export const insertBird = (trx, bird) =>
+  trx.insertInto('birds').values(bird).returning(FIELDS).executeTakeFirst();
+
+export const updateBird = (trx, birdId, changes) =>
+  trx
+    .updateTable('birds')
+    .set(changes)
+    .where('id', '=', birdId)
+    .where('deletedAt', 'is', null)
+    .returning(FIELDS)
+    .executeTakeFirst();
+
+const entriesInRaces = (db) =>
+  db.selectFrom('entries').innerJoin('races', 'races.id', 'entries.raceId');
+
+export const findActiveEntry = (db, birdId, now) =>
+  entriesInRaces(db)
+    .select('races.name as raceName')
+    .where('birdId', '=', birdId)
+    .where(notClosedAt(now))
+    .executeTakeFirst();
+
+export const isResultOfEntry = (join) =>
+  join.onRef('arrivals.entryId', '=', 'entries.id').on('arrivals.status', '=', sql.lit('approved'));
+
+export const historyOf = (db, birdId) =>
+  entriesInRaces(db)
+    .innerJoin('categories', 'categories.id', 'entries.categoryId')
+    .leftJoin('arrivals', isResultOfEntry)
+    .select(['entries.id as entryId', 'entries.raceId', 'races.name as raceName', 'races.startAt'])
+    .select(['categories.name as categoryName', 'distanceM', 'velocityMpm'])
+    .select(positionOf.as('position'))
+    .where('birdId', '=', birdId)
+    .orderBy('races.startAt', 'desc')
+    .orderBy('races.id')
+    .orderBy('categories.place');
+
+export const birdsWithPedigree = (db, ownerId) =>
+  birdsOf(db, ownerId).where('sireRing', 'is not', null).where('damRing', 'is not', null);
+
+export const birdsRacedBetween = (db, ownerId, from, to) =>
+  birdsOf(db, ownerId).where(
+    'id',
+    'in',
+    entriesInRaces(db)
+      .select('birdId')
+      .where('userId', '=', ownerId)
+      .where('startAt', '>=', from)
+      .where('startAt', '<=', to),
+  );
+
+export const lastDecidedArrivals = (db, userId, count) =>
+  db
+    .selectFrom('arrivals')
+    .select('status')
+    .where('userId', '=', userId)
+    .where('status', 'in', ['approved', 'rejected'])
+    .orderBy('ntpTime', 'desc')
+    .orderBy('seq', 'desc')
+    .limit(count)
+    .execute();

@@ -1,0 +1,49 @@
+import { randomUUID } from 'node:crypto';
+import { found, invalid } from '../../http/errors.js';
+import { pageOf } from '../../http/paging.js';
+import { findRace } from '../races/queries.js';
+import * as champions from './queries.js';
+
+const checkBelongsToClub = async (trx, clubId, { raceId, photoKey }) => {
+  // Any other key could name an arrival's photo, which shows someone's home.
+  if (!(await champions.findClubPhoto(trx, clubId, photoKey))) {
+    throw invalid('This photo was not uploaded for the club. Choose it again.', 'photoKey');
+  }
+  if (raceId === null) return;
+  const race = await findRace(trx, raceId);
+  if (race?.clubId !== clubId || race.publishedAt === null) {
+    throw invalid("Choose one of the club's published races.", 'raceId');
+  }
+};
+
+const championWithId = async (db, id) => found(await champions.findChampion(db, id), 'champion');
+
+export const listChampions = ({ db }, clubId, query) =>
+  pageOf(champions.championsOf(db, clubId), query);
+
+export const savePhoto = async ({ db, photos }, clubId, chunks) => {
+  const photoKey = await photos.saveWithoutMetadata(chunks);
+  await db.write((trx) => champions.insertClubPhoto(trx, clubId, photoKey));
+  return { photoKey };
+};
+
+export const readPhoto = async ({ db, photos }, championId) =>
+  photos.read((await championWithId(db, championId)).photoKey);
+
+export const addChampion = ({ db, clock }, clubId, champion) =>
+  db.write(async (trx) => {
+    await checkBelongsToClub(trx, clubId, champion);
+    const id = randomUUID();
+    await champions.insertChampion(trx, { ...champion, id, clubId, createdAt: clock.now() });
+    return championWithId(trx, id);
+  });
+
+export const editChampion = ({ db }, clubId, championId, champion) =>
+  db.write(async (trx) => {
+    await checkBelongsToClub(trx, clubId, champion);
+    await champions.updateChampion(trx, championId, champion);
+    return championWithId(trx, championId);
+  });
+
+export const deleteChampion = ({ db }, championId) =>
+  db.write((trx) => champions.deleteChampion(trx, championId));

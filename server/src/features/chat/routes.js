@@ -1,0 +1,22 @@
+import { messageSchema } from '#rules';
+import { memberOfRace } from '../../http/access.js';
+import { optionalCount, pageQuery } from '../../http/paging.js';
+import { listMessages, sendMessage } from './service.js';
+
+const windowQuery = pageQuery.pick(['limit']).shape({
+  after: optionalCount('message number'),
+  before: optionalCount('message number'),
+});
+
+export const chatRoutes = async (app, context) => {
+  app.get(
+    '/races/:raceId/messages',
+    { access: memberOfRace, schema: { querystring: windowQuery } },
+    ({ params, query }) => listMessages(context, params.raceId, query),
+  );
+  app.post(
+    '/races/:raceId/messages',
+    { access: memberOfRace, schema: { body: messageSchema } },
+    ({ scope, body }) => sendMessage(context, scope, body),
+  );
+};

@@ -1,0 +1,25 @@
+import { prepared, preparedRow } from '../../db/index.js';
+
+const PAGE_SIZE = 100;
+
+const latest = preparedRow((db, { userId }) =>
+  db
+    .selectFrom('decisions')
+    .select(({ fn }) => fn.max('number').as('number'))
+    .where('userId', '=', userId),
+);
+
+export const lastDecisionNumber = async (db, userId) => (await latest(db, { userId })).number ?? 0;
+
+export const decisionsAfter = prepared((db, { userId, after }) =>
+  db
+    .selectFrom('decisions')
+    .select(['id', 'kind', 'title', 'body', 'at', 'number'])
+    .where('userId', '=', userId)
+    .where('number', '>', after)
+    .orderBy('number')
+    .limit(PAGE_SIZE),
+);
+
+export const insertDecision = (trx, decision) =>
+  trx.insertInto('decisions').values(decision).execute();

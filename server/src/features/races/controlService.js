@@ -1,0 +1,29 @@
+import { raceChanged } from '../log/service.js';
+import { close, correct, pause, publish, resume } from './changes.js';
+import { updateRace } from './queries.js';
+import { describeRace, lockRace } from './service.js';
+
+const timesOf = ({ startAt, endAt, pauses }) => ({ startAt, endAt, pauses });
+
+/** Makes a change, judges the arrivals again and logs it, all in one write. */
+const logged =
+  (action, change, explain) =>
+  ({ db, clock }, scope, body) =>
+    db.write(async (trx) => {
+      const race = await lockRace(trx, scope.raceId);
+      const at = clock.now();
+      const changes = change(race, at, body);
+      await updateRace(trx, race.id, changes);
+      const line = { action, userId: scope.userId, at, ...explain?.(race, changes, body) };
+      await raceChanged(trx, race.id, line);
+      return describeRace(trx, scope, at);
+    });
+
+export const publishRace = logged('published', publish);
+export const pauseRace = logged('paused', pause);
+export const resumeRace = logged('resumed', resume);
+export const closeRace = logged('closed', close);
+export const correctTimes = logged('corrected', correct, (before, after, { reason }) => ({
+  reason,
+  detail: { before: timesOf(before), after: timesOf(after) },
+}));

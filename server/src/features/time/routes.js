@@ -1,0 +1,14 @@
+import { anyone } from '../../http/access.js';
+import { checkHealth } from './service.js';
+
+export const timeRoutes = async (app, context) => {
+  app.get('/health', { access: anyone }, () => checkHealth(context));
+  app.get('/time', { access: anyone }, () => ({ now: context.clock.now() }));
+  // The phone's reachability probe is a HEAD.
+  app.route({
+    method: ['GET', 'HEAD'],
+    url: '/ping',
+    access: anyone,
+    handler: (_, reply) => reply.code(204).send(),
+  });
+};
