@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { existsSync, readFileSync, readdirSync, statSync } from 'node:fs';
+import { readFileSync, readdirSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { before, describe, test } from 'node:test';
 import {
@@ -71,7 +71,8 @@ for (const platform of PLATFORMS) {
     test('passes codegen', async () => {
       const output = join(scratch, `codegen-${platform}`);
       await reactNative(['codegen', '--platform', platform, '--outputPath', output]);
-      assert.ok(existsSync(output));
+      const generated = readdirSync(output, { recursive: true });
+      assert.ok(generated.some((path) => path.includes('RNCGeolocationSpec')));
     });
   });
 }

@@ -36,8 +36,6 @@ export const removePhoto = (name) =>
 /** Android shares only from the cache folder. */
 export const writeDocument = async (name, bytes) => {
   const path = `${CachesDirectoryPath}/${name.replace(/[^\w.-]+/g, '-')}`;
-  // Android overwrites in place, which would leave the tail of a longer, older file.
-  if (await exists(path)) await unlink(path);
   await writeFile(path, fromByteArray(bytes), 'base64');
   return `file://${path}`;
 };

@@ -13,5 +13,5 @@ export const snapshotView = async (ref, { width, height }) => {
     quality: 0.92,
     result: 'base64',
   });
-  return toByteArray(base64.replace(/\s/g, ''));
+  return toByteArray(base64);
 };
