@@ -1,5 +1,6 @@
 import { courseOf, decodeRecord, receiptFlags, RecordError } from '#rules';
 import { conflict, forbidden, invalid, notFound } from '../../http/errors.js';
+import { loftOf } from '../accounts/loft.js';
 import { isSignedBy } from '../keys/service.js';
 import { findRace } from '../races/queries.js';
 import { bumpRevision } from '../results/queries.js';
@@ -9,7 +10,7 @@ import {
   neighboursInSequence,
   usesOfPhoto,
 } from './intakeQueries.js';
-import { categoryOf, isOtherUse, judgeAgainst, loftOf, undecidedStatus } from './judging.js';
+import { categoryOf, isOtherUse, judgeAgainst, undecidedStatus } from './judging.js';
 import { findPlacedArrival } from './queries.js';
 import { arrivalView } from './view.js';
 

@@ -42,8 +42,6 @@ export const rejudged = (course, arrival) => {
   return needsAnotherLook ? { ...judged, needsConfirmation: 1 } : judged;
 };
 
-export const loftOf = ({ loftLat, loftLng }) => ({ lat: loftLat, lng: loftLng });
-
 /** One shutter press may clock one bird in several categories, and nothing else. */
 export const isOtherUse = (use, arrival) =>
   use.raceId !== arrival.raceId || use.birdId !== arrival.birdId || use.ntpTime !== arrival.ntpTime;

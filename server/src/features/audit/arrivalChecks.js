@@ -1,10 +1,10 @@
 import { distanceM, receiptFlags } from '#rules';
+import { loftOf } from '../accounts/loft.js';
 import {
   flagsOf,
   hasFlagBeyond,
   isOtherUse,
   judgeAgainst,
-  loftOf,
   undecidedStatus,
 } from '../arrivals/judging.js';
 import { fixedFacts } from '../log/facts.js';

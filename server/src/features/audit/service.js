@@ -2,7 +2,8 @@ import { compareFlights, decodeRecord, distanceM, rankCategory, RecordError } fr
 import { notFound } from '../../http/errors.js';
 import { sha256OfFile, unlessMissing } from '../../photos/disk.js';
 import { importPublicKey, signatureVerifies } from '../../signing/verify.js';
-import { coursesOf, loftOf } from '../arrivals/judging.js';
+import { loftOf } from '../accounts/loft.js';
+import { coursesOf } from '../arrivals/judging.js';
 import { inBatches } from '../inBatches.js';
 import { raceFacts } from '../log/facts.js';
 import { findRace } from '../races/queries.js';

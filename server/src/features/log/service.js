@@ -13,7 +13,8 @@ export const raceChanged = async (trx, raceId, { action, userId, at, reason, det
   await appendLog(trx, { raceId, action, userId, at, reason, detail, facts: raceFacts(race) });
 };
 
-export const readLog = async ({ db }, raceId, query) => {
-  const { items, total } = await pageOf(shownLog(db, raceId, query.arrivalId), query);
-  return { items: items.map((line) => ({ ...line, detail: JSON.parse(line.detail) })), total };
-};
+export const readLog = ({ db }, raceId, query) =>
+  pageOf(shownLog(db, raceId, query.arrivalId), query, (line) => ({
+    ...line,
+    detail: JSON.parse(line.detail),
+  }));

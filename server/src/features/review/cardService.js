@@ -1,6 +1,7 @@
 import { compareFlights, decodeRecord, distanceM } from '#rules';
 import { slicePage } from '../../http/paging.js';
-import { categoryOf, loftOf } from '../arrivals/judging.js';
+import { loftOf } from '../accounts/loft.js';
+import { categoryOf } from '../arrivals/judging.js';
 import { arrivalView } from '../arrivals/view.js';
 import { withBoard } from '../results/board.js';
 import { positionIn } from '../results/flightList.js';
