@@ -73,6 +73,7 @@ export const buildApp = (context) => {
     bodyLimit: LIMITS.jsonBytes,
     connectionTimeout: STALLED_MS,
     exposeHeadRoutes: false,
+    return503OnClosing: false,
     trustProxy: context.trustProxy ?? false,
     frameworkErrors: sendError,
   });

@@ -1,14 +1,17 @@
 import { sql } from 'kysely';
 import { prepared, preparedRow } from '../../db/index.js';
 
-const raceRow = preparedRow((db, { raceId }) =>
+const allRaces = (db) =>
   db
     .selectFrom('races')
     .innerJoin('clubs', 'clubs.id', 'races.clubId')
     .selectAll('races')
-    .select('clubs.name as clubName')
-    .where('races.id', '=', raceId),
-);
+    .select('clubs.name as clubName');
+
+const raceRow = preparedRow((db, { raceId }) => allRaces(db).where('races.id', '=', raceId));
+
+export const publishedRaces = (db) =>
+  allRaces(db).where('publishedAt', 'is not', null).orderBy('startAt').execute();
 
 const categoryRows = prepared((db, { raceId }) =>
   db

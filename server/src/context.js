@@ -1,0 +1,32 @@
+import { access, mkdir } from 'node:fs/promises';
+import { join } from 'node:path';
+import { openDatabase, SQLITE_FILE } from './db/index.js';
+import { startClock } from './features/time/clock.js';
+import { createLog } from './log.js';
+import { openPhotoStore } from './photos/store.js';
+
+/** Rethrows a failure as the fault of a setting. */
+export const blame = (setting) => (error) => {
+  throw new Error(`Check ${setting}: ${error.message || error.code}`, { cause: error });
+};
+
+const openSqliteIn = async (dataDir, mustExist) => {
+  const file = join(dataDir, SQLITE_FILE);
+  await (mustExist ? access(file) : mkdir(dataDir, { recursive: true, mode: 0o700 }));
+  return openDatabase({ file });
+};
+
+/** Opens all that the services need. With `mustExist`, an empty data folder is an error. */
+export const openContext = async (config, { mustExist = false } = {}) => {
+  const log = createLog(config.logLevel);
+  const db = await (config.databaseUrl
+    ? openDatabase({ url: config.databaseUrl }).catch(blame('DATABASE_URL'))
+    : openSqliteIn(config.dataDir, mustExist).catch(blame('DATA_DIR')));
+  const photos = await openPhotoStore(config.photoDir).catch(blame('PHOTO_DIR'));
+  const clock = await startClock({ ntpServer: config.ntpServer, log });
+  const close = () => {
+    clock.stop();
+    return db.destroy();
+  };
+  return { ...config, log, db, photos, clock, close };
+};
