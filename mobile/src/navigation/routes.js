@@ -1,5 +1,6 @@
 import { accountRoutes } from '../features/accounts/screens/routes';
 import { birdRoutes } from '../features/birds/screens/routes';
+import { clubRoutes } from '../features/clubs/screens/routes';
 import { MAIN_TAB_PATHS, MainTabs } from './MainTabs';
 
 /**
@@ -10,4 +11,5 @@ export const ROUTES = [
   { name: 'Main', path: '', component: MainTabs, screens: MAIN_TAB_PATHS },
   ...accountRoutes,
   ...birdRoutes,
+  ...clubRoutes,
 ];

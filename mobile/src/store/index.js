@@ -1,12 +1,14 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { accountsSlice, sessionSlice } from '../features/accounts/accountsSlice';
 import { birdRecordsSlice, birdsSlice } from '../features/birds/birdsSlice';
+import { clubLookupsSlice, clubsSlice } from '../features/clubs/clubsSlice';
+import { membersSlice } from '../features/clubs/membersSlice';
 import { cached } from './cached';
 import { requestsSlice } from './requestsSlice';
 
-const CACHED_SLICES = [accountsSlice, birdsSlice, birdRecordsSlice];
+const CACHED_SLICES = [accountsSlice, birdsSlice, birdRecordsSlice, clubsSlice, membersSlice];
 
-const MEMORY_SLICES = [requestsSlice, sessionSlice];
+const MEMORY_SLICES = [requestsSlice, sessionSlice, clubLookupsSlice];
 
 export const createAppStore = () =>
   configureStore({

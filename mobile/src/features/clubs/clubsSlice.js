@@ -1,0 +1,43 @@
+import { api } from '../../api';
+import { getPages } from '../../api/pages';
+import { createCommand } from '../../store/createCommand';
+import { createResourceSlice } from '../../store/createResourceSlice';
+
+export const clubsSlice = createResourceSlice('clubs', { myClubs: () => getPages('/me/clubs') });
+
+/** What is of no use without a connection, and so is never cached. */
+export const clubLookupsSlice = createResourceSlice('clubLookups', {
+  clubSearch: (search, paging) => getPages('/clubs', { ...paging, params: { search } }),
+  otherClub: (clubId) => api.get(`/clubs/${clubId}`),
+});
+
+export const { myClubs } = clubsSlice.resources;
+export const { clubSearch, otherClub } = clubLookupsSlice.resources;
+
+/** Changes the cached list at once, so that no screen shows the old membership in between. */
+const replaceMyClub = (clubId, replacements) => (dispatch, getState) => {
+  dispatch(otherClub.put(clubId, undefined));
+  const held = myClubs.select(getState());
+  if (!held) return;
+  const items = [...held.items.filter(({ id }) => id !== clubId), ...replacements];
+  dispatch(myClubs.put(undefined, { items, total: items.length }));
+};
+
+/** A command whose reply is a club that I am now in, or have asked to join. */
+export const createJoining = (type, post) =>
+  createCommand(type, async (argument, { dispatch }) => {
+    const club = await post(argument);
+    dispatch(replaceMyClub(club.id, [club]));
+    return club;
+  });
+
+export const createClub = createJoining('clubs/create', (club) => api.post('/clubs', club));
+
+export const askToJoin = createJoining('clubs/askToJoin', (clubId) =>
+  api.post(`/clubs/${clubId}/membership`),
+);
+
+export const leaveClub = createCommand('clubs/leave', async (clubId, { dispatch }) => {
+  await api.delete(`/clubs/${clubId}/membership`);
+  dispatch(replaceMyClub(clubId, []));
+});

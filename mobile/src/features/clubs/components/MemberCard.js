@@ -1,0 +1,116 @@
+import { memo, useState } from 'react';
+import {
+  Button,
+  Card,
+  ConfirmButton,
+  Dialog,
+  ListCard,
+  Notice,
+  Row,
+  Stack,
+  Text,
+} from '../../../components';
+import { useCommand } from '../../../store/useCommand';
+import { approveMember, rejectMember, removeMember, setRole } from '../membersSlice';
+import { MembershipPill } from './MembershipPill';
+
+const ROLE_CHANGES = {
+  member: { role: 'admin', title: 'Make admin', icon: 'shield-account' },
+  admin: { role: 'member', title: 'Make ordinary member', icon: 'account' },
+};
+
+const nameOf = ({ displayName }) => displayName ?? 'No name yet';
+
+const contactOf = ({ loftName, phone, email }) =>
+  [loftName, phone, email].filter(Boolean).join(' · ');
+
+const JoinRequest = ({ member, who }) => {
+  const approval = useCommand(approveMember);
+  const name = nameOf(member);
+  return (
+    <Card highlighted>
+      <Stack gap="xs">
+        <Text variant="heading">{name}</Text>
+        <Text variant="small" tone="muted">
+          {contactOf(member)}
+        </Text>
+        <MembershipPill membership={member} />
+      </Stack>
+      <Notice message={approval.error?.message} />
+      <Row wrap>
+        <ConfirmButton
+          grow
+          title="Reject"
+          label={`Reject ${name}`}
+          command={rejectMember}
+          argument={who}
+          question={{
+            title: `Reject ${name}?`,
+            message: 'They will be told, and can ask again.',
+            confirmTitle: 'Yes, reject',
+          }}
+        />
+        <Button
+          grow
+          title="Approve"
+          label={`Approve ${name}`}
+          busy={approval.busy}
+          onPress={() => approval.run(who)}
+        />
+      </Row>
+    </Card>
+  );
+};
+
+const MemberDialog = ({ member, who, isMe, onClose }) => {
+  const change = useCommand(setRole);
+  const { role, ...button } = ROLE_CHANGES[member.role];
+  const changeRole = async () => {
+    const { error } = await change.run({ ...who, role });
+    if (!error) onClose();
+  };
+  return (
+    <Dialog
+      title={nameOf(member)}
+      message="Admins set up races, review arrivals and manage members."
+      onClose={onClose}
+    >
+      <Notice message={change.error?.message} />
+      <Button kind="secondary" busy={change.busy} onPress={changeRole} {...button} />
+      {!isMe && (
+        <ConfirmButton
+          title="Remove from club"
+          icon="account-remove"
+          command={removeMember}
+          argument={who}
+          question={{
+            title: `Remove ${nameOf(member)}?`,
+            message: 'They will no longer see the club. Their past results stay.',
+            confirmTitle: 'Yes, remove',
+          }}
+          onDone={onClose}
+        />
+      )}
+    </Dialog>
+  );
+};
+
+export const MemberCard = memo(({ clubId, member, isMe }) => {
+  const [managing, setManaging] = useState(false);
+  const who = { clubId, userId: member.userId };
+  if (member.status === 'pending') return <JoinRequest member={member} who={who} />;
+  return (
+    <>
+      <ListCard
+        title={isMe ? `${nameOf(member)} (you)` : nameOf(member)}
+        subtitle={contactOf(member)}
+        onPress={() => setManaging(true)}
+      >
+        <MembershipPill membership={member} />
+      </ListCard>
+      {managing && (
+        <MemberDialog member={member} who={who} isMe={isMe} onClose={() => setManaging(false)} />
+      )}
+    </>
+  );
+});

@@ -1,0 +1,6 @@
+import { ClubDetails } from '../components/ClubDetails';
+import { useClub } from '../useClub';
+
+export const ClubAboutScreen = ({ route }) => (
+  <ClubDetails resource={useClub(route.params.clubId)} />
+);

@@ -1,0 +1,50 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { ScreenFrame, TabBar } from '../../../components';
+// import { RacesTab } from '../../races/screens/RacesTab';
+import { ClubDetails } from '../components/ClubDetails';
+import { describeClub, isAdminOf, isMemberOf } from '../membership';
+import { useClub } from '../useClub';
+import { MembersTab } from './MembersTab';
+
+const Tabs = createBottomTabNavigator();
+
+const TABS = [
+  // { name: 'Races', icon: 'flag-checkered', Tab: RacesTab },
+  { name: 'Members', icon: 'account-group', Tab: MembersTab, isFor: isAdminOf },
+];
+
+export const CLUB_TAB_PATHS = Object.fromEntries(
+  TABS.map(({ name }) => [name, name.toLowerCase()]),
+);
+
+export const ClubScreen = ({ navigation, route }) => {
+  const { clubId } = route.params;
+  const resource = useClub(clubId);
+  const club = resource.data;
+  if (!club || !isMemberOf(club)) return <ClubDetails resource={resource} />;
+
+  const about = {
+    icon: 'information-outline',
+    label: 'About this club',
+    onPress: () => navigation.navigate('ClubAbout', { clubId }),
+  };
+  return (
+    <Tabs.Navigator
+      key={clubId}
+      backBehavior="none"
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+      screenLayout={({ children }) => (
+        <ScreenFrame title={club.name} subtitle={describeClub(club)} action={about}>
+          {children}
+        </ScreenFrame>
+      )}
+    >
+      {TABS.filter(({ isFor = isMemberOf }) => isFor(club)).map(({ name, icon, Tab }) => (
+        <Tabs.Screen key={name} name={name} options={{ icon }}>
+          {() => <Tab club={club} />}
+        </Tabs.Screen>
+      ))}
+    </Tabs.Navigator>
+  );
+};

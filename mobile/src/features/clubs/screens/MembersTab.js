@@ -1,0 +1,31 @@
+import { SECOND } from '@pigeon-race/rules';
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { Button, ListScreen } from '../../../components';
+import { useResource } from '../../../store/useResource';
+import { selectSession } from '../../accounts/accountsSlice';
+import { MemberCard } from '../components/MemberCard';
+import { clubMembers } from '../membersSlice';
+
+export const MembersTab = ({ club }) => {
+  const navigation = useNavigation();
+  const myId = useSelector(selectSession).userId;
+  const members = useResource(clubMembers, club.id, { pollMs: 15 * SECOND });
+  return (
+    <ListScreen
+      resource={members}
+      top={
+        <Button
+          kind="secondary"
+          icon="account-plus-outline"
+          title="Invite a fancier"
+          onPress={() => navigation.navigate('InviteContacts', { clubId: club.id })}
+        />
+      }
+      keyOf={({ userId }) => userId}
+      renderItem={(member) => (
+        <MemberCard clubId={club.id} member={member} isMe={member.userId === myId} />
+      )}
+    />
+  );
+};
