@@ -1,6 +1,9 @@
 import { accountRoutes } from '../features/accounts/screens/routes';
 import { birdRoutes } from '../features/birds/screens/routes';
 import { clubRoutes } from '../features/clubs/screens/routes';
+import { logRoutes } from '../features/log/screens/routes';
+import { resultRoutes } from '../features/results/screens/routes';
+import { reviewRoutes } from '../features/review/screens/routes';
 import { MAIN_TAB_PATHS, MainTabs } from './MainTabs';
 
 /**
@@ -12,4 +15,7 @@ export const ROUTES = [
   ...accountRoutes,
   ...birdRoutes,
   ...clubRoutes,
+  ...reviewRoutes,
+  ...logRoutes,
+  ...resultRoutes,
 ];

@@ -3,12 +3,24 @@ import { accountsSlice, sessionSlice } from '../features/accounts/accountsSlice'
 import { birdRecordsSlice, birdsSlice } from '../features/birds/birdsSlice';
 import { clubLookupsSlice, clubsSlice } from '../features/clubs/clubsSlice';
 import { membersSlice } from '../features/clubs/membersSlice';
+import { logSlice } from '../features/log/logSlice';
+import { resultsSlice } from '../features/results/resultsSlice';
+import { reviewSlice } from '../features/review/reviewSlice';
+import { standingsSlice } from '../features/standings/standingsSlice';
 import { cached } from './cached';
 import { requestsSlice } from './requestsSlice';
 
-const CACHED_SLICES = [accountsSlice, birdsSlice, birdRecordsSlice, clubsSlice, membersSlice];
+const CACHED_SLICES = [
+  accountsSlice,
+  birdsSlice,
+  birdRecordsSlice,
+  clubsSlice,
+  membersSlice,
+  resultsSlice,
+  standingsSlice,
+];
 
-const MEMORY_SLICES = [requestsSlice, sessionSlice, clubLookupsSlice];
+const MEMORY_SLICES = [requestsSlice, sessionSlice, clubLookupsSlice, reviewSlice, logSlice];
 
 export const createAppStore = () =>
   configureStore({

@@ -14,6 +14,8 @@ export const colors = {
   warning: '#FFA733',
   bad: '#FF6B61',
   info: '#64B5F6',
+  silver: '#D0D5DB',
+  bronze: '#DB9A5B',
 };
 
 export const fonts = {

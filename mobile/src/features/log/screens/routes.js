@@ -1,0 +1,3 @@
+import { RaceLogScreen } from './RaceLogScreen';
+
+export const logRoutes = [{ name: 'RaceLog', path: 'races/:raceId/log', component: RaceLogScreen }];

@@ -1,0 +1,63 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect, useRef, useState } from 'react';
+import { useSelector } from 'react-redux';
+import { ListScreen } from '../../../components';
+import { selectSession } from '../../accounts/accountsSlice';
+import { ExportButtons } from '../../documents/components/ExportButtons';
+import { useCategoryResults } from '../useCategoryResults';
+import { Podium } from './Podium';
+import { ResultRow } from './ResultRow';
+import { ResultsSummary } from './ResultsSummary';
+import { WorkingDialog } from './WorkingDialog';
+
+const NONE_YET = {
+  icon: 'podium',
+  title: 'No birds placed yet',
+  message: 'A bird appears here once it is clocked and an admin approves it.',
+};
+
+const NONE = {
+  icon: 'podium',
+  title: 'No birds were placed',
+  message: 'No arrival in this category was approved.',
+};
+
+export const CategoryResults = ({ race, category, top, ...frame }) => {
+  const navigation = useNavigation();
+  const { userId } = useSelector(selectSession);
+  const results = useCategoryResults(race, category, { inView: true });
+  const [openId, setOpenId] = useState(null);
+  const { data } = results;
+  const opened = data?.items.find(({ id }) => id === openId);
+  const review = () => navigation.navigate('Review', { raceId: race.id });
+
+  const list = useRef(null);
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [category.id]);
+
+  return (
+    <>
+      <ListScreen
+        {...frame}
+        resource={results}
+        listProps={{ ref: list }}
+        top={
+          <>
+            {top}
+            {data && <ResultsSummary race={race} results={data} onReview={review} />}
+            <ExportButtons race={race} />
+            {data?.total > 0 && (
+              <Podium rows={data.items} colour={category.colour} onOpen={setOpenId} />
+            )}
+          </>
+        }
+        renderItem={(row) => (
+          <ResultRow row={row} mine={row.userId === userId} onOpen={setOpenId} />
+        )}
+        empty={race.status === 'closed' && !data?.provisional ? NONE : NONE_YET}
+      />
+      {opened && <WorkingDialog row={opened} onClose={() => setOpenId(null)} />}
+    </>
+  );
+};

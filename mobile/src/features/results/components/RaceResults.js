@@ -1,0 +1,63 @@
+import { SECOND } from '@pigeon-race/rules';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { LoadState, Screen, SegmentTabs, Stack } from '../../../components';
+import { useResource } from '../../../store/useResource';
+import { space } from '../../../theme/theme';
+import { race as raceResource } from '../../races/racesSlice';
+import { useCategoryResults } from '../useCategoryResults';
+import { CategoryResults } from './CategoryResults';
+
+const RACE_POLL_MS = 15 * SECOND;
+
+/** Keeps a category that is out of view in the cache, so that it too can be read offline. */
+const KeptResults = ({ race, category }) => {
+  useCategoryResults(race, category, { inView: false });
+  return null;
+};
+
+const tabOf = ({ id, name, colour }) => ({ value: id, label: name, colour });
+
+/** With a `picker` for the race, the categories scroll away under it; else they stay in view. */
+export const RaceResults = ({ raceId, picker, ...frame }) => {
+  const resource = useResource(raceResource, raceId, { pollMs: RACE_POLL_MS });
+  const [chosenId, setChosenId] = useState(null);
+  const race = resource.data;
+  if (!race) {
+    return (
+      <Screen {...frame}>
+        {picker}
+        <LoadState resource={resource} />
+      </Screen>
+    );
+  }
+
+  const category = race.categories.find(({ id }) => id === chosenId) ?? race.categories[0];
+  const tabs = (
+    <SegmentTabs tabs={race.categories.map(tabOf)} value={category.id} onChange={setChosenId} />
+  );
+  return (
+    <>
+      <CategoryResults
+        race={race}
+        category={category}
+        subtitle={race.name}
+        toolbar={tabs}
+        {...frame}
+        top={
+          <Stack gap="xs" style={picker && styles.picker}>
+            {picker}
+            {picker && tabs}
+          </Stack>
+        }
+      />
+      {race.categories
+        .filter((other) => other !== category)
+        .map((other) => (
+          <KeptResults key={other.id} race={race} category={other} />
+        ))}
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ picker: { paddingTop: space.md } });

@@ -1,0 +1,44 @@
+import { formatCount } from '@pigeon-race/rules';
+import { Notice, Row, Stack, Text } from '../../../components';
+import { formatDayAndTime } from '../../../utils/times';
+import { countOf } from '../../../utils/words';
+import { RaceStatusPill } from '../../races/components/RaceStatusPill';
+
+const whyProvisional = ({ endedWhilePaused }, { undecided }) =>
+  [
+    'Provisional.',
+    undecided > 0 && `${countOf(undecided, 'arrival')} still to be reviewed.`,
+    endedWhilePaused && 'The race ended while paused: an admin must say when flying resumed.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+/** How far the result has got, and all that a reader should know before trusting it. */
+export const ResultsSummary = ({ race, results, onReview }) => (
+  <Stack gap="sm">
+    <Row wrap spread>
+      <RaceStatusPill status={race.status} />
+      <Text variant="small" tone="muted">
+        {formatCount(results.clocked)} clocked of {formatCount(results.entered)} entered
+      </Text>
+    </Row>
+    {results.provisional && (
+      <Notice
+        tone="warning"
+        icon="timer-sand"
+        message={whyProvisional(race, results)}
+        action={
+          race.myRole === 'admin' && results.undecided > 0 && { title: 'Review', onPress: onReview }
+        }
+      />
+    )}
+    {race.corrections.map(({ at, byName, reason }, index) => (
+      <Notice
+        key={index}
+        tone="info"
+        icon="clock-edit-outline"
+        message={`Times corrected by ${byName}, ${formatDayAndTime(at)}: ${reason}`}
+      />
+    ))}
+  </Stack>
+);

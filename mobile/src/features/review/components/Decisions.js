@@ -1,0 +1,58 @@
+import { StyleSheet } from 'react-native';
+import { Button, Notice, Row } from '../../../components';
+import { useCommand } from '../../../store/useCommand';
+import { approveArrival } from '../reviewSlice';
+import { obstacleTo } from '../reviewText';
+import { useSteady } from '../steadiness';
+
+/** A card's buttons. They wait until the card has stood still, so that no tap lands on it by chance. */
+export const Decisions = ({ card, spot, onOpen, onOutcome }) => {
+  const steady = useSteady(spot);
+  const { run, busy, error } = useCommand(approveArrival);
+  const open = !card.decision || card.needsConfirmation;
+  const obstacle = open && obstacleTo(card);
+  const disabled = !steady || busy;
+
+  const approve = async () => {
+    if (card.photoKey === null) return onOpen('withoutPhoto', card);
+    return onOutcome(await run({ card }));
+  };
+
+  return (
+    <>
+      <Notice tone="warning" message={obstacle} />
+      <Notice message={error && !error.current && `Not approved. ${error.message}`} />
+      <Row>
+        {card.decision ? (
+          <Button
+            kind="secondary"
+            title="Reverse"
+            grow
+            disabled={disabled}
+            onPress={() => onOpen('reverse', card)}
+          />
+        ) : (
+          <Button
+            kind="danger"
+            title="Reject"
+            grow
+            disabled={disabled}
+            onPress={() => onOpen('reject', card)}
+          />
+        )}
+        {open && !obstacle && (
+          <Button
+            icon="check"
+            title={card.needsConfirmation ? 'Confirm' : 'Approve'}
+            busy={busy}
+            disabled={disabled}
+            onPress={approve}
+            style={styles.approve}
+          />
+        )}
+      </Row>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({ approve: { flexGrow: 2, flexShrink: 1 } });

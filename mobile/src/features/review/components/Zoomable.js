@@ -1,0 +1,75 @@
+import { useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import {
+  GestureDetector,
+  usePanGesture,
+  usePinchGesture,
+  useSimultaneousGestures,
+} from 'react-native-gesture-handler';
+import { Button, Row } from '../../../components';
+import { space } from '../../../theme/theme';
+import { MOST_ZOOM, panned, UNZOOMED, zoomed } from '../zoom';
+
+const STEP = 2;
+
+/** Its children fill it, and can be pinched, dragged, or zoomed with buttons. */
+export const Zoomable = ({ children }) => {
+  const [{ scale, x, y }, setView] = useState(UNZOOMED);
+  const frame = useRef({ width: 0, height: 0 });
+  const zoomBy = (factor, focus) => setView((view) => zoomed(view, factor, frame.current, focus));
+
+  const pinch = usePinchGesture({
+    testID: 'pinch',
+    onUpdate: ({ scaleChange, focalX, focalY }) =>
+      zoomBy(scaleChange, {
+        x: focalX - frame.current.width / 2,
+        y: focalY - frame.current.height / 2,
+      }),
+  });
+  const drag = usePanGesture({
+    averageTouches: true,
+    onUpdate: ({ changeX, changeY }) =>
+      setView((view) => panned(view, { x: changeX, y: changeY }, frame.current)),
+  });
+  const transform = [{ translateX: x }, { translateY: y }, { scale }];
+
+  return (
+    <>
+      <GestureDetector gesture={useSimultaneousGestures(pinch, drag)}>
+        <View
+          collapsable={false}
+          onLayout={({ nativeEvent }) => (frame.current = nativeEvent.layout)}
+          style={styles.frame}
+        >
+          <View testID="zoomed" style={[styles.content, { transform }]}>
+            {children}
+          </View>
+        </View>
+      </GestureDetector>
+      <Row style={styles.buttons}>
+        <Button
+          kind="secondary"
+          icon="magnify-minus-outline"
+          title="Zoom out"
+          grow
+          disabled={scale === 1}
+          onPress={() => zoomBy(1 / STEP)}
+        />
+        <Button
+          kind="secondary"
+          icon="magnify-plus-outline"
+          title="Zoom in"
+          grow
+          disabled={scale === MOST_ZOOM}
+          onPress={() => zoomBy(STEP)}
+        />
+      </Row>
+    </>
+  );
+};
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, overflow: 'hidden' },
+  content: { flex: 1, pointerEvents: 'none' },
+  buttons: { padding: space.lg },
+});

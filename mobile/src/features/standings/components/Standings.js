@@ -1,0 +1,45 @@
+import { MINUTE } from '@pigeon-race/rules';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSelector } from 'react-redux';
+import { IconButton, ListScreen, Row, Text } from '../../../components';
+import { useResource } from '../../../store/useResource';
+import { space } from '../../../theme/theme';
+import { selectSession } from '../../accounts/accountsSlice';
+import { yearStandings } from '../standingsSlice';
+import { StandingRow } from './StandingRow';
+
+export const Standings = ({ clubId, toolbar }) => {
+  const thisYear = new Date(Date.now()).getFullYear();
+  const [year, setYear] = useState(thisYear);
+  const { userId } = useSelector(selectSession);
+  const standings = useResource(yearStandings, { clubId, year }, { pollMs: MINUTE });
+
+  return (
+    <ListScreen
+      toolbar={toolbar}
+      resource={standings}
+      top={
+        <Row spread style={styles.years}>
+          <IconButton icon="chevron-left" label="Earlier year" onPress={() => setYear(year - 1)} />
+          <Text variant="title">{year}</Text>
+          <IconButton
+            icon="chevron-right"
+            label="Later year"
+            disabled={year >= thisYear}
+            onPress={() => setYear(year + 1)}
+          />
+        </Row>
+      }
+      keyOf={(row) => row.userId}
+      renderItem={(row) => <StandingRow row={row} mine={row.userId === userId} />}
+      empty={{
+        icon: 'trophy-outline',
+        title: `No points in ${year}`,
+        message: "A fancier's points from every race of the year are added up here.",
+      }}
+    />
+  );
+};
+
+const styles = StyleSheet.create({ years: { paddingTop: space.sm } });
