@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { ScreenFrame, TabBar } from '../../../components';
 // import { RacesTab } from '../../races/screens/RacesTab';
+import { LeaderboardTab } from '../../results/screens/LeaderboardTab';
 import { ClubDetails } from '../components/ClubDetails';
 import { describeClub, isAdminOf, isMemberOf } from '../membership';
 import { useClub } from '../useClub';
@@ -10,6 +11,7 @@ const Tabs = createBottomTabNavigator();
 
 const TABS = [
   // { name: 'Races', icon: 'flag-checkered', Tab: RacesTab },
+  { name: 'Leaderboard', icon: 'podium', Tab: LeaderboardTab },
   { name: 'Members', icon: 'account-group', Tab: MembersTab, isFor: isAdminOf },
 ];
 
