@@ -7,6 +7,9 @@ import { logSlice } from '../features/log/logSlice';
 import { resultsSlice } from '../features/results/resultsSlice';
 import { reviewSlice } from '../features/review/reviewSlice';
 import { standingsSlice } from '../features/standings/standingsSlice';
+import { entriesSlice } from '../features/entries/entriesSlice';
+import { racesSlice } from '../features/races/racesSlice';
+import { suggestionsSlice } from '../features/suggestions/suggestionsSlice';
 import { cached } from './cached';
 import { requestsSlice } from './requestsSlice';
 
@@ -18,9 +21,18 @@ const CACHED_SLICES = [
   membersSlice,
   resultsSlice,
   standingsSlice,
+  racesSlice,
+  entriesSlice,
 ];
 
-const MEMORY_SLICES = [requestsSlice, sessionSlice, clubLookupsSlice, reviewSlice, logSlice];
+const MEMORY_SLICES = [
+  requestsSlice,
+  sessionSlice,
+  clubLookupsSlice,
+  reviewSlice,
+  logSlice,
+  suggestionsSlice,
+];
 
 export const createAppStore = () =>
   configureStore({

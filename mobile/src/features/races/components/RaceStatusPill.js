@@ -1,0 +1,11 @@
+import { StatusPill } from '../../../components';
+
+const PILLS = {
+  draft: { label: 'Draft', icon: 'pencil-outline', tone: 'muted' },
+  open: { label: 'Open', icon: 'calendar-check', tone: 'info' },
+  live: { label: 'Live', icon: 'access-point', tone: 'good' },
+  paused: { label: 'Paused', icon: 'pause', tone: 'warning' },
+  closed: { label: 'Closed', icon: 'flag-checkered', tone: 'muted' },
+};
+
+export const RaceStatusPill = ({ status }) => <StatusPill {...PILLS[status]} />;
