@@ -1,9 +1,13 @@
 import { accountRoutes } from '../features/accounts/screens/routes';
 import { birdRoutes } from '../features/birds/screens/routes';
 import { clubRoutes } from '../features/clubs/screens/routes';
+import { documentRoutes } from '../features/documents/screens/routes';
+import { entryRoutes } from '../features/entries/screens/routes';
 import { logRoutes } from '../features/log/screens/routes';
+import { raceRoutes } from '../features/races/screens/routes';
 import { resultRoutes } from '../features/results/screens/routes';
 import { reviewRoutes } from '../features/review/screens/routes';
+import { suggestionRoutes } from '../features/suggestions/screens/routes';
 import { MAIN_TAB_PATHS, MainTabs } from './MainTabs';
 
 /**
@@ -15,7 +19,11 @@ export const ROUTES = [
   ...accountRoutes,
   ...birdRoutes,
   ...clubRoutes,
+  ...raceRoutes,
+  ...entryRoutes,
+  ...suggestionRoutes,
   ...reviewRoutes,
   ...logRoutes,
   ...resultRoutes,
+  ...documentRoutes,
 ];

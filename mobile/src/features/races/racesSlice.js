@@ -7,9 +7,11 @@ export const racesSlice = createResourceSlice('races', {
   race: (raceId) => api.get(`/races/${raceId}`),
   // All of them, so that a picker can offer any season's race.
   clubRaces: (clubId) => getPages(`/clubs/${clubId}/races`),
+  waitingCount: async (raceId) =>
+    (await api.get(`/races/${raceId}/review`, { params: { limit: 1 } })).counts,
 });
 
-export const { race, clubRaces } = racesSlice.resources;
+export const { race, clubRaces, waitingCount } = racesSlice.resources;
 
 /** Keeps the reply at once, so that a lost signal does not hide the change. */
 const changeRace = (type, send) =>

@@ -1,0 +1,16 @@
+import { useFormState } from 'react-hook-form';
+import { LeaveGuard, Notice, SubmitButton } from '../../../components';
+
+/** A wrong date cannot take the focus, and may be several screens above the button. */
+export const LongFormEnd = ({ form, title }) => {
+  const { errors } = useFormState({ control: form.control });
+  return (
+    <>
+      <Notice
+        message={Object.keys(errors).length > 0 && 'Not saved. See the fields in red above.'}
+      />
+      <SubmitButton form={form} title={title} />
+      <LeaveGuard form={form} />
+    </>
+  );
+};

@@ -1,0 +1,38 @@
+import { Screen } from '../../../components';
+import { useResource } from '../../../store/useResource';
+import { MyEntries } from '../../entries/components/MyEntries';
+import { myEntries } from '../../entries/entriesSlice';
+import { CategoryList } from '../components/CategoryList';
+import { FlightCard } from '../components/FlightCard';
+import { RaceActions } from '../components/RaceActions';
+import { RaceAdmin } from '../components/RaceAdmin';
+import { RaceSummary } from '../components/RaceSummary';
+import { TimesCard } from '../components/TimesCard';
+import { isFlying } from '../raceStatus';
+import { useRace } from '../useRace';
+
+export const RaceScreen = ({ route }) => {
+  const { raceId } = route.params;
+  const resource = useRace(raceId);
+  const entries = useResource(myEntries, raceId);
+
+  return (
+    <Screen
+      title={resource.data?.name ?? 'Race'}
+      subtitle={resource.data?.clubName}
+      resource={resource}
+    >
+      {(race) => (
+        <>
+          <RaceSummary race={race} />
+          <RaceActions race={race} clocking={isFlying(race) && entries.data?.total > 0} />
+          <TimesCard race={race} />
+          <FlightCard race={race} entry={entries.data?.items[0]} />
+          <CategoryList race={race} />
+          <MyEntries race={race} entries={entries} />
+          {race.myRole === 'admin' && <RaceAdmin race={race} />}
+        </>
+      )}
+    </Screen>
+  );
+};
