@@ -5,12 +5,18 @@ const UNBUILT_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@dr.pogodin',
+  '@exodus',
   '@noble',
   '@rnmapbox',
   '@reduxjs',
+  'brotli',
+  'dfa',
+  'fontkit',
   'immer',
+  'linebreak',
   'pdfkit',
   'react-redux',
+  'unicode-[^/]*',
   'uuid',
 ];
 

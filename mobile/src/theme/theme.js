@@ -18,6 +18,15 @@ export const colors = {
   bronze: '#DB9A5B',
 };
 
+/** For certificates, which are printed. */
+export const paper = {
+  ground: '#FFFFFF',
+  ink: '#141414',
+  muted: '#555555',
+  gold: '#C9A227',
+  darkGold: '#806300',
+};
+
 export const fonts = {
   regular: 'Outfit-Regular',
   medium: 'Outfit-Medium',

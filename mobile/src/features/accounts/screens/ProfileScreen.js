@@ -32,6 +32,11 @@ export const ProfileScreen = ({ navigation }) => {
         title="Change password"
         onPress={() => navigation.navigate('Password')}
       />
+      <ListCard
+        icon="format-font"
+        title="Font licences"
+        onPress={() => navigation.navigate('FontLicences')}
+      />
       <SignOutButton />
     </Screen>
   );
