@@ -1,5 +1,6 @@
 import { accountRoutes } from '../features/accounts/screens/routes';
 import { birdRoutes } from '../features/birds/screens/routes';
+import { championRoutes } from '../features/champions/screens/routes';
 import { clubRoutes } from '../features/clubs/screens/routes';
 import { documentRoutes } from '../features/documents/screens/routes';
 import { entryRoutes } from '../features/entries/screens/routes';
@@ -26,4 +27,5 @@ export const ROUTES = [
   ...logRoutes,
   ...resultRoutes,
   ...documentRoutes,
+  ...championRoutes,
 ];

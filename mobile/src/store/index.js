@@ -1,6 +1,8 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { accountsSlice, sessionSlice } from '../features/accounts/accountsSlice';
 import { birdRecordsSlice, birdsSlice } from '../features/birds/birdsSlice';
+import { championsSlice } from '../features/champions/championsSlice';
+import { chatQueueSlice, chatSlice } from '../features/chat/chatSlice';
 import { clubLookupsSlice, clubsSlice } from '../features/clubs/clubsSlice';
 import { membersSlice } from '../features/clubs/membersSlice';
 import { logSlice } from '../features/log/logSlice';
@@ -23,6 +25,8 @@ const CACHED_SLICES = [
   standingsSlice,
   racesSlice,
   entriesSlice,
+  chatSlice,
+  championsSlice,
 ];
 
 const MEMORY_SLICES = [
@@ -32,6 +36,7 @@ const MEMORY_SLICES = [
   reviewSlice,
   logSlice,
   suggestionsSlice,
+  chatQueueSlice,
 ];
 
 export const createAppStore = () =>

@@ -1,10 +1,12 @@
 import { selectSession } from '../features/accounts/accountsSlice';
+import { chatWorker } from '../features/chat/chatWorker';
+import { decisionsWorker } from '../features/decisions/decisionsWorker';
 
 /**
  * What runs behind the screens for the phone's user, even with an expired token. Each is
  * `(store, userId) => ({ wake, stop })`. `wake` resolves when its work is done, and never rejects.
  */
-const WORKERS = [];
+const WORKERS = [chatWorker, decisionsWorker];
 
 /** Starts and stops the workers as the user changes, and wakes them at each sign-in. */
 export const runWorkers = (store) => {

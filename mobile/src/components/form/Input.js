@@ -13,6 +13,7 @@ export const Input = ({
   error,
   secret,
   trailing,
+  inputStyle,
   onBlur,
   ...props
 }) => {
@@ -33,7 +34,7 @@ export const Input = ({
             setFocused(false);
             onBlur?.();
           }}
-          style={styles.input}
+          style={[styles.input, inputStyle]}
           {...props}
         />
         {secret && (

@@ -9,10 +9,11 @@ export const clubsSlice = createResourceSlice('clubs', { myClubs: () => getPages
 export const clubLookupsSlice = createResourceSlice('clubLookups', {
   clubSearch: (search, paging) => getPages('/clubs', { ...paging, params: { search } }),
   otherClub: (clubId) => api.get(`/clubs/${clubId}`),
+  invitingClub: (token) => api.post('/invites/preview', { token }),
 });
 
 export const { myClubs } = clubsSlice.resources;
-export const { clubSearch, otherClub } = clubLookupsSlice.resources;
+export const { clubSearch, otherClub, invitingClub } = clubLookupsSlice.resources;
 
 /** Changes the cached list at once, so that no screen shows the old membership in between. */
 const replaceMyClub = (clubId, replacements) => (dispatch, getState) => {

@@ -1,11 +1,13 @@
 import { Button, Notice } from '../../../components';
 import { useCommand } from '../../../store/useCommand';
+import { useNotificationOffer } from '../../decisions/useNotificationOffer';
 import { askToJoin } from '../clubsSlice';
 import { isMemberOf, isWaitingFor } from '../membership';
 
 /** Draws nothing for a club that I am in, or have asked to join. */
 export const JoinButton = ({ club, ...button }) => {
   const { run, busy, error } = useCommand(askToJoin);
+  useNotificationOffer(isWaitingFor(club));
   if (isMemberOf(club) || isWaitingFor(club)) return null;
   return (
     <>

@@ -95,7 +95,7 @@ const MemberDialog = ({ member, who, isMe, onClose }) => {
   );
 };
 
-export const MemberCard = memo(({ clubId, member, isMe }) => {
+export const MemberCard = memo(function MemberCard({ clubId, member, isMe }) {
   const [managing, setManaging] = useState(false);
   const who = { clubId, userId: member.userId };
   if (member.status === 'pending') return <JoinRequest member={member} who={who} />;

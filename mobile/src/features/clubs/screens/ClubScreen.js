@@ -1,6 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { ScreenFrame, TabBar } from '../../../components';
-// import { RacesTab } from '../../races/screens/RacesTab';
+import { ChampionsTab } from '../../champions/screens/ChampionsTab';
+import { ChatTab } from '../../chat/screens/ChatTab';
+import { useNotificationOffer } from '../../decisions/useNotificationOffer';
+import { RacesTab } from '../../races/screens/RacesTab';
 import { LeaderboardTab } from '../../results/screens/LeaderboardTab';
 import { ClubDetails } from '../components/ClubDetails';
 import { describeClub, isAdminOf, isMemberOf } from '../membership';
@@ -10,8 +13,10 @@ import { MembersTab } from './MembersTab';
 const Tabs = createBottomTabNavigator();
 
 const TABS = [
-  // { name: 'Races', icon: 'flag-checkered', Tab: RacesTab },
+  { name: 'Races', icon: 'flag-checkered', Tab: RacesTab },
   { name: 'Leaderboard', icon: 'podium', Tab: LeaderboardTab },
+  { name: 'Champions', icon: 'trophy', Tab: ChampionsTab },
+  { name: 'Chat', icon: 'chat', Tab: ChatTab },
   { name: 'Members', icon: 'account-group', Tab: MembersTab, isFor: isAdminOf },
 ];
 
@@ -23,6 +28,7 @@ export const ClubScreen = ({ navigation, route }) => {
   const { clubId } = route.params;
   const resource = useClub(clubId);
   const club = resource.data;
+  useNotificationOffer(Boolean(club?.membership));
   if (!club || !isMemberOf(club)) return <ClubDetails resource={resource} />;
 
   const about = {

@@ -19,7 +19,7 @@ export const MembersTab = ({ club }) => {
           kind="secondary"
           icon="account-plus-outline"
           title="Invite a fancier"
-          onPress={() => navigation.navigate('InviteContacts', { clubId: club.id })}
+          onPress={() => navigation.navigate('InviteFancier', { clubId: club.id })}
         />
       }
       keyOf={({ userId }) => userId}

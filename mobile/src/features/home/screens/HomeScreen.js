@@ -4,14 +4,23 @@ import { me } from '../../accounts/accountsSlice';
 import { myBirds } from '../../birds/birdsSlice';
 import { LoftHealthCard } from '../../birds/components/LoftHealthCard';
 import { ClubCard } from '../../clubs/components/ClubCard';
+import { useResumeInvite } from '../../clubs/heldInvite';
 import { isMemberOf } from '../../clubs/membership';
 import { useMyClubs } from '../../clubs/useClub';
+import { useNotificationOffer } from '../../decisions/useNotificationOffer';
+import { isFlying } from '../../races/raceStatus';
 import { NextRace } from '../components/NextRace';
 
 export const HomeScreen = ({ navigation }) => {
   const clubs = useMyClubs();
   const user = useResource(me).data;
   const birdCount = useResource(myBirds).data?.total;
+  useResumeInvite();
+  // While birds are in the air, nothing may come between the fancier and the camera.
+  useNotificationOffer(
+    clubs.data?.total > 0 &&
+      !clubs.data.items.some(({ nextRace }) => nextRace && isFlying(nextRace)),
+  );
 
   const addBird = birdCount === 0 && (
     <Button
