@@ -7,7 +7,15 @@ import { at, enterBird, joinClub, LIBERATION, ok, signUp, startLine } from './ap
 export const drawing = (width, height) =>
   sharp({ create: { width, height, channels: 3, background: '#789' } });
 
-const JPEG = await drawing(64, 48).jpeg().toBuffer();
+// A drawing of 64 by 48, written out because the app's tests cannot await while they import.
+const JPEG = Buffer.from(
+  '/9j/2wBDAAYEBQYFBAYGBQYHBwYIChAKCgkJChQODwwQFxQYGBcUFhYaHSUfGhsjHBYWICwgIyYnKSopGR8tMC0o' +
+    'MCUoKSj/2wBDAQcHBwoIChMKChMoGhYaKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgoKCgo' +
+    'KCgoKCgoKCj/wAARCAAwAEADASIAAhEBAxEB/8QAFQABAQAAAAAAAAAAAAAAAAAAAAP/xAAUEAEAAAAAAAAAAAAA' +
+    'AAAAAAAA/8QAFQEBAQAAAAAAAAAAAAAAAAAAAAT/xAAUEQEAAAAAAAAAAAAAAAAAAAAA/9oADAMBAAIRAxEAPwC4' +
+    'C1IAAAAAAAAAAAAAAAAAAAAAA//Z',
+  'base64',
+);
 
 /** A JPEG that no other call gives. Decoders ignore the bytes that follow its end. */
 export const newPhoto = (size = JPEG.length + 16) =>

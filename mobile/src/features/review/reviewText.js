@@ -5,8 +5,8 @@ const roughly = (ms) => formatDuration(Math.round(ms / SECOND) * SECOND);
 
 export const witnessText = ({ ntpTime, receivedAt }) => {
   const delayMs = receivedAt - ntpTime;
-  if (Math.abs(delayMs) <= SECOND) return 'Reached the server within 1 s';
-  return `Reached the server ${roughly(delayMs)} ${delayMs > 0 ? 'later' : 'before this time'}`;
+  if (Math.abs(delayMs) <= SECOND) return 'Received within 1 s';
+  return `Received ${roughly(delayMs)} ${delayMs > 0 ? 'later' : 'before this time'}`;
 };
 
 export const attemptText = ({ ntpTime, status }) =>

@@ -7,7 +7,7 @@ import { ExportButtons } from '../../documents/components/ExportButtons';
 import { useCategoryResults } from '../useCategoryResults';
 import { Podium } from './Podium';
 import { ResultRow } from './ResultRow';
-import { ResultsSummary } from './ResultsSummary';
+import { Corrections, ResultsSummary } from './ResultsSummary';
 import { WorkingDialog } from './WorkingDialog';
 
 const NONE_YET = {
@@ -46,10 +46,11 @@ export const CategoryResults = ({ race, category, top, ...frame }) => {
           <>
             {top}
             {data && <ResultsSummary race={race} results={data} onReview={review} />}
-            <ExportButtons race={race} />
             {data?.total > 0 && (
               <Podium rows={data.items} colour={category.colour} onOpen={setOpenId} />
             )}
+            <Corrections race={race} />
+            <ExportButtons race={race} />
           </>
         }
         renderItem={(row) => (

@@ -9,36 +9,39 @@ import { formatClockTime } from '../../../utils/times';
 const formatExactTime = (time) =>
   time % SECOND === 0 ? formatClockTime(time) : moment(time).format('HH:mm:ss.SSS');
 
-const Term = ({ label, value }) => (
-  <View accessible style={styles.term}>
-    <Text variant="caption" tone="muted">
-      {label}
-    </Text>
-    <Text variant="label">{value}</Text>
-  </View>
-);
+const termsOf = ({ distanceM, startAt, ntpTime, pausedMs, flightMs }) => [
+  ['Distance', formatMetres(distanceM)],
+  ['Start', formatExactTime(startAt)],
+  ['Clocked', formatExactTime(ntpTime)],
+  ['Pause credited', pausedMs > 0 ? formatDuration(pausedMs) : 'None'],
+  ['Flight time', flightMs > 0 ? formatDuration(flightMs) : 'None'],
+];
 
 /** How a velocity was worked out. `children` stand beside the answer. */
-export const FlightWorking = ({
-  flight: { distanceM, startAt, ntpTime, pausedMs, flightMs, velocityMpm },
-  children,
-}) => (
+export const FlightWorking = ({ flight, columns = 3, children }) => (
   <Stack gap="sm" style={styles.working}>
     <Row wrap gap="none" style={styles.terms}>
-      <Term label="Distance" value={formatMetres(distanceM)} />
-      <Term label="Start" value={formatExactTime(startAt)} />
-      <Term label="Clocked" value={formatExactTime(ntpTime)} />
-      <Term label="Pause credited" value={pausedMs > 0 ? formatDuration(pausedMs) : 'None'} />
-      <Term label="Flight time" value={flightMs > 0 ? formatDuration(flightMs) : 'None'} />
+      {termsOf(flight).map(([label, value]) => (
+        <View
+          key={label}
+          accessible
+          style={[styles.term, { minWidth: `${Math.floor(100 / columns)}%` }]}
+        >
+          <Text variant="caption" tone="muted">
+            {label}
+          </Text>
+          <Text variant="label">{value}</Text>
+        </View>
+      ))}
     </Row>
     <Row wrap spread gap="xs" style={styles.answer}>
-      {velocityMpm === null ? (
+      {flight.velocityMpm === null ? (
         <Text variant="heading" tone="muted">
           No velocity
         </Text>
       ) : (
-        <Text variant="title">
-          {formatVelocity(velocityMpm)}
+        <Text variant="title" style={styles.velocity}>
+          {formatVelocity(flight.velocityMpm)}
           <Text variant="small" tone="muted">
             {' m/min'}
           </Text>
@@ -51,7 +54,8 @@ export const FlightWorking = ({
 
 const styles = StyleSheet.create({
   working: { padding: space.md, borderRadius: radius.sm, backgroundColor: colors.raised },
-  terms: { alignItems: 'flex-start', rowGap: space.xs },
-  term: { minWidth: '33%', paddingRight: space.sm },
+  terms: { alignItems: 'flex-start', rowGap: space.sm },
+  term: { maxWidth: '100%', paddingRight: space.xs },
+  velocity: { fontSize: 21 },
   answer: { paddingTop: space.sm, borderTopWidth: 1, borderTopColor: colors.border },
 });

@@ -3,6 +3,7 @@ import { Notice, Row, Stack, Text } from '../../../components';
 import { formatDayAndTime } from '../../../utils/times';
 import { countOf } from '../../../utils/words';
 import { RaceStatusPill } from '../../races/components/RaceStatusPill';
+import { Mark } from './Mark';
 
 const whyProvisional = ({ endedWhilePaused }, { undecided }) =>
   [
@@ -13,7 +14,6 @@ const whyProvisional = ({ endedWhilePaused }, { undecided }) =>
     .filter(Boolean)
     .join(' ');
 
-/** How far the result has got, and all that a reader should know before trusting it. */
 export const ResultsSummary = ({ race, results, onReview }) => (
   <Stack gap="sm">
     <Row wrap spread>
@@ -32,13 +32,15 @@ export const ResultsSummary = ({ race, results, onReview }) => (
         }
       />
     )}
-    {race.corrections.map(({ at, byName, reason }, index) => (
-      <Notice
-        key={index}
-        tone="info"
-        icon="clock-edit-outline"
-        message={`Times corrected by ${byName}, ${formatDayAndTime(at)}: ${reason}`}
-      />
-    ))}
   </Stack>
 );
+
+export const Corrections = ({ race }) =>
+  race.corrections.map(({ at, byName, reason }, index) => (
+    <Mark
+      key={index}
+      tone="info"
+      icon="clock-edit-outline"
+      label={`Times corrected by ${byName}, ${formatDayAndTime(at)}: ${reason}`}
+    />
+  ));

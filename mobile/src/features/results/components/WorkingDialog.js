@@ -16,7 +16,7 @@ export const WorkingDialog = ({ row, onClose }) => (
       <PlaceBadge position={row.position} />
       <Text variant="heading">{countOf(row.points, 'point')}</Text>
     </Row>
-    <FlightWorking flight={row.flight} />
+    <FlightWorking flight={row.flight} columns={2} />
     <Text variant="small" tone="muted">
       Velocity is the distance divided by the minutes of flight.
     </Text>

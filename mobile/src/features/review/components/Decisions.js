@@ -1,14 +1,17 @@
+import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Button, Notice, Row } from '../../../components';
+import { Button, IconButton, Notice, Row } from '../../../components';
 import { useCommand } from '../../../store/useCommand';
 import { approveArrival } from '../reviewSlice';
 import { obstacleTo } from '../reviewText';
 import { useSteady } from '../steadiness';
 
-/** A card's buttons. They wait until the card has stood still, so that no tap lands on it by chance. */
+/** The buttons wait until the card has stood still, so that no tap lands on one by chance. */
 export const Decisions = ({ card, spot, onOpen, onOutcome }) => {
+  const navigation = useNavigation();
   const steady = useSteady(spot);
   const { run, busy, error } = useCommand(approveArrival);
+  const { raceId, id: arrivalId, ring } = card;
   const open = !card.decision || card.needsConfirmation;
   const obstacle = open && obstacleTo(card);
   const disabled = !steady || busy;
@@ -21,8 +24,14 @@ export const Decisions = ({ card, spot, onOpen, onOutcome }) => {
   return (
     <>
       <Notice tone="warning" message={obstacle} />
-      <Notice message={error && !error.current && `Not approved. ${error.message}`} />
-      <Row>
+      <Notice message={error && !error.current && `Approval failed. ${error.message}`} />
+      <Row gap="sm" wrap>
+        <IconButton
+          icon="history"
+          tone="muted"
+          label={`Log of ${ring}`}
+          onPress={() => navigation.navigate('RaceLog', { raceId, arrivalId, ring })}
+        />
         {card.decision ? (
           <Button
             kind="secondary"

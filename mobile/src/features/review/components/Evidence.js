@@ -4,6 +4,7 @@ import { radius } from '../../../theme/theme';
 import { formatClockTime, formatDay } from '../../../utils/times';
 import { witnessText } from '../reviewText';
 import { PlaceFacts, PlaceMap } from './Place';
+import { Remarks } from './Remarks';
 import { Thumbnail } from './Thumbnail';
 
 const Bird = ({ card }) => (
@@ -40,6 +41,7 @@ export const Evidence = ({ card, wide, onOpen, children }) => {
   const photo = (
     <Thumbnail
       card={card}
+      resizeMode={wide ? 'contain' : 'cover'}
       style={wide ? styles.widePhoto : styles.photo}
       onPress={() => onOpen('photo', card)}
     />
@@ -58,6 +60,7 @@ export const Evidence = ({ card, wide, onOpen, children }) => {
           <Bird card={card} />
           {map}
           <PlaceFacts card={card} />
+          <Remarks card={card} />
         </Stack>
         <Stack grow>
           <Time card={card} variant="display" />
@@ -81,6 +84,7 @@ export const Evidence = ({ card, wide, onOpen, children }) => {
           <Time card={card} variant="strong" />
         </Stack>
       </Row>
+      <Remarks card={card} />
       {children}
     </>
   );

@@ -1,5 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
-import { Button, FlagList, Notice, Row, Stack, Text } from '../../../components';
+import { FlagList, Notice, Stack, Text } from '../../../components';
 import { formatDayAndTime } from '../../../utils/times';
 import { capitalise } from '../../../utils/words';
 import { Mark } from '../../results/components/Mark';
@@ -7,30 +6,20 @@ import { attemptText } from '../reviewText';
 
 const RETURNED = 'It has changed since it was approved. Look again, then confirm or reverse.';
 
-const Verdict = ({ card: { id, raceId, ring, status, decision, rejectReason } }) => {
-  const navigation = useNavigation();
+const Verdict = ({ card: { status, decision, rejectReason } }) => {
   const approved = status === 'approved';
   return (
-    <Row>
-      <Stack gap="xs" grow>
-        <Mark
-          icon={approved ? 'check-circle' : 'close-circle'}
-          tone={approved ? 'good' : 'bad'}
-          label={`${capitalise(status)} by ${decision.byName}`}
-        />
-        {Boolean(rejectReason) && <Text>{rejectReason}</Text>}
-        <Text variant="small" tone="muted">
-          {formatDayAndTime(decision.at)}
-        </Text>
-      </Stack>
-      <Button
-        kind="plain"
-        icon="history"
-        title="Log"
-        label={`Log of ${ring}`}
-        onPress={() => navigation.navigate('RaceLog', { raceId, arrivalId: id, ring })}
+    <Stack gap="xs">
+      <Mark
+        icon={approved ? 'check-circle' : 'close-circle'}
+        tone={approved ? 'good' : 'bad'}
+        label={`${capitalise(status)} by ${decision.byName}`}
       />
-    </Row>
+      {Boolean(rejectReason) && <Text>{rejectReason}</Text>}
+      <Text variant="small" tone="muted">
+        {formatDayAndTime(decision.at)}
+      </Text>
+    </Stack>
   );
 };
 

@@ -6,7 +6,6 @@ import { colors, space } from '../../../theme/theme';
 import { FlightWorking } from '../../results/components/FlightWorking';
 import { Decisions } from './Decisions';
 import { Evidence } from './Evidence';
-import { Remarks } from './Remarks';
 
 const placeText = ({ status, position, positionIfApproved }) => {
   if (position) return `Position ${formatCount(position)}`;
@@ -24,7 +23,6 @@ export const ReviewCard = memo(({ card, wide, spot, onOpen, onOutcome }) => (
     style={[!wide && styles.narrow, card.flags.length > 0 && styles.flagged]}
   >
     <Evidence card={card} wide={wide} onOpen={onOpen}>
-      <Remarks card={card} />
       <FlightWorking flight={card.flight}>
         <Text variant="label" tone="accent">
           {placeText(card)}

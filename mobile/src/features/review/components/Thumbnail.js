@@ -14,7 +14,7 @@ const Absent = ({ icon, message }) => (
   </>
 );
 
-export const Thumbnail = ({ card, style, onPress }) => {
+export const Thumbnail = ({ card, resizeMode, style, onPress }) => {
   const [failed, setFailed] = useState(false);
   const frame = [styles.frame, style];
 
@@ -38,6 +38,7 @@ export const Thumbnail = ({ card, style, onPress }) => {
       <RemoteImage
         {...thumbnailOf(card)}
         testID="thumbnail"
+        resizeMode={resizeMode}
         aria-hidden
         onError={() => setFailed(true)}
         style={StyleSheet.absoluteFill}
@@ -61,7 +62,7 @@ const styles = StyleSheet.create({
   lens: {
     position: 'absolute',
     right: space.xs,
-    bottom: space.xs,
+    top: space.xs,
     padding: space.xs,
     borderRadius: radius.round,
     backgroundColor: colors.scrim,

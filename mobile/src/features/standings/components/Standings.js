@@ -10,7 +10,7 @@ import { yearStandings } from '../standingsSlice';
 import { StandingRow } from './StandingRow';
 
 export const Standings = ({ clubId, toolbar }) => {
-  const thisYear = new Date(Date.now()).getFullYear();
+  const thisYear = new Date().getFullYear();
   const [year, setYear] = useState(thisYear);
   const { userId } = useSelector(selectSession);
   const standings = useResource(yearStandings, { clubId, year }, { pollMs: MINUTE });
