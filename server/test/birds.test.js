@@ -1,0 +1,140 @@
+import assert from 'node:assert/strict';
+import { test } from 'node:test';
+import { DAY } from '#rules';
+import { addBird, at, birdBody, enrol, ok, openRace, refused, signUp } from './support/api.js';
+import { northOf, raceDay } from './support/arrivals.js';
+import { sharedServer } from './support/sharedServer.js';
+
+const server = await sharedServer();
+
+test('a ring is trimmed, upper-cased and unique in its loft', async () => {
+  const [user, other] = [await signUp(server), await signUp(server)];
+  const bird = await addBird(user, { ring: ' tn-24-0117 ', sireRing: '' });
+  assert.deepEqual([bird.ring, bird.sireRing], ['TN-24-0117', null]);
+  assert.ok((await refused(user.post('/birds', bird), 409)).fields.ring);
+  await addBird(other, bird);
+
+  const second = await addBird(user);
+  assert.ok((await refused(user.put(`/birds/${second.id}`, bird), 409)).fields.ring);
+  assert.equal((await ok(user.put(`/birds/${bird.id}`, { ...bird, sex: 'cock' }))).sex, 'cock');
+  await ok(user.delete(`/birds/${bird.id}`));
+  await refused(user.get(`/birds/${bird.id}`), 404);
+  await addBird(user, bird);
+});
+
+test("the ring's rule is enforced, with each fault at its field", async () => {
+  const user = await signUp(server);
+  const faults = async (bird) =>
+    Object.keys((await refused(user.post('/birds', birdBody(bird)), 400)).fields);
+  for (const ring of ['AB', 'A'.repeat(21), 'GB 21 F10234']) {
+    assert.deepEqual(await faults({ ring }), ['ring']);
+  }
+  assert.deepEqual(await faults({ ring: 'ABC', sireRing: 'abc' }), ['sireRing']);
+  for (const ring of ['ABC', 'A'.repeat(20)]) await addBird(user, { ring });
+});
+
+test('search ignores case and separators, and has no wildcards', async () => {
+  const user = await signUp(server);
+  for (const ring of ['NHPA15-2041', 'GB-21-F10234']) await addBird(user, { ring });
+  const search = async (text) =>
+    (await ok(user.get(`/birds?search=${encodeURIComponent(text)}`))).items.map((it) => it.ring);
+  assert.deepEqual(await search('gb 21/f1'), ['GB-21-F10234']);
+  assert.deepEqual(await search('152041'), ['NHPA15-2041']);
+  assert.deepEqual(await search(''), ['GB-21-F10234', 'NHPA15-2041']);
+  assert.deepEqual([await search('%'), await search('G_')], [[], []]);
+});
+
+test('a bird cannot be deleted until its race has closed, and its result stays', async () => {
+  const day = await raceDay(server);
+  const entry = await day.enter();
+  const path = `/birds/${entry.birdId}`;
+  await day.place(entry, '08:20');
+  await ok(day.fancier.put(path, birdBody({ ring: 'RENAMED' })));
+  day.setTime('18:00');
+  assert.match((await refused(day.fancier.delete(path), 409)).message, /entered in Sample Race/);
+  day.setTime('18:00:00.001');
+  await ok(day.fancier.delete(path));
+  await ok(day.admin.delete(`/clubs/${day.club.id}/members/${day.fancier.id}`));
+  const [row] = (await day.results()).items;
+  assert.deepEqual([row.ring, row.velocityMpm], [entry.ring, 1250]);
+});
+
+test("a bird's history gives each race, newest first, with its position and velocity", async () => {
+  const day = await raceDay(server);
+  const [entry, faster] = [await day.enter(), await day.enter()];
+  const later = await openRace(day.admin, day.club, { name: 'Later', startAt: at('12:00') });
+  await ok(enrol(day.fancier, later, [{ id: entry.birdId }]));
+  await day.place(faster, '08:10');
+  await day.place(entry, '08:20');
+  const { items } = await ok(day.fancier.get(`/birds/${entry.birdId}/history`));
+  assert.deepEqual(
+    items.map((it) => [it.raceName, it.distanceM, it.position, it.velocityMpm]),
+    [
+      ['Later', 100_000, null, null],
+      ['Sample Race', 100_000, 2, 1250],
+    ],
+  );
+});
+
+test('four birds, two with both parents, one raced and 8 of 10 approved score 52', async () => {
+  const categories = Array.from({ length: 13 }, (_, index) => ({ name: `Pool ${index}` }));
+  const day = await raceDay(server, { categories });
+  const health = () => ok(day.fancier.get('/me/loft-health'));
+  assert.equal((await health()).score, 0);
+
+  const parents = { sireRing: 'SIRE', damRing: 'DAM' };
+  for (const bird of [parents, parents, { sireRing: 'SIRE' }]) await addBird(day.fancier, bird);
+  const racer = await addBird(day.fancier);
+  const entries = [];
+  for (const category of day.race.categories) {
+    entries.push(...(await ok(enrol(day.fancier, day.race, [racer], category))).items);
+  }
+  assert.equal((await health()).terms.racing.count, 0);
+
+  // The first two fall outside the last ten, and the last is not decided.
+  for (const [index, entry] of entries.entries()) {
+    const arrival = await day.arrive(entry, `08:${20 + index}`);
+    if (index < 12) await ok(index < 4 ? day.reject(arrival) : day.approve(arrival));
+  }
+  const { score, terms } = await health();
+  assert.deepEqual([score, ...Object.values(terms).map(({ points }) => points)], [52, 20, 24, 7.5]);
+
+  for (const [late, raced] of [
+    [0, 1],
+    [1, 0],
+  ]) {
+    server.set({ fixedTime: at('07:00') + 90 * DAY + late });
+    assert.equal((await health()).terms.racing.count, raced);
+  }
+});
+
+test('suggestions put similar distances first, then other results, then the rest', async () => {
+  const day = await raceDay(server);
+  const { admin, fancier, club } = day;
+  const raceOver = (metres) =>
+    openRace(admin, club, { liberation: northOf(fancier.loft, -metres) });
+  const [sprint, next] = [await raceOver(50_000), await raceOver(80_000)];
+  const unraced = await addBird(fancier);
+  const [slow, fast, sprinter] = [await day.enter(), await day.enter(), await addBird(fancier)];
+  const {
+    items: [sprintEntry],
+  } = await ok(enrol(fancier, sprint, [sprinter]));
+  const { id } = await day.arrive(sprintEntry, '07:25');
+  const {
+    items: [{ version }],
+  } = await ok(admin.get(`/races/${sprint.id}/review`));
+  await ok(admin.post(`/arrivals/${id}/approval`, { version }));
+  await day.place(fast, '08:20');
+  await day.place(slow, '08:40');
+
+  const { items } = await ok(fancier.get(`/races/${next.id}/suggestions`));
+  assert.deepEqual(
+    items.map((it) => [it.id, it.basis, it.resultCount, it.meanVelocityMpm]),
+    [
+      [fast.birdId, 'similar', 1, 1250],
+      [slow.birdId, 'similar', 1, 1000],
+      [sprinter.id, 'other', 1, 2000],
+      [unraced.id, 'none', 0, null],
+    ],
+  );
+});
