@@ -1,6 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useSelector } from 'react-redux';
 import { TabBar } from '../components';
 import { ProfileScreen } from '../features/accounts/screens/ProfileScreen';
+import { selectUnsentCount } from '../features/arrivals/outboxSlice';
+import { ArrivalsScreen } from '../features/arrivals/screens/ArrivalsScreen';
 import { LoftScreen } from '../features/birds/screens/LoftScreen';
 import { HomeScreen } from '../features/home/screens/HomeScreen';
 
@@ -8,10 +11,25 @@ const Tabs = createBottomTabNavigator();
 
 export const MAIN_TAB_PATHS = { Home: '', Loft: 'loft', Arrivals: 'arrivals', Profile: 'profile' };
 
-export const MainTabs = () => (
-  <Tabs.Navigator tabBar={(props) => <TabBar {...props} />} screenOptions={{ headerShown: false }}>
-    <Tabs.Screen name="Home" component={HomeScreen} options={{ icon: 'home' }} />
-    <Tabs.Screen name="Loft" component={LoftScreen} options={{ title: 'My Loft', icon: 'bird' }} />
-    <Tabs.Screen name="Profile" component={ProfileScreen} options={{ icon: 'account' }} />
-  </Tabs.Navigator>
-);
+export const MainTabs = () => {
+  const unsent = useSelector(selectUnsentCount);
+  return (
+    <Tabs.Navigator
+      tabBar={(props) => <TabBar {...props} />}
+      screenOptions={{ headerShown: false }}
+    >
+      <Tabs.Screen name="Home" component={HomeScreen} options={{ icon: 'home' }} />
+      <Tabs.Screen
+        name="Loft"
+        component={LoftScreen}
+        options={{ title: 'My Loft', icon: 'bird' }}
+      />
+      <Tabs.Screen
+        name="Arrivals"
+        component={ArrivalsScreen}
+        options={{ icon: 'timer-check-outline', tabBarBadge: unsent }}
+      />
+      <Tabs.Screen name="Profile" component={ProfileScreen} options={{ icon: 'account' }} />
+    </Tabs.Navigator>
+  );
+};

@@ -1,4 +1,5 @@
 import { accountRoutes } from '../features/accounts/screens/routes';
+import { arrivalRoutes } from '../features/arrivals/screens/routes';
 import { birdRoutes } from '../features/birds/screens/routes';
 import { championRoutes } from '../features/champions/screens/routes';
 import { clubRoutes } from '../features/clubs/screens/routes';
@@ -18,6 +19,7 @@ import { MAIN_TAB_PATHS, MainTabs } from './MainTabs';
 export const ROUTES = [
   { name: 'Main', path: '', component: MainTabs, screens: MAIN_TAB_PATHS },
   ...accountRoutes,
+  ...arrivalRoutes,
   ...birdRoutes,
   ...clubRoutes,
   ...raceRoutes,

@@ -1,5 +1,11 @@
 import { configureStore } from '@reduxjs/toolkit';
 import { accountsSlice, sessionSlice } from '../features/accounts/accountsSlice';
+import {
+  arrivalsSlice,
+  enteredRacesSlice,
+  receiptsSlice,
+} from '../features/arrivals/arrivalsSlice';
+import { outboxSlice } from '../features/arrivals/outboxSlice';
 import { birdRecordsSlice, birdsSlice } from '../features/birds/birdsSlice';
 import { championsSlice } from '../features/champions/championsSlice';
 import { chatQueueSlice, chatSlice } from '../features/chat/chatSlice';
@@ -12,11 +18,15 @@ import { standingsSlice } from '../features/standings/standingsSlice';
 import { entriesSlice } from '../features/entries/entriesSlice';
 import { racesSlice } from '../features/races/racesSlice';
 import { suggestionsSlice } from '../features/suggestions/suggestionsSlice';
+import { timeSlice } from '../features/time/timeSlice';
 import { cached } from './cached';
 import { requestsSlice } from './requestsSlice';
 
 const CACHED_SLICES = [
   accountsSlice,
+  enteredRacesSlice,
+  arrivalsSlice,
+  receiptsSlice,
   birdsSlice,
   birdRecordsSlice,
   clubsSlice,
@@ -32,6 +42,8 @@ const CACHED_SLICES = [
 const MEMORY_SLICES = [
   requestsSlice,
   sessionSlice,
+  outboxSlice,
+  timeSlice,
   clubLookupsSlice,
   reviewSlice,
   logSlice,

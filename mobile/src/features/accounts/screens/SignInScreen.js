@@ -14,6 +14,7 @@ import {
   useSchemaForm,
 } from '../../../components';
 import { colors, radius, space } from '../../../theme/theme';
+import { ClockArrivalCards } from '../../arrivals/components/ClockArrivalCards';
 import { me, selectSession, signIn, signUp } from '../accountsSlice';
 
 const MODES = {
@@ -65,6 +66,7 @@ export const SignInScreen = () => {
         </Text>
       </Stack>
       {expired && <Notice tone="info" message="Sign in again. Arrivals on this phone are kept." />}
+      {expired && <ClockArrivalCards />}
       <SegmentTabs tabs={TABS} value={modeName} onChange={setModeName} />
       <TextField
         form={form}

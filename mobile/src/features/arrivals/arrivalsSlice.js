@@ -1,0 +1,57 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { getPages } from '../../api/pages';
+import { userKnown } from '../../store/actions';
+import { createResourceSlice } from '../../store/createResourceSlice';
+
+const RECEIPTS_KEPT = 500;
+
+const birdsOf = ({ entries, categories }) => {
+  const birds = new Map();
+  for (const { id, birdId, ring, colour, loft, categoryId } of entries) {
+    if (!birds.has(birdId)) birds.set(birdId, { id: birdId, ring, colour, loft, entries: [] });
+    const categoryName = categories.find((category) => category.id === categoryId).name;
+    birds.get(birdId).entries.push({ id, categoryName });
+  }
+  return [...birds.values()];
+};
+
+const forClocking = (race) => {
+  const { id, name, clubName, status, startAt, endAt } = race;
+  return { id, name, clubName, status, startAt, endAt, birds: birdsOf(race) };
+};
+
+// All that the camera needs offline. It has a slice of its own, so nothing pushes it out of the cache.
+export const enteredRacesSlice = createResourceSlice('enteredRaces', {
+  enteredRaces: async () => {
+    const { items, total } = await getPages('/me/races');
+    return { items: items.map(forClocking), total };
+  },
+});
+
+export const arrivalsSlice = createResourceSlice('arrivals', {
+  myArrivals: (_, paging) => getPages('/me/arrivals', paging),
+  myRaceArrivals: (raceId) => getPages('/me/arrivals', { params: { raceId } }),
+});
+
+export const { enteredRaces } = enteredRacesSlice.resources;
+export const { myArrivals, myRaceArrivals } = arrivalsSlice.resources;
+
+/** The server's acknowledgements, so that a sent bird shows as sent before any list has reloaded. */
+export const receiptsSlice = createSlice({
+  name: 'receipts',
+  initialState: { ownerId: null, items: [] },
+  reducers: {
+    receiptCame: (state, { payload: arrival }) => {
+      const others = state.items.filter(({ id }) => id !== arrival.id);
+      state.items = [arrival, ...others].slice(0, RECEIPTS_KEPT);
+    },
+  },
+  extraReducers: (builder) =>
+    builder.addCase(userKnown, (state, { payload: ownerId }) =>
+      state.ownerId === ownerId ? state : { ownerId, items: [] },
+    ),
+});
+
+export const { receiptCame } = receiptsSlice.actions;
+
+export const selectReceipts = (state) => state.receipts.items;

@@ -1,0 +1,78 @@
+import { api } from '../../api';
+import { uploadPhoto } from '../../api/upload';
+import { readClock } from '../../services/clock';
+import { device } from '../../services/device';
+import * as files from '../../services/files';
+import * as keychain from '../../services/keychain';
+import { watchFixes } from '../../services/location';
+import { storage } from '../../services/storage';
+import { createRequest } from '../../store/createCommand';
+import { later } from '../../utils/later';
+import { heldSession } from '../accounts/session';
+import { clockSynced } from '../time/timeSlice';
+import { enteredRaces, receiptCame } from './arrivalsSlice';
+import { startClocking } from './engine';
+import { outboxChanged, outboxClosed } from './outboxSlice';
+
+const PHONE = { storage, keychain, files, device, readClock, watchFixes, later };
+
+let engine = null;
+
+/** Runs the engine on this phone's services, and mirrors its state into the store. */
+export const clockingWorker = (store, userId) => {
+  const tell = (action) => (payload) => engine === started && store.dispatch(action(payload));
+  const started = startClocking({
+    ...PHONE,
+    userId,
+    api,
+    uploadPhoto,
+    random: Math.random,
+    sessionToken: () => heldSession()?.token,
+    onSync: tell(clockSynced),
+    onReceipt: tell(receiptCame),
+    onChange: tell(outboxChanged),
+  });
+  engine = started;
+
+  const stop = () => {
+    started.stop();
+    engine = null;
+    store.dispatch(outboxClosed());
+  };
+  return { wake: started.wake, stop };
+};
+
+/** Keeps the entered races fresh after every write, such as enrolling, whatever is on screen. */
+export const enteredRacesWorker = (store) => {
+  const generationNow = () => store.getState().requests.generation;
+  let generation = generationNow();
+  let loading = null;
+
+  const load = () => {
+    generation = generationNow();
+    const started = store.dispatch(enteredRaces.load()).then(() => {
+      if (loading === started) loading = null;
+    });
+    loading = started;
+    return started;
+  };
+
+  return {
+    wake: () => loading ?? load(),
+    stop: store.subscribe(() => generation !== generationNow() && load()),
+  };
+};
+
+export const syncClock = () => engine?.syncClock();
+
+export const warmUpSigner = () => engine?.warmUp();
+
+export const sendNow = () => engine?.wake();
+
+export const shoot = createRequest('arrivals/shoot', (press) => engine.shoot(press));
+
+export const submitCapture = createRequest('arrivals/submit', (id) => engine.submit(id));
+
+export const discardCapture = createRequest('arrivals/discard', (id) => engine.discard(id));
+
+export const retryCapture = createRequest('arrivals/retry', (id) => engine.retry(id));

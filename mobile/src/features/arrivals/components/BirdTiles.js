@@ -1,0 +1,100 @@
+import { memo } from 'react';
+import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Icon, Row, Text, Touchable } from '../../../components';
+import { colors, radius, size, space } from '../../../theme/theme';
+import { formatClockTime } from '../../../utils/times';
+import { ringDigits } from '../ringDigits';
+
+const NARROWEST_TILE = 104;
+const TILE_HEIGHT = 76;
+const SHARE_OF_SCREEN = 0.3;
+// A figure is about this share of its font size wide.
+const FIGURE_WIDTH = 0.64;
+
+const Tile = memo(({ id, ring, clockedAt, picked, width, onPick }) => {
+  const digits = ringDigits(ring);
+  const fontSize = Math.max(14, Math.min(34, (width - space.md) / digits.length / FIGURE_WIDTH));
+  const time = clockedAt !== null && formatClockTime(clockedAt);
+  const toneOr = (tone) => (picked ? 'onAccent' : tone);
+  return (
+    <Touchable
+      role="radio"
+      aria-checked={picked}
+      label={time ? `${ring}, clocked ${time}` : ring}
+      onPress={() => onPick(id)}
+      style={[styles.tile, { width }, time && styles.clocked, picked && styles.picked]}
+    >
+      <Text
+        variant="display"
+        tone={toneOr(time ? 'muted' : 'text')}
+        centered
+        allowFontScaling={false}
+        style={{ fontSize }}
+      >
+        {digits}
+      </Text>
+      <Row gap="xs">
+        {Boolean(time) && <Icon name="check-bold" size={16} tone={toneOr('good')} />}
+        <Text variant="label" tone={toneOr(time ? 'good' : 'muted')} centered style={styles.ring}>
+          {time || ring}
+        </Text>
+      </Row>
+    </Touchable>
+  );
+});
+
+export const BirdTiles = ({ birds, pickedId, onPick }) => {
+  const window = useWindowDimensions();
+  const room = Math.min(window.width, size.column) - 2 * space.md + space.sm;
+  const mostColumns = Math.floor(room / (NARROWEST_TILE * window.fontScale + space.sm));
+  const columns = Math.max(2, Math.min(mostColumns, birds.length));
+  const width = Math.floor(room / columns) - space.sm;
+  // Part of a row is left showing, which tells that the list scrolls.
+  const rowHeight = TILE_HEIGHT + space.sm;
+  const maxHeight = (Math.floor((window.height * SHARE_OF_SCREEN) / rowHeight) + 0.3) * rowHeight;
+
+  return (
+    <View role="radiogroup" aria-label="Your birds" style={[styles.group, { maxHeight }]}>
+      <FlatList
+        key={columns}
+        data={birds}
+        extraData={pickedId}
+        numColumns={columns}
+        initialNumToRender={4}
+        maxToRenderPerBatch={3}
+        windowSize={5}
+        keyboardShouldPersistTaps="handled"
+        columnWrapperStyle={styles.row}
+        contentContainerStyle={styles.rows}
+        renderItem={({ item: { id, ring, clockedAt } }) => (
+          <Tile {...{ id, ring, clockedAt, width, onPick }} picked={id === pickedId} />
+        )}
+        ListEmptyComponent={
+          <Text tone="muted" centered style={styles.none}>
+            No ring matches. Try fewer characters.
+          </Text>
+        }
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  group: { flexShrink: 1 },
+  rows: { gap: space.sm },
+  row: { gap: space.sm, justifyContent: 'center' },
+  tile: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: TILE_HEIGHT,
+    padding: space.xs,
+    borderRadius: radius.card,
+    borderWidth: 1,
+    borderColor: colors.outline,
+    backgroundColor: colors.raised,
+  },
+  clocked: { borderColor: colors.border, backgroundColor: colors.ground },
+  picked: { borderColor: colors.accent, backgroundColor: colors.accent },
+  ring: { flexShrink: 1 },
+  none: { minHeight: TILE_HEIGHT, paddingTop: space.xl },
+});

@@ -1,0 +1,69 @@
+import { HOUR } from '@pigeon-race/rules';
+import moment from 'moment';
+import { StyleSheet } from 'react-native';
+import { Icon, IconButton, Row, Stack, Text } from '../../../components';
+import { colors, radius, size, space } from '../../../theme/theme';
+import { formatClockTime } from '../../../utils/times';
+import { clockCheck, placeCheck } from '../checks';
+import { useLiveStamp } from '../usePhoneState';
+
+const sinceLiberation = (ms) =>
+  ms < 0
+    ? 'Not liberated yet'
+    : `${Math.floor(ms / HOUR)}:${moment.utc(ms).format('mm:ss')} since liberation`;
+
+const Chip = ({ check: { tone, icon, title } }) => (
+  <Row gap="xs" style={[styles.chip, tone === 'warning' && styles.warning]}>
+    <Icon name={icon} size={18} tone={tone === 'warning' ? 'onAccent' : tone} />
+    <Text variant="label" tone={tone === 'warning' ? 'onAccent' : 'text'} style={styles.words}>
+      {title}
+    </Text>
+  </Row>
+);
+
+/** The running clock, and what the shutter would record now. It ticks apart from the tiles. */
+export const CaptureHeader = ({ race, loft, insetTop, onClose }) => {
+  const { stamp, fix } = useLiveStamp();
+  return (
+    <Stack gap="sm">
+      <Stack gap="none" style={[styles.bar, { paddingTop: insetTop + space.xs }]}>
+        <Row gap="none">
+          <IconButton icon="close" label="Close camera" onPress={onClose} />
+          <Stack gap="none" grow>
+            <Text variant="label" role="heading" centered numberOfLines={1}>
+              {race.name}
+            </Text>
+            <Text variant="display" centered maxFontSizeMultiplier={1.3} style={styles.clock}>
+              {formatClockTime(stamp.ntpTime)}
+            </Text>
+            <Text variant="small" centered style={styles.figures}>
+              {sinceLiberation(stamp.ntpTime - race.startAt)}
+            </Text>
+          </Stack>
+          <Stack style={styles.balance} />
+        </Row>
+      </Stack>
+      <Row wrap gap="xs" style={styles.chips}>
+        <Chip check={placeCheck(fix, loft)} />
+        <Chip check={clockCheck(stamp)} />
+      </Row>
+    </Stack>
+  );
+};
+
+const styles = StyleSheet.create({
+  bar: { paddingHorizontal: space.xs, paddingBottom: space.sm, backgroundColor: colors.scrim },
+  balance: { width: size.target },
+  clock: { color: colors.accent, lineHeight: 42, fontVariant: ['tabular-nums'] },
+  figures: { fontVariant: ['tabular-nums'] },
+  chips: { justifyContent: 'center', paddingHorizontal: space.sm },
+  chip: {
+    maxWidth: '100%',
+    paddingHorizontal: space.sm + 2,
+    paddingVertical: space.xs + 2,
+    borderRadius: radius.round,
+    backgroundColor: colors.scrim,
+  },
+  warning: { backgroundColor: colors.warning },
+  words: { flexShrink: 1 },
+});

@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import { useSelector } from 'react-redux';
+import { ListCard, Notice, Text } from '../../../components';
+import { countOf } from '../../../utils/words';
+import { sendNow } from '../clocking';
+import { isParked, isPreview, recordsToSend } from '../engine/capture';
+import { selectOutbox } from '../outboxSlice';
+import { PhotoProgress } from './PhotoProgress';
+
+const WAITING_FOR = {
+  offline: 'No signal. They are safe on this phone, and send by themselves.',
+  timeout: 'The signal is weak. Sending carries on by itself.',
+  signedOut: 'Sign in again to send them.',
+};
+
+const describe = ({ captures, upload, sendProblem }) => {
+  if (upload) return 'The server has the times. Sending photos.';
+  if (sendProblem) return WAITING_FOR[sendProblem.kind] ?? 'The server is busy. Trying again.';
+  if (captures.some(isParked)) return 'Parked: see why, and retry.';
+  if (captures.some(isPreview)) return 'A photo is waiting for you to submit it.';
+  return captures.flatMap(recordsToSend).length > 0 ? 'Sending.' : 'Waiting to be signed.';
+};
+
+/** What is still to send. On the Arrivals tab, `onTab` makes it send instead of leading there. */
+export const OutboxSummary = ({ onTab }) => {
+  const navigation = useNavigation();
+  const outbox = useSelector(selectOutbox);
+  const { captures, readProblem } = outbox;
+
+  if (readProblem) {
+    const message = 'The arrivals stored on this phone could not be read. None has been deleted.';
+    return <Notice message={message} action={{ title: 'Retry', onPress: sendNow }} />;
+  }
+  return (
+    captures.length > 0 && (
+      <ListCard
+        icon="cloud-upload-outline"
+        title={`${countOf(captures.length, 'arrival')} to send`}
+        subtitle={describe(outbox)}
+        onPress={onTab ? sendNow : () => navigation.navigate('Main', { screen: 'Arrivals' })}
+        trailing={
+          onTab && (
+            <Text variant="strong" tone="accent">
+              Send now
+            </Text>
+          )
+        }
+      >
+        {!onTab && <PhotoProgress />}
+      </ListCard>
+    )
+  );
+};

@@ -1,0 +1,34 @@
+import { canClock } from '@pigeon-race/rules';
+import { useNavigation } from '@react-navigation/native';
+import { Button, SectionTitle } from '../../../components';
+import { useNow } from '../../time/useNow';
+import { useRaceClocking } from '../useArrivals';
+import { ArrivalCard } from './ArrivalCard';
+import { ClockArrivalButton } from './ClockArrivalCards';
+import { Readiness } from './Readiness';
+
+const ARRIVALS_SHOWN = 5;
+
+const ClockArrivalWhenStarted = ({ race }) =>
+  canClock(race, useNow()) && <ClockArrivalButton raceId={race.id} />;
+
+/** A fancier's own part of the race screen. It draws nothing for one who entered no bird. */
+export const RaceClocking = ({ race: { id, status } }) => {
+  const navigation = useNavigation();
+  const { race, rows } = useRaceClocking(id, { poll: status !== 'open' });
+  const showAll = () => navigation.popTo('Main', { screen: 'Arrivals' });
+
+  return (
+    <>
+      {race && <ClockArrivalWhenStarted race={race} />}
+      {race && <Readiness loft={race.birds[0].loft} />}
+      {rows.length > 0 && <SectionTitle title="My arrivals" />}
+      {rows.slice(0, ARRIVALS_SHOWN).map((row) => (
+        <ArrivalCard key={row.id} row={row} inRace />
+      ))}
+      {rows.length > ARRIVALS_SHOWN && (
+        <Button kind="secondary" title="See all my arrivals" onPress={showAll} />
+      )}
+    </>
+  );
+};

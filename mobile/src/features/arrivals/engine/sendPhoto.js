@@ -1,0 +1,30 @@
+import { photoNameOf, withRecords } from './capture.js';
+import { acknowledged } from './sendRecord.js';
+
+const LOST = 'Its photo is no longer on this phone. Its time has reached the server.';
+
+/** The server attaches the photo to every record that names it, so it is sent once. */
+export const sendPhoto = async (context, capture, options) => {
+  const { userId, disk, files, uploadPhoto, onReceipt } = context;
+  const name = photoNameOf(capture);
+  const { arrivalId } = capture.records.find(({ sent }) => sent);
+  const mark = (changes) => disk.note(capture.id, (held) => ({ ...held, ...changes }));
+
+  // To the network layer, a missing file looks like a lost signal.
+  if (!(await files.hasPhoto(name))) return mark({ photoRefusal: LOST });
+
+  try {
+    const [path, uri] = [`/arrivals/${arrivalId}/photo`, await files.photoUri(name)];
+    const reply = await uploadPhoto('put', path, uri, { ...options, asUser: userId });
+    onReceipt(acknowledged(reply, { id: arrivalId, photoKey: capture.photoSha256 }));
+    return await mark({ photoSent: true });
+  } catch (error) {
+    if (error.kind !== 'refused') throw error;
+    if (error.status !== 404) {
+      return mark({ photoRefusal: `The server refused its photo: ${error.message}` });
+    }
+    // A server restored from a backup has forgotten the record, which this phone still holds.
+    await disk.note(capture.id, (held) => withRecords(held, () => ({ sent: false })));
+    throw error;
+  }
+};

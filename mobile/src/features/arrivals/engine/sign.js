@@ -1,0 +1,79 @@
+import { encodeRecord, SECOND } from '@pigeon-race/rules';
+import { rerunning } from '../../../utils/turns.js';
+import { needsSigning, withRecords } from './capture.js';
+import { fixAtShutter, fixMayStillCome } from './stamp.js';
+
+const LOOK_AGAIN_MS = SECOND;
+const AFTER_FAILURE_MS = 15 * SECOND;
+
+const signed = (capture, { key, sign }) =>
+  withRecords({ ...capture, key }, ({ arrivalId, entryId, seq }) => {
+    const record = encodeRecord({ ...capture, arrivalId, entryId, seq, keyId: key.id });
+    return { record, signature: sign(record) };
+  });
+
+/**
+ * Gives `signAll`, which signs each capture as soon as it has a fix or the wait for one has ended,
+ * and goes on by itself until none is left. It never rejects.
+ */
+export const createSigning = (context, { onSigned, onProblem }) => {
+  const { disk, deviceKey, readClock, watchFixes, later, signal } = context;
+  const fixes = new Map();
+  let stopWatching = null;
+  let cancelTimer = null;
+
+  const awaitingFix = () => disk.list().filter((capture) => capture.awaitingFix);
+
+  const offerFix = (fix) => {
+    for (const { id, reading } of awaitingFix()) {
+      const close = !fixes.has(id) && fixAtShutter(fix, reading);
+      if (!close) continue;
+      fixes.set(id, close);
+      signAll();
+    }
+  };
+
+  const followGps = () => {
+    const wanted = !signal.aborted && awaitingFix().length > 0;
+    if (wanted) stopWatching ??= watchFixes(offerFix);
+    else {
+      stopWatching?.();
+      stopWatching = null;
+    }
+  };
+
+  const signIfReady = async ({ id, reading, awaitingFix: waiting }) => {
+    if (waiting) {
+      if (!fixes.has(id) && fixMayStillCome(reading, readClock())) return;
+      // Stored before the key is asked for, so that a keychain fault cannot cost the fix.
+      const fix = fixes.get(id) ?? null;
+      await disk.update(id, (capture) => ({ ...capture, fix, awaitingFix: false }));
+      fixes.delete(id);
+    }
+    const signer = await deviceKey.open();
+    await disk.update(id, (capture) => signed(capture, signer));
+    onSigned();
+  };
+
+  const signAll = rerunning(async () => {
+    cancelTimer?.();
+    followGps();
+    let problem = null;
+    for (const capture of disk.list().filter(needsSigning)) {
+      await signIfReady(capture).catch((error) => {
+        problem = error;
+      });
+    }
+    followGps();
+    onProblem(problem);
+    if (!signal.aborted && disk.list().some(needsSigning)) {
+      cancelTimer = later(problem ? AFTER_FAILURE_MS : LOOK_AGAIN_MS, signAll);
+    }
+  });
+
+  signal.addEventListener('abort', () => {
+    cancelTimer?.();
+    followGps();
+  });
+  return signAll;
+};

@@ -1,0 +1,19 @@
+import { SECOND, stampTime } from '@pigeon-race/rules';
+import { useEffect, useReducer } from 'react';
+import { useSelector } from 'react-redux';
+import { readClock } from '../../services/clock';
+import { onForeground } from '../../services/lifecycle';
+import { later } from '../../utils/later';
+import { selectSync } from './timeSlice';
+
+/** The stamp that a bird clocked now would get, drawn again on each whole `tickMs`. */
+export const useStamp = (tickMs = SECOND) => {
+  const [, tick] = useReducer((count) => count + 1, 0);
+  const stamp = stampTime(useSelector(selectSync), readClock());
+  useEffect(() => later(tickMs - (stamp.ntpTime % tickMs), tick));
+  useEffect(() => onForeground(tick), []);
+  return stamp;
+};
+
+/** The synced time. */
+export const useNow = (tickMs) => useStamp(tickMs).ntpTime;
