@@ -17,6 +17,10 @@ import {
 const WEB_ONLY =
   /\.web\.js$|mobile\/web\/|node_modules\/(react-native-web|react-dom|idb-keyval|html2canvas-pro)\//;
 
+// Node and browsers have these, so no other test would notice that a phone may not.
+const TOO_NEW =
+  /\.(toSorted|toSpliced|toReversed)\(|(Object|Map)\.groupBy|structuredClone|AbortSignal\.|\.(keys|values|entries)\(\)\.(map|filter|find|some|every|toArray)\(/;
+
 const linked = await linkedPackages();
 
 const packageRootOf = (source) => source.match(/^.*node_modules\/(@[^/]+\/)?[^/]+/)?.[0];
@@ -45,6 +49,17 @@ for (const platform of PLATFORMS) {
     test('holds no web-only code', () => {
       assert.deepEqual(
         sources.filter((source) => WEB_ONLY.test(source)),
+        [],
+      );
+    });
+
+    test('calls no built-in that is too new to count on in Hermes', () => {
+      const own = sources.filter(
+        (source) => !packageRootOf(source) && /(mobile|rules)\//.test(source),
+      );
+      assert.ok(own.length > 0);
+      assert.deepEqual(
+        own.filter((source) => TOO_NEW.test(readFileSync(source, 'utf8'))),
         [],
       );
     });

@@ -39,14 +39,16 @@ export const reactNative = (args, settings) =>
   run(process.execPath, [join(packageDir('react-native'), 'cli.js'), ...args], settings);
 
 /** A release bundle, made as Gradle and Xcode make it. Its source map lies beside it. */
-export const bundle = async (platform, { extraArgs = [], settings } = {}) => {
+export const bundle = async (
+  platform,
+  { entry = 'index.js', config = 'metro.config.js', settings } = {},
+) => {
   const output = join(scratch, `${platform}.js`);
   await reactNative(
     [
       ...['bundle', '--platform', platform, '--dev', 'false', '--minify', 'false'],
-      ...['--entry-file', 'index.js', '--bundle-output', output],
+      ...['--entry-file', entry, '--config', config, '--bundle-output', output],
       ...['--sourcemap-output', `${output}.map`, '--assets-dest', join(scratch, platform)],
-      ...extraArgs,
     ],
     settings,
   );

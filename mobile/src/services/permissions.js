@@ -6,6 +6,7 @@ import {
   checkMultiple,
   requestMultiple,
 } from 'react-native-permissions';
+import { takeTurns } from '../utils/turns';
 
 const { ANDROID, IOS } = PERMISSIONS;
 
@@ -37,15 +38,12 @@ const stateOf = async (name, results) => {
 
 export const checkPermission = async (name) => stateOf(name, await checkMultiple(NEEDED[name]));
 
-let lastPrompt = Promise.resolve();
+// Android dismisses a prompt that is raised while another is showing.
+const inTurn = takeTurns();
 
-/** Android dismisses a prompt that is raised while another is showing, so they take turns. */
-export const requestPermission = (name) => {
-  const ask = async () => {
+export const requestPermission = (name) =>
+  inTurn(async () => {
     const results = await requestMultiple(NEEDED[name]);
     asked.add(name);
     return stateOf(name, results);
-  };
-  lastPrompt = lastPrompt.then(ask, ask);
-  return lastPrompt;
-};
+  });
