@@ -1,6 +1,8 @@
 import { Button, EmptyState, LoadState, Screen, SectionTitle } from '../../../components';
 import { useResource } from '../../../store/useResource';
 import { me } from '../../accounts/accountsSlice';
+import { ClockArrivalCards } from '../../arrivals/components/ClockArrivalCards';
+import { OutboxSummary } from '../../arrivals/components/OutboxSummary';
 import { myBirds } from '../../birds/birdsSlice';
 import { LoftHealthCard } from '../../birds/components/LoftHealthCard';
 import { ClubCard } from '../../clubs/components/ClubCard';
@@ -46,6 +48,8 @@ export const HomeScreen = ({ navigation }) => {
       back={false}
       resource={{ refresh: clubs.refresh }}
     >
+      <ClockArrivalCards />
+      <OutboxSummary />
       <LoadState resource={clubs} />
       {clubs.data?.total === 0 && (
         <EmptyState
