@@ -1,5 +1,6 @@
 import { Screen } from '../../../components';
 import { useResource } from '../../../store/useResource';
+import { RaceClocking } from '../../arrivals/components/RaceClocking';
 import { MyEntries } from '../../entries/components/MyEntries';
 import { myEntries } from '../../entries/entriesSlice';
 import { CategoryList } from '../components/CategoryList';
@@ -25,7 +26,9 @@ export const RaceScreen = ({ route }) => {
       {(race) => (
         <>
           <RaceSummary race={race} />
+          {isFlying(race) && <RaceClocking race={race} />}
           <RaceActions race={race} clocking={isFlying(race) && entries.data?.total > 0} />
+          {!isFlying(race) && <RaceClocking race={race} />}
           <TimesCard race={race} />
           <FlightCard race={race} entry={entries.data?.items[0]} />
           <CategoryList race={race} />

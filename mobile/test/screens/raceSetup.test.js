@@ -1,0 +1,170 @@
+import { LIMITS } from '@pigeon-race/rules';
+import { fireEvent } from '@testing-library/react-native';
+import { SWATCHES, unusedColour } from '../../src/features/races/categoryColours';
+import {
+  act,
+  at,
+  createClub,
+  enterBird,
+  fill,
+  LIBERATION,
+  ok,
+  phone,
+  pickDateTime,
+  press,
+  raceBody,
+  screen,
+  see,
+  server,
+  signUp,
+  timeIs,
+} from '../support';
+import { newestRace, openRaceAs, openRacesAs, setUpRace, storedRace } from '../support/races';
+
+const TWO_CATEGORIES = { categories: [{}, { name: 'Young birds', colour: '#4d9fff' }] };
+
+const button = (name) => screen.queryByRole('button', { name });
+
+const newClub = async () => {
+  const admin = await signUp(server);
+  return { admin, club: await createClub(admin) };
+};
+
+const fillNewRace = async (typed) => {
+  const { admin, club } = await newClub();
+  await openRacesAs(admin);
+  await see('No races yet');
+  await press('New race');
+  await fill({
+    'Race name': 'Sample Race',
+    'Liberation point': '12.183378, 80.2707',
+    'Category name': 'Old birds',
+    'Limit per member': '5',
+    'Total limit': '200',
+    ...typed,
+  });
+  await pickDateTime('Start', at('07:00'));
+  await pickDateTime('End', at('18:00'));
+  return () => newestRace(admin, club);
+};
+
+const openDraft = async () => {
+  const { admin, club } = await newClub();
+  await ok(admin.post(`/clubs/${club.id}/races`, raceBody()));
+  await openRaceAs(admin);
+};
+
+test.each([
+  [' (12.5, 80.25) ', '10 5 2'],
+  ['12°30′00″N 80°15′00″E', '10,5,2'],
+  ['12,5 80,25', ' 10, 5 2, '],
+])('the point %s and the ladder "%s" are read as typed', async (point, ladder) => {
+  const saved = await fillNewRace({ 'Liberation point': point, 'Points ladder': ladder });
+  await press('Save race');
+  await see('12.500000, 80.250000');
+  expect(await saved()).toMatchObject({
+    liberation: { lat: 12.5, lng: 80.25 },
+    categories: [{ pointsLadder: [10, 5, 2] }],
+  });
+});
+
+test('each mistake is named, what was typed stays, and the mended form saves', async () => {
+  await fillNewRace({ 'Liberation point': '12,5,80,25', 'Points ladder': '1,000 500' });
+  await pickDateTime('End', at('06:30'));
+  await press('Add a category');
+  await fill({ 'Category name': 'Old birds', 'Points ladder': '3 2 1' }, 1);
+  await press('Save race');
+  await see(/The commas could be decimal marks/);
+  await see(/"1,000" could be one number or two/);
+  await see('The end must be after the start.');
+  await see('Another category has this name.');
+  await see(/^Not saved/);
+  expect(screen.getByLabelText('Liberation point')).toHaveDisplayValue('12,5,80,25');
+
+  await fill({ 'Liberation point': '12.5, 80.25' });
+  await pickDateTime('End', at('18:00'));
+  await press('Remove category 1');
+  await press('Save race');
+  await see('3, 2, 1');
+});
+
+test('a race that cannot be sent keeps its form, and leaving asks first', async () => {
+  await fillNewRace();
+  await act(async () => phone.setOnline(false));
+  await press('Save race');
+  await see(/Cannot reach the server/);
+  await press('Back');
+  await press('Keep editing');
+  await act(async () => phone.setOnline(true));
+  await press('Save race');
+  await see('Draft');
+});
+
+test('a colour is chosen by its name, and a new category takes one that is free', async () => {
+  const saved = await fillNewRace();
+  await press('Colour: Yellow');
+  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Green' })));
+  await press('Add a category');
+  await fill({ 'Category name': 'Young birds' }, 1);
+  await press('Save race');
+  await see('Draft');
+  expect((await saved()).categories.map(({ colour }) => colour)).toEqual(['#2ED573', '#FFCC00']);
+});
+
+test('the largest race can give every category its own colour', () => {
+  const categories = [];
+  while (categories.length < LIMITS.categories) {
+    categories.push({ colour: unusedColour(categories).toLowerCase() });
+  }
+  expect(new Set(categories.map(({ colour }) => colour)).size).toBe(SWATCHES.length);
+});
+
+test('an entry locks the liberation point and its category, and the rest can be edited', async () => {
+  const { admin, fancier, race } = await setUpRace(TWO_CATEGORIES);
+  await enterBird(fancier, race);
+  await enterBird(fancier, race);
+  await openRaceAs(admin);
+  await press('Edit race');
+  expect(await screen.findByLabelText('Liberation point')).toBeDisabled();
+  expect(button('Remove category 1')).toBeNull();
+
+  await fill({ 'Race name': 'Sample Derby', 'Total limit': '1' });
+  await press('Remove category 2');
+  await press('Save race');
+  await see('This category already has 2 entries.');
+  await fill({ 'Total limit': '50' });
+  await press('Save race');
+  await see('2 of 50');
+  expect(await storedRace(admin, race)).toMatchObject({
+    name: 'Sample Derby',
+    liberation: LIBERATION,
+    categories: [{ id: race.categories[0].id }],
+  });
+});
+
+test('an entry made during an edit saves its category, and puts the point back', async () => {
+  const { admin, fancier, race } = await setUpRace(TWO_CATEGORIES);
+  await openRaceAs(admin);
+  await press('Edit race');
+  await fill({ 'Liberation point': '11, 79' });
+  await press('Remove category 2');
+  await act(() => enterBird(fancier, race, race.categories[1]));
+  await press('Save race');
+  await screen.findByDisplayValue('12.183378, 80.270700');
+  await press('Save race');
+  await see('Young birds has entries, so it cannot be removed.');
+});
+
+test('a draft whose start has passed says why it cannot be published', async () => {
+  await openDraft();
+  await timeIs(at('07:30'));
+  await press('Publish');
+  await see('The start has passed, so nobody could enrol. Move it later.');
+});
+
+test('a draft is deleted after a question', async () => {
+  await openDraft();
+  await press('Delete draft');
+  await press('Yes, delete');
+  await see('No races yet');
+});

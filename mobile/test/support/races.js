@@ -1,0 +1,35 @@
+import { raceDay } from '../../../server/test/support/arrivals';
+import { act, addBird, ok, openAppAs, openTab, press, screen, server } from './index';
+
+/** The server's own race day. Its steps fix the clock, to which `timeIs` must add no offset. */
+export const setUpRace = (race) =>
+  raceDay({ ...server, set: (switches) => server.set({ clockOffsetMs: 0, ...switches }) }, race);
+
+export const openRacesAs = async (user) => {
+  const app = await openAppAs(user);
+  await press(/Sample Club/);
+  await openTab('Races');
+  return app;
+};
+
+/** Signs in and reaches Sample Race as a member would: by Home, the club and its Races tab. */
+export const openRaceAs = async (user) => {
+  const app = await openRacesAs(user);
+  await press(/Sample Race/);
+  await screen.findByRole('heading', { name: 'Categories' });
+  return app;
+};
+
+export const addBirds = (owner, ...rings) =>
+  Promise.all(rings.map((ring) => addBird(owner, { ring })));
+
+/** The app carries on loading while a test asks the server. */
+const read = (user, path) => act(() => ok(user.get(path)));
+
+export const enteredRings = async (owner, race) =>
+  (await read(owner, `/races/${race.id}/entries`)).items.map(({ ring }) => ring);
+
+export const storedRace = (user, { id }) => read(user, `/races/${id}`);
+
+export const newestRace = async (admin, club) =>
+  storedRace(admin, (await read(admin, `/clubs/${club.id}/races`)).items[0]);
