@@ -39,17 +39,19 @@ const allowGuess = async ({ db, clock }, login) => {
   throw tooMany(message, Math.ceil(waitMs / SECOND));
 };
 
-/** Runs `work(trx, user)` if the password is right, and is still the user's when that begins. */
-const withPassword = async (context, { user, login, password, refusal }, work) => {
+const checkPassword = async (context, { user, login, password, refusal }) => {
   await allowGuess(context, login);
   if (!user || !(await matchesPassword(password, user.passwordHash))) throw refusal;
-  return context.db.write(async (trx) => {
+};
+
+/** Runs `work(trx, user)` unless the password has been changed since it was checked. */
+const writeAsChecked = ({ db }, { user, login, refusal }, work) =>
+  db.write(async (trx) => {
     const current = await lockRow(trx, 'users', user.id);
     if (current.passwordHash !== user.passwordHash) throw refusal;
     await accounts.forgetGuessesAt(trx, login);
     return work(trx, current);
   });
-};
 
 const replacePassword = async (trx, userId, passwordHash, keptSessionId = '') => {
   const user = await accounts.updateUser(trx, userId, { passwordHash });
@@ -73,7 +75,9 @@ export const signIn = async (context, { login: typed, password }) => {
   const { column, login } = readLogin(typed, context.defaultRegion);
   const user = await accounts.findUser(context.db, column, login);
   const refusal = invalid('The phone number, e-mail or password is wrong.', 'password');
-  return withPassword(context, { user, login, password, refusal }, (trx, current) =>
+  const guess = { user, login, password, refusal };
+  await checkPassword(context, guess);
+  return writeAsChecked(context, guess, (trx, current) =>
     openSession(trx, current, context.clock.now()),
   );
 };
@@ -98,8 +102,9 @@ export const changePassword = async (context, userId, sessionId, body) => {
   const user = await accounts.findUser(context.db, 'id', userId);
   const refusal = invalid('That is not your current password.', 'currentPassword');
   const guess = { user, login: loginOf(user), password: body.currentPassword, refusal };
+  await checkPassword(context, guess);
   const passwordHash = await hashPassword(body.newPassword, context.passwordCost);
-  return withPassword(context, guess, (trx) =>
+  return writeAsChecked(context, guess, (trx) =>
     replacePassword(trx, userId, passwordHash, sessionId),
   );
 };
