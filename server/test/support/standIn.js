@@ -1,6 +1,3 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { buildApp } from '../../src/app.js';
 import { readConfig } from '../../src/config.js';
@@ -9,6 +6,7 @@ import { signedOut, unavailable } from '../../src/http/errors.js';
 import { createLog } from '../../src/log.js';
 import { openPhotoStore } from '../../src/photos/store.js';
 import { freshDatabase } from './database.js';
+import { newFolder, removeFolder } from './scratch.js';
 
 const SWITCHES_OFF = {
   delayMs: 0,
@@ -33,7 +31,7 @@ export const startStandIn = async ({ port = 0, ...overrides } = {}) => {
     Object.assign(switches, changes);
   };
 
-  const dataDir = await mkdtemp(join(tmpdir(), 'pigeon-race-test-'));
+  const dataDir = await newFolder();
   const database = await freshDatabase();
   const config = readConfig({ DATA_DIR: dataDir, DATABASE_URL: database.url, NTP_HOST: 'off' });
   const context = {
@@ -67,7 +65,7 @@ export const startStandIn = async ({ port = 0, ...overrides } = {}) => {
     await app.close();
     await context.db.destroy();
     await database.drop();
-    await rm(dataDir, { recursive: true, force: true, maxRetries: 3 });
+    await removeFolder(dataDir);
   };
   return { url, app, context, routes, set, reset: () => set(SWITCHES_OFF), close };
 };

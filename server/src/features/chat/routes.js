@@ -1,5 +1,5 @@
 import { messageSchema } from '#rules';
-import { memberOfRace } from '../../http/access.js';
+import { memberOfChat, memberOfRace } from '../../http/access.js';
 import { optionalCount, pageQuery } from '../../http/paging.js';
 import { listMessages, sendMessage } from './service.js';
 
@@ -11,8 +11,8 @@ const windowQuery = pageQuery.pick(['limit']).shape({
 export const chatRoutes = async (app, context) => {
   app.get(
     '/races/:raceId/messages',
-    { access: memberOfRace, schema: { querystring: windowQuery } },
-    ({ params, query }) => listMessages(context, params.raceId, query),
+    { access: memberOfChat, schema: { querystring: windowQuery } },
+    ({ scope, query }) => listMessages(context, scope, query),
   );
   app.post(
     '/races/:raceId/messages',
