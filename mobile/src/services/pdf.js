@@ -7,3 +7,6 @@ export const loadPdfKit = async () => {
 };
 
 export const readFontFile = async (base64) => toByteArray(base64);
+
+/** A phone finds the letters that a font lacks among its own. */
+export const printFontFamily = (family) => family;

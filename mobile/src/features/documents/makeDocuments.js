@@ -42,7 +42,10 @@ export const makeCertificates = async (raceId, report, photograph) => {
     const picture = await photograph(award);
     doc.addPage().image(picture, 0, 0, { ...PAGE });
   }
-  const unwon = tables.filter(({ total }) => total === 0).map(({ category }) => category.name);
-  const note = unwon.length > 0 ? `No winner, so no certificate: ${unwon.join(', ')}.` : null;
+  const unwon = tables.filter(({ total }) => total === 0).length;
+  const note =
+    unwon > 0
+      ? `No winner, so no certificate, in ${unwon} of the ${tables.length} categories.`
+      : null;
   return save('Certificates', race, { bytes: await finish(), pages: awards.length, note });
 };

@@ -1,5 +1,6 @@
 import { formatCount, formatDuration, formatPosition, formatVelocity } from '@pigeon-race/rules';
 import { PixelRatio, StyleSheet, Text, View } from 'react-native';
+import { printFontFamily } from '../../../services/pdf';
 import { fonts, paper } from '../../../theme/theme';
 import { countOf } from '../../../utils/words';
 import {
@@ -21,7 +22,7 @@ const pt = (points) => (points * PRINT_PIXELS.width) / PAGE.width / PixelRatio.g
 /** Text of up to `fits` letters has its full `size`. Longer text shrinks to cover the same area. */
 const Line = ({ size, fits = Infinity, font = 'regular', tone = 'ink', children }) => {
   const fontSize = pt(size * Math.min(1, Math.sqrt(fits / children.length)));
-  const type = { fontFamily: fonts[font], fontSize, lineHeight: fontSize * 1.4 };
+  const type = { fontFamily: printFontFamily(fonts[font]), fontSize, lineHeight: fontSize * 1.4 };
   return (
     <Text allowFontScaling={false} style={[styles.line, type, { color: paper[tone] }]}>
       {children}
@@ -58,18 +59,18 @@ export const Certificate = ({ ref, award }) => {
       />
       <View style={styles.words}>
         <View>
-          <Line size={17} fits={24} font="medium">
+          <Line size={17} fits={36} font="medium">
             {race.clubName}
           </Line>
           <Line size={40} font="bold">
-            {deadHeat ? 'Joint Winner' : 'Race Winner'}
+            {deadHeat ? 'Joint First Place' : 'First Place'}
           </Line>
         </View>
-        <View>
+        <View style={styles.owner}>
           <Line size={12} tone="muted">
             This certificate is awarded to
           </Line>
-          <Line size={34} fits={16} font="semiBold">
+          <Line size={34} fits={20} font="semiBold">
             {winner.ownerName}
           </Line>
           <Line size={12} tone="muted">
@@ -81,12 +82,12 @@ export const Certificate = ({ ref, award }) => {
         </View>
         <View>
           <Line size={12} tone="muted">
-            {deadHeat ? 'shared first place in' : 'took first place in'}
+            {deadHeat ? 'was joint winner of' : 'was the winner of'}
           </Line>
           <Line size={22} fits={22} font="semiBold">
             {race.name}
           </Line>
-          <Line size={16} fits={34} font="medium" tone="darkGold">
+          <Line size={16} fits={44} font="medium" tone="darkGold">
             {table.category.name}
           </Line>
         </View>
@@ -129,10 +130,11 @@ const styles = StyleSheet.create({
   words: {
     flex: 1,
     justifyContent: 'space-between',
-    paddingTop: pt(208),
+    paddingTop: pt(204),
     paddingBottom: pt(56),
     paddingHorizontal: pt(64),
   },
+  owner: { gap: pt(3) },
   line: { textAlign: 'center' },
   figures: {
     flexDirection: 'row',

@@ -9,7 +9,7 @@ import { createTypesetter } from './typesetter';
 
 const LONGEST_TURN_MS = 25;
 
-const LOST_LETTERS = `Letters that this PDF has no font for print as ${STAND_IN}. The app shows them in full.`;
+const LOST_LETTERS = `${STAND_IN} stands for a letter that this PDF cannot print. The app shows those names in full.`;
 
 /** Maps in short turns, so that the screen can draw and answer in between. */
 const mapInTurns = async (items, change, onProgress) => {
