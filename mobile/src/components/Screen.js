@@ -1,4 +1,4 @@
-import { FlatList, ScrollView } from 'react-native';
+import { FlatList, ScrollView, View } from 'react-native';
 import { KeyboardScroll } from '../services/KeyboardScroll';
 import { EmptyState } from './EmptyState';
 import { Stack } from './Layout';
@@ -33,6 +33,10 @@ export const FormScreen = ({ children, ...frame }) => (
 
 const idOf = (item) => item.id;
 
+// A list estimates where unseen rows lie from their heights alone. With a `gap` it goes astray,
+// and far down a long list it draws hundreds of rows at once.
+const Separator = () => <View style={{ height: bodyPadding.gap }} />;
+
 /**
  * Lists the resource's items, or `items` if given, and pages as it scrolls. `top` scrolls with the
  * list; `empty` is an EmptyState's props; `listProps` go to the FlatList.
@@ -59,11 +63,13 @@ export const ListScreen = ({
           <LoadState resource={resource} />
         </Stack>
       }
+      ListHeaderComponentStyle={{ paddingBottom: bodyPadding.gap }}
+      ItemSeparatorComponent={Separator}
       ListEmptyComponent={resource.status === 'ready' && empty ? <EmptyState {...empty} /> : null}
       onEndReached={resource.loadMore}
       refreshControl={usePullToRefresh(resource.refresh)}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[bodyPadding, { paddingTop: 0 }]}
+      contentContainerStyle={[bodyPadding, { gap: 0, paddingTop: 0 }]}
       windowSize={7}
       maxToRenderPerBatch={5}
       {...listProps}

@@ -22,6 +22,9 @@ const NONE = {
   message: 'No arrival in this category was approved.',
 };
 
+// A new leader moves every row down. Keyed by line, the list keeps what it has measured.
+const lineOf = (row, index) => String(index);
+
 export const CategoryResults = ({ race, category, top, ...frame }) => {
   const navigation = useNavigation();
   const { userId } = useSelector(selectSession);
@@ -41,7 +44,8 @@ export const CategoryResults = ({ race, category, top, ...frame }) => {
       <ListScreen
         {...frame}
         resource={results}
-        listProps={{ ref: list }}
+        keyOf={lineOf}
+        listProps={{ ref: list, windowSize: 5 }}
         top={
           <>
             {top}
