@@ -6,6 +6,7 @@ import {
   ok,
   openApp,
   openRace,
+  openTab,
   phone,
   pickDateTime,
   press,
@@ -13,6 +14,7 @@ import {
   screen,
   see,
   timeIs,
+  within,
 } from '../support';
 import { openRaceAs, openRacesAs, setUpRace, storedRace } from '../support/races';
 
@@ -39,6 +41,21 @@ test('the list leads with the race in the air, and hides drafts from members', a
   const names = screen.getAllByText(/^(Trial \w+|Sample Race)$/).map(({ props }) => props.children);
   expect(names).toEqual(['Sample Race', 'Trial next', 'Trial later', 'Trial over']);
   expect(button('New race')).toBeNull();
+});
+
+test('a race picker starts on the next race, then the live one, then the last flown', async () => {
+  const { admin, club } = await setUpRace();
+  await openRace(admin, club, { name: 'Trial', startAt: at('09:00'), endAt: at('10:00') });
+  const seeChosen = async (time, name) => {
+    await timeIs(at(time));
+    await openTab('Races');
+    await openTab('Leaderboard');
+    await within(await screen.findByTestId('select Race')).findByText(new RegExp(`^${name} ·`));
+  };
+  await openRacesAs(admin);
+  await seeChosen('06:30', 'Sample Race');
+  await seeChosen('11:00', 'Sample Race');
+  await seeChosen('19:00', 'Trial');
 });
 
 test('an admin pauses, resumes and, after a question, closes', async () => {

@@ -7,7 +7,9 @@ export const LongFormEnd = ({ form, title }) => {
   return (
     <>
       <Notice
-        message={Object.keys(errors).length > 0 && 'Not saved. See the fields in red above.'}
+        message={
+          Object.keys(errors).length > 0 && 'Not saved. See the messages under the fields above.'
+        }
       />
       <SubmitButton form={form} title={title} />
       <LeaveGuard form={form} />

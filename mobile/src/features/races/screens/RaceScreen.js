@@ -28,11 +28,12 @@ export const RaceScreen = ({ route }) => {
           <RaceSummary race={race} />
           {isFlying(race) && <RaceClocking race={race} />}
           <RaceActions race={race} clocking={isFlying(race) && entries.data?.total > 0} />
+          {race.enrolmentOpen && <MyEntries race={race} entries={entries} />}
           {!isFlying(race) && <RaceClocking race={race} />}
           <TimesCard race={race} />
           <FlightCard race={race} entry={entries.data?.items[0]} />
           <CategoryList race={race} />
-          <MyEntries race={race} entries={entries} />
+          {!race.enrolmentOpen && <MyEntries race={race} entries={entries} />}
           {race.myRole === 'admin' && <RaceAdmin race={race} />}
         </>
       )}
