@@ -53,3 +53,26 @@ export const signIn = async (page, { login }) => {
   await press(page, 'Sign in');
   await page.getByRole('tab', { name: 'Profile' }).waitFor();
 };
+
+export const shootBird = async (page, ring) => {
+  await page.getByRole('radio', { name: ring }).first().click();
+  await press(page, 'Take photo');
+  await see(page, /^Signed/);
+};
+
+export const clockBird = async (page, ring) => {
+  await shootBird(page, ring);
+  await press(page, 'Submit');
+};
+
+/** Waits for a screen to load, and for its dialogs to fade in. */
+export const settled = async (page) => {
+  await page.getByRole('heading').first().waitFor();
+  await page
+    .getByLabel('Loading', { exact: true })
+    .filter({ visible: true })
+    .first()
+    .waitFor({ state: 'hidden' });
+  await page.evaluate(() => document.fonts.ready);
+  await page.waitForTimeout(300);
+};

@@ -1,0 +1,55 @@
+// Opens every screen with each kind of data. Set SCREENSHOTS to a folder to keep the pictures.
+import assert from 'node:assert/strict';
+import { join } from 'node:path';
+import { after, test } from 'node:test';
+import { startStandIn } from '../server/test/support/standIn.js';
+import { launchBrowser, openPhone, PHONE, settled, signIn } from './support/browser.js';
+import { enlargeText, findAccessFaults, findLayoutFaults } from './support/inspect.js';
+import { SEASONS } from './support/seasons.js';
+import { stopsOf } from './support/stops.js';
+
+const SMALL_PHONE = { width: 360, height: 640 };
+const LAPTOP = { width: 1280, height: 800 };
+
+const PASSES = [
+  { data: 'empty', viewport: SMALL_PHONE },
+  { data: 'typical', viewport: PHONE },
+  { data: 'typical', viewport: SMALL_PHONE, textScale: 1.5 },
+  { data: 'crowded', viewport: SMALL_PHONE },
+  { data: 'crowded', viewport: LAPTOP, only: /^re(view|sults$)/ },
+];
+
+const browser = await launchBrowser();
+after(() => browser.close());
+
+for (const { data, viewport, textScale, only = /./ } of PASSES) {
+  const pass = [data, viewport.width, textScale && 'large-text'].filter(Boolean).join('-');
+
+  test(`every screen is whole and accessible: ${pass}`, async (t) => {
+    const server = await startStandIn({ trustBrowsers: true });
+    t.after(server.close);
+    const season = await SEASONS[data](server);
+
+    for (const [person, stops] of Object.entries(stopsOf(season, data !== 'empty'))) {
+      const page = await openPhone(browser, server, { viewport });
+      if (season[person]) await signIn(page, season[person]);
+      for (const [name, path, act] of stops.filter(([stop]) => only.test(stop))) {
+        await t.test(name, async () => {
+          await page.goto(path);
+          await settled(page);
+          await act?.(page);
+          await settled(page);
+          if (textScale) await enlargeText(page, textScale);
+          if (process.env.SCREENSHOTS) {
+            await page.screenshot({ path: join(process.env.SCREENSHOTS, pass, `${name}.png`) });
+          }
+          assert.deepEqual(
+            [...(await findLayoutFaults(page)), ...(await findAccessFaults(page))],
+            [],
+          );
+        });
+      }
+      await page.context().close();
+    }
+  });
+}

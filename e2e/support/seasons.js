@@ -1,0 +1,113 @@
+import { ADMIN, FANCIER } from '../../server/src/demo/people.js';
+import { addSampleSeason } from '../../server/src/demo/season.js';
+import {
+  addBird,
+  clientOf,
+  createClub,
+  enrol,
+  joinClub,
+  ok,
+  openRace,
+  PASSWORD,
+  raceBody,
+  signUp,
+} from '../../server/test/support/api.js';
+import { DAY, HOUR } from '#rules';
+
+// Each gives { fancier, admin, club, open, live, closed }, all of it sample data.
+
+const LONG_NAME =
+  'Sample Fancier Venkatanarasimharajuvaripeta-Müller of the Eastern Coastal Federation';
+const TAMIL_NAME = 'மாதிரி புறா வளர்ப்பாளர் செந்தில்குமரன்';
+
+const signedIn = async (server, { login }) => {
+  const { token, user } = await ok(
+    clientOf(server).post('/sessions', { login, password: PASSWORD }),
+  );
+  return { ...clientOf(server, token), ...user, login };
+};
+
+const withRaces = async (people, club) => {
+  const { items } = await ok(people.admin.get(`/clubs/${club.id}/races`));
+  return { ...people, club, ...Object.fromEntries(items.map((race) => [race.status, race])) };
+};
+
+const daysAhead = (days) => ({
+  startAt: Date.now() + days * DAY,
+  endAt: Date.now() + days * DAY + 6 * HOUR,
+});
+
+const empty = async (server) => {
+  const admin = await signUp(server, { login: ADMIN.login, displayName: 'Sample Admin' });
+  const club = await createClub(admin);
+  for (const days of [-2, -1 / 24, 2]) {
+    const times = daysAhead(days);
+    server.set({ fixedTime: times.startAt - HOUR });
+    await openRace(admin, club, times);
+  }
+  server.reset();
+  const fancier = await joinClub(admin, club, await signUp(server, { login: FANCIER.login }));
+  return withRaces({ fancier, admin }, club);
+};
+
+const typical = async (server) => {
+  await addSampleSeason(server.context);
+  const [fancier, admin] = [await signedIn(server, FANCIER), await signedIn(server, ADMIN)];
+  return withRaces({ fancier, admin }, (await ok(admin.get('/me/clubs'))).items[0]);
+};
+
+const crowded = async (server) => {
+  const season = await typical(server);
+  const { fancier, admin, club, live } = season;
+  const { db } = server.context;
+  await db.write(async (trx) => {
+    await trx.updateTable('users').set({ displayName: TAMIL_NAME, loftName: TAMIL_NAME }).execute();
+    await trx
+      .updateTable('users')
+      .set({ displayName: LONG_NAME })
+      .where('id', '=', fancier.id)
+      .execute();
+    await trx
+      .updateTable('clubs')
+      .set({ name: `Sample ${TAMIL_NAME} and District Homing Society` })
+      .execute();
+    await trx
+      .updateTable('races')
+      .set({ name: 'Sample Combine Young Bird Memorial Classic from Villupuram Junction' })
+      .execute();
+  });
+
+  const birds = [];
+  for (let n = 100; n < 140; n += 1) {
+    birds.push(
+      await addBird(fancier, {
+        ring: `WWWW-2024-MMMMMM-${n}`,
+        colour: 'Dark chequer white flight pied',
+      }),
+    );
+  }
+  const categories = [
+    'Old cocks and hens, east section',
+    'இளம் புறாக்கள்',
+    'Yearlings',
+    'Nominated pairs',
+  ].map((name) => ({ name }));
+  const open = await ok(
+    admin.put(`/races/${season.open.id}`, await widened(admin, season.open, categories)),
+  );
+  await ok(enrol(fancier, open, birds.slice(0, 12), open.categories.at(-1)));
+
+  const second = { name: LONG_NAME, categories, startAt: Date.now() - HOUR, endAt: live.endAt };
+  server.set({ fixedTime: second.startAt - HOUR });
+  const busy = await openRace(admin, club, second);
+  await ok(enrol(fancier, busy, birds));
+  server.reset();
+  return { ...season, busy };
+};
+
+const widened = async (admin, { id }, categories) => {
+  const race = await ok(admin.get(`/races/${id}`));
+  return { ...race, categories: [...race.categories, ...raceBody({ categories }).categories] };
+};
+
+export const SEASONS = { empty, typical, crowded };
