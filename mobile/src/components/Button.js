@@ -14,6 +14,7 @@ export const Button = ({
   busy,
   disabled,
   grow,
+  large,
   style,
   ...props
 }) => (
@@ -25,7 +26,7 @@ export const Button = ({
   >
     {busy && <ActivityIndicator aria-label="Working" color={colors[TONES[kind]]} />}
     {!busy && icon && <Icon name={icon} tone={TONES[kind]} />}
-    <Text variant="strong" tone={TONES[kind]} centered style={styles.title}>
+    <Text variant={large ? 'title' : 'strong'} tone={TONES[kind]} centered style={styles.title}>
       {title}
     </Text>
   </Touchable>

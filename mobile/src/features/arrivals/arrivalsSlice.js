@@ -2,23 +2,9 @@ import { createSlice } from '@reduxjs/toolkit';
 import { getPages } from '../../api/pages';
 import { userKnown } from '../../store/actions';
 import { createResourceSlice } from '../../store/createResourceSlice';
+import { forClocking } from './forClocking';
 
 const RECEIPTS_KEPT = 500;
-
-const birdsOf = ({ entries, categories }) => {
-  const birds = new Map();
-  for (const { id, birdId, ring, colour, loft, categoryId } of entries) {
-    if (!birds.has(birdId)) birds.set(birdId, { id: birdId, ring, colour, loft, entries: [] });
-    const categoryName = categories.find((category) => category.id === categoryId).name;
-    birds.get(birdId).entries.push({ id, categoryName });
-  }
-  return [...birds.values()];
-};
-
-const forClocking = (race) => {
-  const { id, name, clubName, status, startAt, endAt } = race;
-  return { id, name, clubName, status, startAt, endAt, birds: birdsOf(race) };
-};
 
 // All that the camera needs offline. It has a slice of its own, so nothing pushes it out of the cache.
 export const enteredRacesSlice = createResourceSlice('enteredRaces', {

@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { isPreview } from './engine/capture';
+import { hasPhotoToSend, isPreview, recordsToSend } from './engine/capture';
 
 const initialState = {
   opened: false,
@@ -35,6 +35,10 @@ export const { outboxChanged, previewReopened, outboxClosed } = outboxSlice.acti
 export const selectOutbox = (state) => state.outbox;
 
 export const selectCaptures = (state) => state.outbox.captures;
+
+export const selectIsSending = ({ outbox: { captures, sendProblem } }) =>
+  !sendProblem &&
+  captures.some((capture) => recordsToSend(capture).length > 0 || hasPhotoToSend(capture));
 
 /** Birds, not records: a bird in two categories is one arrival to its owner. */
 export const selectUnsentCount = (state) => selectCaptures(state).length;

@@ -4,7 +4,7 @@ import { useSelector } from 'react-redux';
 import { useResource } from '../../store/useResource';
 import { arrivalRows, birdsToClock } from './arrivalRows';
 import { enteredRaces, myArrivals, myRaceArrivals, selectReceipts } from './arrivalsSlice';
-import { selectCaptures } from './outboxSlice';
+import { selectCaptures, selectIsSending } from './outboxSlice';
 
 const POLL_MS = 15 * SECOND;
 
@@ -20,7 +20,7 @@ const useRows = (listed, raceId) => {
 
 // A list that reloads would compete with the outbox for a poor link.
 const usePolling = () => {
-  const sending = useSelector(({ outbox }) => outbox.upload !== null);
+  const sending = useSelector(selectIsSending);
   return { pollMs: POLL_MS, enabled: !sending };
 };
 

@@ -14,7 +14,7 @@ import { useWarmGps } from '../usePhoneState';
 export const ClockArrivalButton = ({ raceId }) => {
   const navigation = useNavigation();
   const open = () => navigation.navigate('Capture', { raceId });
-  return <Button icon="camera" title="Clock Arrival" onPress={open} />;
+  return <Button large icon="camera" title="Clock Arrival" onPress={open} />;
 };
 
 /** An app that was killed in a preview reopens on it, and one left behind stays in plain sight. */

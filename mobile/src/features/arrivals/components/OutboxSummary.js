@@ -3,22 +3,30 @@ import { useSelector } from 'react-redux';
 import { ListCard, Notice, Text } from '../../../components';
 import { countOf } from '../../../utils/words';
 import { sendNow } from '../clocking';
-import { isParked, isPreview, recordsToSend } from '../engine/capture';
+import { isParked, isPreview } from '../engine/capture';
 import { selectOutbox } from '../outboxSlice';
 import { PhotoProgress } from './PhotoProgress';
 
 const WAITING_FOR = {
-  offline: 'No signal. They are safe on this phone, and send by themselves.',
+  offline: 'No signal. Sending starts by itself when there is one.',
   timeout: 'The signal is weak. Sending carries on by itself.',
-  signedOut: 'Sign in again to send them.',
+  signedOut: 'Sign in again to send.',
 };
 
-const describe = ({ captures, upload, sendProblem }) => {
+const progressOf = ({ captures, upload, sendProblem }) => {
   if (upload) return 'The server has the times. Sending photos.';
   if (sendProblem) return WAITING_FOR[sendProblem.kind] ?? 'The server is busy. Trying again.';
-  if (captures.some(isParked)) return 'Parked: see why, and retry.';
-  if (captures.some(isPreview)) return 'A photo is waiting for you to submit it.';
-  return captures.flatMap(recordsToSend).length > 0 ? 'Sending.' : 'Waiting to be signed.';
+  return captures.some((it) => !isPreview(it) && !isParked(it)) && 'On the way.';
+};
+
+const describe = (outbox) => {
+  const some = (test, words) => {
+    const { length } = outbox.captures.filter(test);
+    return length > 0 && `${length} ${words}.`;
+  };
+  return [progressOf(outbox), some(isPreview, 'not submitted'), some(isParked, 'parked')]
+    .filter(Boolean)
+    .join(' ');
 };
 
 /** What is still to send. On the Arrivals tab, `onTab` makes it send instead of leading there. */

@@ -72,6 +72,7 @@ export const Preview = ({ capture, onSubmitted, onRetaken, onClose }) => {
         />
         <Button
           grow
+          large
           icon="check-bold"
           title="Submit"
           disabled={busy}

@@ -25,7 +25,17 @@ const RoughLocation = () => {
 };
 
 /** The camera runs for as long as this is mounted, also while it is `covered` by a preview. */
-export const Viewfinder = ({ race, birds, picked, saved, rough, covered, onPick, onClose }) => {
+export const Viewfinder = ({
+  race,
+  birds,
+  picked,
+  saved,
+  rough,
+  covered,
+  onPick,
+  onShot,
+  onClose,
+}) => {
   const insets = useSafeAreaInsets();
   const camera = useRef(null);
   const [attempt, setAttempt] = useState(0);
@@ -49,7 +59,14 @@ export const Viewfinder = ({ race, birds, picked, saved, rough, covered, onPick,
       setAttempt(attempt + 1);
     },
   };
-  const onShutter = () => shutter.run({ race, bird: picked, takePhoto: camera.current.takePhoto });
+  const onShutter = async () => {
+    const { error } = await shutter.run({
+      race,
+      bird: picked,
+      takePhoto: camera.current.takePhoto,
+    });
+    if (!error) onShot();
+  };
 
   return (
     <>

@@ -64,9 +64,9 @@ export const CaptureScreen = ({ navigation, route: { params } }) => {
     { name: 'location', permission: location },
   ].find(({ permission }) => !isAllowed(permission));
 
-  const onSubmitted = (capture) => {
+  const onShot = () => {
     setPickedId(null);
-    setSaved(capture);
+    setSaved(null);
   };
 
   return (
@@ -80,6 +80,7 @@ export const CaptureScreen = ({ navigation, route: { params } }) => {
           rough={location.state === 'approximate'}
           covered={Boolean(preview)}
           onPick={setPickedId}
+          onShot={onShot}
           onClose={close}
         />
       ) : (
@@ -89,7 +90,7 @@ export const CaptureScreen = ({ navigation, route: { params } }) => {
         <Preview
           key={preview.id}
           capture={preview}
-          onSubmitted={onSubmitted}
+          onSubmitted={setSaved}
           onRetaken={({ birdId }) => setPickedId(birdId)}
           onClose={close}
         />
