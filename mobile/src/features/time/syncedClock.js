@@ -10,7 +10,7 @@ const TIMES = ['serverTime', 'roundTripMs', 'wallTime', 'counterMs'];
 const isSync = (sync) => TIMES.every((name) => Number.isSafeInteger(sync?.[name]));
 
 /** Holds the phone's last good sync with the server, across restarts. Nothing here rejects. */
-export const createSyncedClock = ({ api, storage, readClock, onSync }) => {
+export const createSyncedClock = ({ api, storage, readClock, signal, onSync }) => {
   let held = null;
 
   const hold = (sync) => {
@@ -37,7 +37,7 @@ export const createSyncedClock = ({ api, storage, readClock, onSync }) => {
     await ready;
     const before = held;
     let shortestMs = Infinity;
-    for (let trip = 0; trip < ROUND_TRIPS; trip += 1) {
+    for (let trip = 0; trip < ROUND_TRIPS && !signal.aborted; trip += 1) {
       const fresh = await roundTrip();
       if (!fresh) break;
       // Each is held as it comes, because a bird may land before the last trip is back.

@@ -12,8 +12,8 @@ const ARRIVALS_SHOWN = 5;
 const ClockArrivalWhenStarted = ({ race }) =>
   canClock(race, useNow()) && <ClockArrivalButton raceId={race.id} />;
 
-/** A fancier's own part of the race screen. It draws nothing for one who entered no bird. */
-export const RaceClocking = ({ race: { id, status } }) => {
+/** A fancier's own part of the race screen. `children` go under Clock Arrival. */
+export const RaceClocking = ({ race: { id, status }, children }) => {
   const navigation = useNavigation();
   const { race, rows } = useRaceClocking(id, { poll: status !== 'open' });
   const showAll = () => navigation.popTo('Main', { screen: 'Arrivals' });
@@ -21,6 +21,7 @@ export const RaceClocking = ({ race: { id, status } }) => {
   return (
     <>
       {race && <ClockArrivalWhenStarted race={race} />}
+      {children}
       {race && <Readiness loft={race.birds[0].loft} />}
       {rows.length > 0 && <SectionTitle title="My arrivals" />}
       {rows.slice(0, ARRIVALS_SHOWN).map((row) => (
