@@ -64,7 +64,7 @@ export const queueMessage = createRequest('chat/queue', async (message, { dispat
   try {
     const earlier = [...(await readQueued(userId)), ...selectWritten(getState())];
     const place = Math.max(0, ...earlier.map((other) => other.place)) + 1;
-    await dispatch(keepMessage({ version: 1, id: uuid(), ...message, userId, place }));
+    await dispatch(keepMessage({ id: uuid(), ...message, userId, place }));
   } catch {
     throw new Error('The message could not be saved on this phone. Free some space and try again.');
   }

@@ -18,12 +18,13 @@ export const dropHeldInvite = () => {
   storage.removeItem(KEY).catch(ignore);
 };
 
-/** Opens the held invite when the screen first appears, unless another is already over it. */
-export const useResumeInvite = () => {
+/** Opens the held invite once the user has a profile, unless another screen is over this one. */
+export const useResumeInvite = (hasProfile) => {
   const navigation = useNavigation();
   useEffect(() => {
+    if (!hasProfile) return;
     const resume = (token) =>
       token && navigation.isFocused() && navigation.navigate('Invite', { token });
     storage.getItem(KEY).then(resume, ignore);
-  }, [navigation]);
+  }, [navigation, hasProfile]);
 };

@@ -4,13 +4,16 @@ import { Notifier } from '../../services/notifier';
 import { storage } from '../../services/storage';
 import { dataOutdated } from '../../store/actions';
 import { createRounds } from '../../store/createRounds';
+import { parseStored } from '../../utils/stored';
 
 const POLL_MS = 30 * SECOND;
+const VERSION = 1;
 
 /** Notifies once for each decision on the user's requests and arrivals, from their first sign-in. */
 export const decisionsWorker = (store, userId) => {
   const key = `decisions/${userId}`;
-  const keep = (cursor, untold) => storage.setItem(key, JSON.stringify({ cursor, untold }));
+  const keep = (cursor, untold) =>
+    storage.setItem(key, JSON.stringify({ version: VERSION, cursor, untold }));
 
   // Each is struck off before it is told, so that a full disk cannot repeat it at every poll.
   const tell = async (cursor, decisions, signal) => {
@@ -22,7 +25,7 @@ export const decisionsWorker = (store, userId) => {
   };
 
   const poll = async (signal) => {
-    const { cursor: after, untold = [] } = JSON.parse(await storage.getItem(key)) ?? {};
+    const { cursor: after, untold = [] } = parseStored(await storage.getItem(key), VERSION) ?? {};
     await tell(after, untold, signal);
     const { items, cursor } = await api.get('/me/decisions', { params: { after }, asUser: userId });
     if (signal.aborted || cursor === after) return;

@@ -40,6 +40,13 @@ export const MessageBubble = memo(function MessageBubble({ message, mine }) {
 });
 
 const styles = StyleSheet.create({
-  bubble: { alignSelf: 'flex-start', maxWidth: '88%', gap: space.xs, padding: space.md },
+  // Not a gap in the list: a browser's wheel stops short of the oldest by the sum of the gaps.
+  bubble: {
+    marginTop: space.sm,
+    alignSelf: 'flex-start',
+    maxWidth: '88%',
+    gap: space.xs,
+    padding: space.md,
+  },
   mine: { alignSelf: 'flex-end', backgroundColor: colors.accentWash },
 });

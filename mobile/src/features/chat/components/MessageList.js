@@ -4,7 +4,7 @@ import { space } from '../../../theme/theme';
 import { useRaceChat } from '../useRaceChat';
 import { MessageBubble } from './MessageBubble';
 
-export const MessageList = ({ raceId }) => {
+export const MessageList = ({ raceId, cramped }) => {
   const { resource, messages, myId } = useRaceChat(raceId);
 
   if (messages.length === 0) {
@@ -23,7 +23,7 @@ export const MessageList = ({ raceId }) => {
   }
   return (
     <>
-      {resource.error && (
+      {resource.error && !cramped && (
         <Stack style={styles.notice}>
           <LoadState resource={{ ...resource, status: 'ready' }} />
         </Stack>
@@ -35,6 +35,7 @@ export const MessageList = ({ raceId }) => {
         data={messages}
         renderItem={({ item }) => <MessageBubble message={item} mine={item.userId === myId} />}
         onEndReached={resource.loadMore}
+        onEndReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.messages}
         windowSize={7}
@@ -46,5 +47,5 @@ export const MessageList = ({ raceId }) => {
 
 const styles = StyleSheet.create({
   notice: { paddingHorizontal: space.lg, paddingBottom: space.sm },
-  messages: { gap: space.sm, paddingHorizontal: space.lg },
+  messages: { paddingHorizontal: space.lg },
 });

@@ -1,4 +1,5 @@
-import { StyleSheet } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
 import { EmptyState, Screen, Stack } from '../../../components';
 import { AboveKeyboard } from '../../../services/KeyboardScroll';
 import { space } from '../../../theme/theme';
@@ -7,7 +8,21 @@ import { useChosenRace } from '../../races/useChosenRace';
 import { Composer } from '../components/Composer';
 import { MessageList } from '../components/MessageList';
 
+const useKeyboardShown = () => {
+  const [shown, setShown] = useState(false);
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
+      Keyboard.addListener('keyboardDidHide', () => setShown(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return shown;
+};
+
 export const ChatTab = ({ club }) => {
+  // Above a small phone's keyboard there is room for the messages and the input, and no more.
+  const cramped = useKeyboardShown();
   const { races, raceId, pickerProps } = useChosenRace(club.id);
   if (!raceId) {
     return (
@@ -24,10 +39,12 @@ export const ChatTab = ({ club }) => {
   }
   return (
     <AboveKeyboard>
-      <Stack style={styles.picker}>
-        <RacePicker {...pickerProps} />
-      </Stack>
-      <MessageList key={raceId} raceId={raceId} />
+      {!cramped && (
+        <Stack style={styles.picker}>
+          <RacePicker {...pickerProps} />
+        </Stack>
+      )}
+      <MessageList key={raceId} raceId={raceId} cramped={cramped} />
       <Composer raceId={raceId} />
     </AboveKeyboard>
   );

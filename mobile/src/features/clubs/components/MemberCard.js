@@ -62,33 +62,47 @@ const JoinRequest = ({ member, who }) => {
   );
 };
 
+// One dialog whose contents change, since iOS can hang when two are dismissed together.
 const MemberDialog = ({ member, who, isMe, onClose }) => {
+  const [removing, setRemoving] = useState(false);
   const change = useCommand(setRole);
-  const { role, ...button } = ROLE_CHANGES[member.role];
-  const changeRole = async () => {
-    const { error } = await change.run({ ...who, role });
-    if (!error) onClose();
-  };
-  return (
+  const removal = useCommand(removeMember);
+  const { role, ...roleButton } = ROLE_CHANGES[member.role];
+  const closeIfDone = ({ error }) => error || onClose();
+
+  return removing ? (
+    <Dialog
+      title={`Remove ${nameOf(member)}?`}
+      message="They will no longer see the club. Their past results stay."
+      onClose={onClose}
+    >
+      <Notice message={removal.error?.message} />
+      <Button
+        kind="danger"
+        title="Yes, remove"
+        busy={removal.busy}
+        onPress={() => removal.run(who).then(closeIfDone)}
+      />
+    </Dialog>
+  ) : (
     <Dialog
       title={nameOf(member)}
       message="Admins set up races, review arrivals and manage members."
       onClose={onClose}
     >
       <Notice message={change.error?.message} />
-      <Button kind="secondary" busy={change.busy} onPress={changeRole} {...button} />
+      <Button
+        {...roleButton}
+        kind="secondary"
+        busy={change.busy}
+        onPress={() => change.run({ ...who, role }).then(closeIfDone)}
+      />
       {!isMe && (
-        <ConfirmButton
+        <Button
+          kind="danger"
           title="Remove from club"
           icon="account-remove"
-          command={removeMember}
-          argument={who}
-          question={{
-            title: `Remove ${nameOf(member)}?`,
-            message: 'They will no longer see the club. Their past results stay.',
-            confirmTitle: 'Yes, remove',
-          }}
-          onDone={onClose}
+          onPress={() => setRemoving(true)}
         />
       )}
     </Dialog>

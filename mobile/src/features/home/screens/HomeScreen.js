@@ -17,7 +17,7 @@ export const HomeScreen = ({ navigation }) => {
   const clubs = useMyClubs();
   const user = useResource(me).data;
   const birdCount = useResource(myBirds).data?.total;
-  useResumeInvite();
+  useResumeInvite(Boolean(user?.loft));
   // While birds are in the air, nothing may come between the fancier and the camera.
   useNotificationOffer(
     clubs.data?.total > 0 &&

@@ -1,0 +1,133 @@
+import {
+  createClub,
+  fill,
+  ok,
+  openAppAs,
+  phone,
+  press,
+  screen,
+  see,
+  server,
+  signUp,
+  startLine,
+} from '../support';
+import { openClubAs, returnToApp, seeNo, seeOnCard } from '../support/clubs';
+
+const rolesIn = async (admin, club) =>
+  (await ok(admin.get(`/clubs/${club.id}/members`))).items.map(({ role }) => role).sort();
+
+describe('finding a club', () => {
+  test('search narrows the list, and whoever creates a club is its admin', async () => {
+    await createClub(await signUp(server));
+    await openAppAs(await signUp(server));
+    await press('Find a club');
+    await see('Sample Club');
+    await fill({ 'Search by club name': 'மதுரை' });
+    await see('No club has that name');
+
+    await press('Create a club');
+    await fill({ 'Club name': 'மதுரை புறா சங்கம்' });
+    await press('Create club');
+    await see('Enter the region.');
+    await fill({ Region: 'Madurai' });
+    await press('Create club');
+    await screen.findByRole('tab', { name: 'Members' });
+    await press('Back');
+    await seeOnCard('மதுரை புறா சங்கம்', 'Admin');
+  });
+
+  test('a request needs a connection, and can be withdrawn', async () => {
+    await createClub(await signUp(server));
+    const fancier = await signUp(server);
+    await openAppAs(fancier);
+    await press('Find a club');
+    await press(/Sample Club/);
+    await see(/are for members/);
+    phone.online = false;
+    await press('Request to join');
+    await see(/Cannot reach the server/);
+    phone.online = true;
+    await press('Request to join');
+    await press('Withdraw request');
+    await press('Yes, withdraw');
+    await see('Welcome to your loft');
+    expect((await ok(fancier.get('/me/clubs'))).total).toBe(0);
+  });
+
+  test('a rejected fancier is told so, and can ask again', async () => {
+    const { admin, club } = await startLine(server);
+    const newcomer = await signUp(server);
+    await ok(newcomer.post(`/clubs/${club.id}/membership`));
+    await openClubAs(newcomer);
+    await ok(admin.post(`/clubs/${club.id}/members/${newcomer.id}/rejection`));
+    await returnToApp();
+    await see('Request rejected');
+    await press('Request to join');
+    await see('Request pending');
+  });
+});
+
+describe('members', () => {
+  test('an admin rejects a request and removes a member', async () => {
+    const { admin, club } = await startLine(server);
+    const newcomer = await signUp(server, { displayName: 'Sample Newcomer' });
+    await ok(newcomer.post(`/clubs/${club.id}/membership`));
+    await openClubAs(admin, 'Members');
+    await press('Reject Sample Newcomer');
+    await press('Yes, reject');
+    await seeNo('Sample Newcomer');
+    await press(/Sample Fancier/);
+    await press('Remove from club');
+    await press('Yes, remove');
+    await seeNo('Sample Fancier');
+    expect(await rolesIn(admin, club)).toEqual(['admin']);
+  });
+
+  test('the last admin can step down only once there is another', async () => {
+    const { admin, fancier, club } = await startLine(server);
+    await openClubAs(admin, 'Members');
+    await press(/Sample Admin \(you\)/);
+    await press('Make ordinary member');
+    await see(/A club needs at least one admin/);
+    await press('Cancel');
+
+    await press(/Sample Fancier/);
+    await press('Make admin');
+    await seeOnCard('Sample Fancier', 'Admin');
+    await press(/Sample Admin \(you\)/);
+    await press('Make ordinary member');
+    await screen.findByRole('tab', { name: 'Races', selected: true });
+    expect(screen.queryByRole('tab', { name: 'Members' })).toBeNull();
+    expect(await rolesIn(fancier, club)).toEqual(['admin', 'member']);
+  });
+
+  test('the last admin cannot leave', async () => {
+    const { admin, club } = await startLine(server);
+    await openClubAs(admin);
+    await press('About this club');
+    await press('Leave club');
+    await press('Yes, leave');
+    await see(/A club needs at least one admin/);
+    expect(await rolesIn(admin, club)).toEqual(['admin', 'member']);
+  });
+
+  test('a member leaves', async () => {
+    const { admin, fancier, club } = await startLine(server);
+    await openClubAs(fancier);
+    await press('About this club');
+    await press('Leave club');
+    await press('Yes, leave');
+    await see('Welcome to your loft');
+    expect(await rolesIn(admin, club)).toEqual(['admin']);
+  });
+
+  test("a removed member's open club turns into its public details", async () => {
+    const { admin, fancier, club } = await startLine(server);
+    await openClubAs(fancier, 'Races');
+    await see('Sample Race');
+    await ok(admin.delete(`/clubs/${club.id}/members/${fancier.id}`));
+    await returnToApp();
+    await see(/An admin removed you/);
+    expect(screen.queryByText('Sample Race')).toBeNull();
+  });
+});

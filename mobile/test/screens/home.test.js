@@ -1,0 +1,70 @@
+import {
+  addBird,
+  closeApp,
+  createClub,
+  ok,
+  openApp,
+  openAppAs,
+  openTab,
+  phone,
+  press,
+  screen,
+  see,
+  server,
+  signUp,
+  startLine,
+} from '../support';
+import { seeOnCard } from '../support/clubs';
+
+test('an empty Home offers a first bird and a club', async () => {
+  await openAppAs(await signUp(server));
+  await press('Add your first bird');
+  await screen.findByLabelText('Ring number');
+  await press('Back');
+  await press('Find a club');
+  await see('No clubs yet');
+});
+
+test('Home lists my clubs, marks a request, shows loft health and opens the next race', async () => {
+  const { admin, fancier } = await startLine(server);
+  const other = await createClub(admin, { name: 'Other Club' });
+  await ok(fancier.post(`/clubs/${other.id}/membership`));
+  await addBird(fancier, { sireRing: 'TN-20-1', damRing: 'TN-20-2' });
+
+  await openAppAs(fancier);
+  await seeOnCard('Other Club', 'Request pending');
+  await see('40 / 100');
+  expect(screen.queryByText('Add your first bird')).toBeNull();
+  await press(/Sample Race/);
+  await see('Old birds');
+});
+
+test('a club opens offline after a restart, from what Home cached', async () => {
+  const { fancier } = await startLine(server);
+  await openAppAs(fancier);
+  await see('Sample Race');
+
+  closeApp();
+  phone.setOnline(false);
+  await openApp();
+  await see(/You are offline/);
+  await press(/Sample Club/);
+  await openTab('Champions');
+  await see('Chennai · 2 members');
+  await see('You are offline');
+});
+
+test('a failing server gives Retry, which brings the clubs', async () => {
+  const { admin, fancier } = await startLine(server);
+  await openAppAs(fancier);
+  await see('Sample Race');
+  const other = await createClub(admin, { name: 'Other Club' });
+  await ok(fancier.post(`/clubs/${other.id}/membership`));
+
+  await server.set({ failing: true });
+  await openApp();
+  await see(/Showing what is saved/);
+  await server.set({ failing: false });
+  await press('Retry');
+  await see('Other Club');
+});
