@@ -52,15 +52,23 @@ test('a call with no body may name any content type', async () => {
 
 test('a full disk or a busy database is a 503 to retry, and a fault gives no details', async (t) => {
   const user = await signUp(server);
-  const failWith = (code) => {
-    const fail = () => Promise.reject(Object.assign(new Error('Inner detail'), { code }));
+  const failWith = (code, syscall) => {
+    const fail = () => Promise.reject(Object.assign(new Error('Inner detail'), { code, syscall }));
     t.mock.method(server.context.db, 'write', fail, { times: 1 });
     return user.post('/birds', birdBody());
   };
-  for (const code of ['ENOSPC', 'SQLITE_FULL', 'SQLITE_BUSY', 'SQLITE_IOERR_WRITE', '53100']) {
+  for (const code of [
+    'ENOSPC',
+    'SQLITE_FULL',
+    'SQLITE_BUSY',
+    'SQLITE_IOERR_WRITE',
+    '53100',
+    '55000',
+  ]) {
     const { status, headers } = await failWith(code);
     assert.deepEqual([status, headers.get('retry-after')], [503, '5'], code);
   }
+  await refused(failWith('ENOENT', 'connect'), 503);
   assert.doesNotMatch((await refused(failWith('OTHER'), 500)).message, /Inner/);
 });
 

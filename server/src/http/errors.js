@@ -34,7 +34,7 @@ export const unavailable = () =>
 
 // A full or failing disk, a busy SQLite file, or PostgreSQL being out of reach, full or restarting.
 const PASSING_CODE =
-  /^(ENOSPC|EDQUOT|EIO|EMFILE|EPIPE|ETIMEDOUT|ECONN\w+|SQLITE_(FULL|BUSY|IOERR)\w*|(08|40|53|57|58)\w{3})$/;
+  /^(ENOSPC|EDQUOT|EIO|EMFILE|EPIPE|ETIMEDOUT|ECONN\w+|SQLITE_(FULL|BUSY|IOERR)\w*|(08|40|53|55|57|58)\w{3})$/;
 // pg gives these no code.
 const PASSING_MESSAGE = /^(Connection terminated|timeout exceeded when|Client has encountered)/;
 
@@ -46,11 +46,13 @@ const UNREADABLE = {
 
 const refusalFor = (error) => {
   if (error instanceof Refusal) return error;
-  const { statusCode: status, code, message } = error;
+  const { statusCode: status, code, message, syscall } = error;
   if (status >= 400 && status < 500) {
     return new Refusal(status, ...(UNREADABLE[status] ?? ['invalid', message]));
   }
-  if (PASSING_CODE.test(code) || PASSING_MESSAGE.test(message)) return unavailable();
+  const isUnreachable = syscall === 'connect' || syscall === 'getaddrinfo';
+  if (isUnreachable || PASSING_CODE.test(code) || PASSING_MESSAGE.test(message))
+    return unavailable();
   return new Refusal(500, 'failed', 'Something went wrong on the server. Try again.');
 };
 

@@ -2,7 +2,7 @@ import { championSchema } from '#rules';
 import { adminOfChampion, adminOfClub, memberOfChampion, memberOfClub } from '../../http/access.js';
 import { paged } from '../../http/paging.js';
 import { noContent } from '../../http/replies.js';
-import { photoPart, sendPhoto } from '../../photos/upload.js';
+import { sendPhoto, withPhotoPart } from '../../photos/upload.js';
 import * as champions from './service.js';
 
 export const championRoutes = async (app, context) => {
@@ -11,8 +11,8 @@ export const championRoutes = async (app, context) => {
     { access: memberOfClub, schema: paged },
     ({ params, query }) => champions.listChampions(context, params.clubId, query),
   );
-  app.post('/clubs/:clubId/champion-photos', { access: adminOfClub }, async (request) =>
-    champions.savePhoto(context, request.params.clubId, await photoPart(request)),
+  app.post('/clubs/:clubId/champion-photos', { access: adminOfClub }, (request) =>
+    withPhotoPart(request, (chunks) => champions.savePhoto(context, request.params.clubId, chunks)),
   );
   app.post(
     '/clubs/:clubId/champions',
