@@ -60,7 +60,10 @@ const api = async (app, context) => {
 };
 
 const logReply = async (request, reply) =>
-  request.log.debug({ req: request, status: reply.statusCode, ms: reply.elapsedTime }, 'Replied');
+  request.log.debug(
+    { req: request, status: reply.statusCode, ms: Math.round(reply.elapsedTime) },
+    'Replied',
+  );
 
 /**
  * Every service is handed `context`: { db, photos, clock, log }, the settings from `readConfig`,
