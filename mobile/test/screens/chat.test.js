@@ -43,6 +43,8 @@ const openChatAs = async (user) => {
   await see('No messages yet');
 };
 
+const listed = () => screen.getByLabelText('Messages').props.data.map(({ number }) => number);
+
 const reopenChat = async () => {
   await press(/Sample Club/);
   await openTab('Chat');
@@ -185,7 +187,6 @@ test('older messages load on scrolling, and a poll asks only for new ones', asyn
   for (let number = 1; number <= 60; number += 1) await adminSays(`Message ${number}`);
   await openClubAs(fancier, 'Chat');
   await see('Message 60');
-  const listed = () => screen.getByLabelText('Messages').props.data.map(({ number }) => number);
   expect(listed()).toHaveLength(50);
   await act(async () => fireEvent(screen.getByLabelText('Messages'), 'endReached'));
   await waitFor(() => expect(listed()).toHaveLength(60));
@@ -199,6 +200,19 @@ test('older messages load on scrolling, and a poll asks only for new ones', asyn
   await see('Message 61');
   expect([...asked][0]).toBe('60');
   expect(listed()).toEqual(Array.from({ length: 61 }, (_, index) => 61 - index));
+});
+
+test('after a long absence the chat starts again from the latest, with no gap', async () => {
+  const { fancier, adminSays } = await startChat();
+  await adminSays('Before');
+  await openClubAs(fancier, 'Chat');
+  await see('Before');
+  closeApp();
+  for (let count = 0; count < 501; count += 1) await adminSays('Meanwhile');
+  await openApp();
+  await reopenChat();
+  await see('Meanwhile');
+  expect(listed()).toEqual(Array.from({ length: 50 }, (_, index) => 502 - index));
 });
 
 test('the race picker gives way to the keyboard', async () => {
