@@ -11,6 +11,7 @@ export * from './Layout';
 export * from './LoadState';
 export * from './Notice';
 export * from './PinMap';
+export * from './ProgressBar';
 export * from './Screen';
 export * from './ScreenFrame';
 export * from './SectionTitle';
