@@ -1,3 +1,6 @@
+// A token sent with these is not looked at, so they are not signed-in calls.
+const OPEN_TO_ALL = ['/api/time', '/api/sessions'];
+
 /** The real server, called in process, and a diary of what really reached it, for the oracle. */
 export const connectServer = (app, time) => {
   const diary = { calls: [], receipts: [], photos: new Set(), faults: [] };
@@ -6,7 +9,7 @@ export const connectServer = (app, time) => {
     const token = headers.Authorization;
     if (status >= 500) diary.faults.push(`The server answered ${status} to ${method} ${url}.`);
     if (status === 403) diary.faults.push(`${method} ${url} went with another user's token.`);
-    if (token && status !== 401 && url !== '/api/time') {
+    if (token && status !== 401 && !OPEN_TO_ALL.includes(url)) {
       const keyId = url.startsWith('/api/keys/') ? url.split('/').at(-1) : null;
       diary.calls.push({ at: time.now(), phone, token, keyId });
     }

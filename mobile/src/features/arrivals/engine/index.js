@@ -30,7 +30,7 @@ export const startClocking = (given) => {
   const disk = createDisk(base, report('captures'));
   const registerKey = createKeyRegistrar(base);
   const context = { ...base, clock, deviceKey, disk, registerKey };
-  const send = createOutbox(context, {
+  const { send, whenIdle } = createOutbox(context, {
     onProgress: report('upload'),
     onProblem: reportProblem('sendProblem'),
   });
@@ -43,7 +43,9 @@ export const startClocking = (given) => {
     const failure = await disk.load().catch((error) => error);
     reportProblem('readProblem')(failure ?? null);
     // What is signed already need not wait for the keychain.
-    await Promise.all([send(), signAll().then(send)]);
+    send();
+    await signAll();
+    await whenIdle();
   };
 
   // Done ahead of need. If it fails, signing and sending do it again, and report the failure.

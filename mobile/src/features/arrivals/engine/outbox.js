@@ -30,14 +30,16 @@ const sendEach = async (jobs) => {
 };
 
 /**
- * Gives `send`, which sends every record and then every photo, oldest first, and goes on trying by
- * itself. It never rejects. `onProgress` is given { captureId, share } for a photo, or null.
+ * `send` sends every record and then every photo, oldest first, and goes on trying by
+ * itself. `whenIdle` resolves once it has had a go at all that it was asked to send.
+ * `onProgress` is given { captureId, share } for a photo, or null.
  */
 export const createOutbox = (context, { onProgress, onProblem }) => {
   const { disk, later, random, signal } = context;
   let upload = null;
   let failures = 0;
   let cancelRetry = null;
+  let lastPass = null;
 
   const recordJobs = () =>
     disk
@@ -91,12 +93,12 @@ export const createOutbox = (context, { onProgress, onProblem }) => {
   /** A photo in flight would fill a poor link, so it is dropped for a record and starts again. */
   const send = () => {
     if (shouldGiveWay()) upload?.abort();
-    return pass();
+    lastPass = pass();
   };
 
   signal.addEventListener('abort', () => {
     cancelRetry?.();
     upload?.abort();
   });
-  return send;
+  return { send, whenIdle: () => lastPass };
 };
