@@ -8,7 +8,7 @@ import { newPhoto } from './support/arrivals.js';
 import { clockEntry } from './support/crowd.js';
 import { freshDatabase } from './support/database.js';
 import { scratchFolder } from './support/scratch.js';
-import { startServerProcess } from './support/serverProcess.js';
+import { startCommand } from './support/command.js';
 import { assertNothingLost, killUnderLoad, prepareLoad } from './support/underLoad.js';
 
 const freshSettings = async (t) => {
@@ -27,7 +27,7 @@ test('nothing that was acknowledged is lost to kill -9 under load', async (t) =>
 test('SIGTERM finishes an upload in hand', async (t) => {
   const settings = await freshSettings(t);
   const load = await prepareLoad(settings, 1);
-  const server = await startServerProcess(settings);
+  const server = await startCommand('serve', settings);
   t.after(() => server.stop('SIGKILL'));
   const [entry] = load.race.entries;
   const owner = clientOf(server, entry.owner.token);
@@ -50,6 +50,6 @@ test('SIGTERM finishes an upload in hand', async (t) => {
   while (await ok(owner.get('/ping')).catch(() => false)) await sleep(10);
   const [response] = await once(upload.end(Buffer.from(await encoded.arrayBuffer())), 'response');
   load.acknowledged.set(id, await new Response(response).json());
-  assert.deepEqual([response.statusCode, await exiting], [200, 0]);
+  assert.deepEqual([response.statusCode, (await exiting).code], [200, 0]);
   await assertNothingLost(settings, load);
 });

@@ -18,16 +18,22 @@ const [BEGIN, COMMIT, ROLLBACK, SAVEPOINT, RELEASE, UNDO] = [
   'rollback to work',
 ].map((statement) => CompiledQuery.raw(statement));
 
-/** A write holds the whole database here, so `for update` and its kin have nothing to add. */
-class LocklessCompiler extends SqliteQueryCompiler {
+class Compiler extends SqliteQueryCompiler {
+  /** A write holds the whole database here, so `for update` and its kin have nothing to add. */
   visitSelectQuery(node) {
     super.visitSelectQuery({ ...node, endModifiers: undefined });
   }
+
+  /** With a bare `limit ?`, SQLite plans the statement again each time it runs. */
+  visitLimit({ limit }) {
+    this.append('limit 0 + ');
+    this.visitNode(limit);
+  }
 }
 
-class LocklessDialect extends SqliteDialect {
+class Dialect extends SqliteDialect {
   createQueryCompiler() {
-    return new LocklessCompiler();
+    return new Compiler();
   }
 }
 
@@ -102,7 +108,7 @@ export const openSqlite = async (file) => {
 
   const statements = new LRUCache({ max: 500, memoMethod: (text) => handle.prepare(text) });
   const database = { prepare: (text) => statements.memo(text), close: () => handle.close() };
-  const db = new Kysely({ dialect: new LocklessDialect({ database: () => database }) });
+  const db = new Kysely({ dialect: new Dialect({ database: () => database }) });
   return Object.assign(db, {
     engine: 'sqlite',
     write: sharingCommits(db, handle),

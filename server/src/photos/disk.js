@@ -1,6 +1,10 @@
 import { createHash } from 'node:crypto';
-import { createReadStream } from 'node:fs';
+import { once } from 'node:events';
+import { createReadStream, createWriteStream } from 'node:fs';
 import { open } from 'node:fs/promises';
+import { finished } from 'node:stream/promises';
+
+const WRITE_BUFFER_BYTES = 512 * 1024;
 
 /** Makes a file's bytes, or a folder's names, survive a power cut. */
 export const syncToDisk = async (path) => {
@@ -17,6 +21,25 @@ export const sharedSync = (path) => {
       next = null;
       return (running = syncToDisk(path));
     }));
+};
+
+/** Straight to disk, so that a thousand slow uploads hold no photo in memory. Gives the SHA-256. */
+export const writeDurably = async (path, chunks) => {
+  const hash = createHash('sha256');
+  const file = createWriteStream(path, { flush: true, highWaterMark: WRITE_BUFFER_BYTES });
+  const closed = finished(file);
+  // A full disk can fail it while the next chunk is still on its way. It is awaited below.
+  closed.catch(() => {});
+  try {
+    for await (const chunk of chunks) {
+      hash.update(chunk);
+      if (!file.write(chunk)) await Promise.race([once(file, 'drain'), closed]);
+    }
+  } finally {
+    file.end();
+    await closed;
+  }
+  return hash.digest('hex');
 };
 
 export const sha256OfFile = async (path) => {

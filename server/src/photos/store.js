@@ -1,16 +1,14 @@
-import { createHash, randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
+import { randomUUID } from 'node:crypto';
 import { access, mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { pipeline } from 'node:stream/promises';
 import { DAY } from '#rules';
 import { notFound } from '../http/errors.js';
-import { sharedSync, syncToDisk, unlessMissing } from './disk.js';
-import { checkImage, imageTypeOf, shrink, SIGNATURE_BYTES } from './image.js';
+import { sharedSync, syncToDisk, unlessMissing, writeDurably } from './disk.js';
+import { imageTypeOf, START_BYTES } from './header.js';
+import { shrink } from './shrink.js';
 
 const THUMBNAIL_PIXELS = 640;
 const DISPLAY_PIXELS = 1600;
-const WRITE_BUFFER_BYTES = 256 * 1024;
 
 /** A crash leaves half-written uploads. Fresh ones may belong to another process. */
 const sweep = async (folder) => {
@@ -23,9 +21,9 @@ const sweep = async (folder) => {
 const readImage = async (path) => {
   const file = await open(path).catch(unlessMissing);
   if (!file) throw notFound('photo');
-  const { buffer } = await file.read({ buffer: Buffer.alloc(SIGNATURE_BYTES), position: 0 });
+  const { buffer } = await file.read({ buffer: Buffer.alloc(START_BYTES), position: 0 });
   const { size } = await file.stat();
-  const type = imageTypeOf(buffer) ?? 'application/octet-stream';
+  const type = imageTypeOf(buffer) || 'application/octet-stream';
   return { type, size, body: file.createReadStream({ start: 0 }) };
 };
 
@@ -38,26 +36,11 @@ export const openPhotoStore = async (folder) => {
   const syncOriginals = sharedSync(originals);
   const pathOf = (key) => join(originals, key);
 
-  /** Straight to disk, so that a thousand slow uploads hold no photo in memory. */
   const spool = async (chunks, use) => {
     const path = join(incoming, randomUUID());
-    const hash = createHash('sha256');
-    let firstBytes = Buffer.alloc(0);
-    const watch = async function* () {
-      for await (const chunk of chunks) {
-        hash.update(chunk);
-        if (firstBytes.length < SIGNATURE_BYTES) {
-          firstBytes = Buffer.concat([firstBytes, chunk.subarray(0, SIGNATURE_BYTES)]);
-        }
-        yield chunk;
-      }
-    };
-    const file = createWriteStream(path, { flush: true, highWaterMark: WRITE_BUFFER_BYTES });
     try {
-      await pipeline(watch, file);
-      return await use({ path, key: hash.digest('hex'), firstBytes });
+      return await use({ path, key: await writeDurably(path, chunks) });
     } catch (error) {
-      if (!file.closed) await new Promise((resolve) => file.once('close', resolve));
       await rm(path, { force: true });
       throw error;
     }
@@ -81,15 +64,13 @@ export const openPhotoStore = async (folder) => {
 
     /** Keeps the bytes as they came, unless `checkKey` throws. Gives the key once they are safe. */
     save: (chunks, checkKey) =>
-      spool(chunks, async (upload) => {
-        await checkImage(upload.path, upload.firstBytes);
+      spool(chunks, (upload) => {
         checkKey(upload.key);
         return keep(upload);
       }),
 
     saveWithoutMetadata: (chunks) =>
-      spool(chunks, async ({ path, firstBytes }) => {
-        await checkImage(path, firstBytes);
+      spool(chunks, async ({ path }) => {
         const key = await spool([await shrink(path, DISPLAY_PIXELS)], keep);
         await rm(path);
         return key;

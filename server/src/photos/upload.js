@@ -1,36 +1,52 @@
 import { LIMITS } from '#rules';
 import { invalid } from '../http/errors.js';
-import { tooLarge } from './image.js';
+import { createPixelCounter } from './header.js';
+import { brokenOff, notAPhoto, tooManyBytes, tooManyPixels } from './refusals.js';
 
 const FORM_OVERHEAD_BYTES = 16 * 1024;
 const FORM_LIMITS = { fileSize: LIMITS.photoBytes + 1, files: 1, fields: 5, fieldSize: 1024 };
 
-const tooManyBytes = () => tooLarge(`A photo can have ${LIMITS.photoBytes / 2 ** 20} MB at most.`);
+const refusalFor = (size, pixels) =>
+  (size > LIMITS.photoBytes && tooManyBytes()) ||
+  (pixels > LIMITS.photoPixels && tooManyPixels(pixels)) ||
+  (pixels === 0 && notAPhoto());
 
-const noPhoto = () => invalid('Send the photo as the part "photo" of a multipart form.', 'photo');
-
-const chunksOf = async function* (file) {
-  let size = 0;
+const withinLimits = async function* (file) {
+  const countPixels = createPixelCounter();
+  let [size, pixels, refusal] = [0];
   try {
     for await (const chunk of file) {
       size += chunk.length;
-      if (size > LIMITS.photoBytes) break;
+      pixels = countPixels(chunk);
+      refusal = refusalFor(size, pixels);
+      if (refusal) break;
       yield chunk;
     }
   } catch {
-    throw invalid('The upload broke off before the end of the photo.', 'photo');
+    throw brokenOff();
   }
-  if (size > LIMITS.photoBytes) throw tooManyBytes();
+  if (refusal || !pixels) throw refusal || notAPhoto();
 };
 
-/** The chunks of the request's photo. They throw a refusal as soon as they pass the limit. */
-export const photoPart = async (request) => {
+const photoPart = async (request) => {
   if (request.headers['content-length'] > LIMITS.photoBytes + FORM_OVERHEAD_BYTES) {
     throw tooManyBytes();
   }
   const part = await request.file({ limits: FORM_LIMITS }).catch(() => undefined);
-  if (part?.fieldname !== 'photo') throw noPhoto();
-  return chunksOf(part.file);
+  if (part?.fieldname !== 'photo') {
+    throw invalid('Send the photo as the part "photo" of a multipart form.', 'photo');
+  }
+  return withinLimits(part.file);
+};
+
+/** Calls `use` with the chunks of the request's photo, which throw a refusal once one is due. */
+export const withPhotoPart = async (request, use) => {
+  try {
+    return await use(await photoPart(request));
+  } finally {
+    // A phone reads the reply only after it has sent everything, so the rest must not block it.
+    request.raw.unpipe().resume();
+  }
 };
 
 export const sendPhoto = (reply, { type, size, body }) =>

@@ -1,7 +1,4 @@
 import { createPublicKey, verify } from 'node:crypto';
-import { promisify } from 'node:util';
-
-const verifyInBackground = promisify(verify);
 
 export const ECDSA_FORMAT = { dsaEncoding: 'ieee-p1363' };
 
@@ -12,11 +9,7 @@ export const importPublicKey = (hex) => {
   return createPublicKey({ format: 'jwk', key });
 };
 
-export const signatureVerifies = async (key, { record, signature }) =>
+/** Not in the thread pool, where it would wait behind the fsyncs of photos. */
+export const signatureVerifies = (key, { record, signature }) =>
   /^[0-9a-f]{128}$/i.test(signature) &&
-  verifyInBackground(
-    'sha256',
-    Buffer.from(record),
-    { key, ...ECDSA_FORMAT },
-    Buffer.from(signature, 'hex'),
-  );
+  verify('sha256', Buffer.from(record), { key, ...ECDSA_FORMAT }, Buffer.from(signature, 'hex'));

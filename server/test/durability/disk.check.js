@@ -8,7 +8,7 @@ import { promisify } from 'node:util';
 import { clientOf, ok } from '../support/api.js';
 import { resultsPath } from '../support/arrivals.js';
 import { newFolder, removeFolder } from '../support/scratch.js';
-import { startServerProcess } from '../support/serverProcess.js';
+import { startCommand } from '../support/command.js';
 import {
   assertNothingLost,
   killUnderLoad,
@@ -64,7 +64,7 @@ for (const spareKb of [0, 100, 700, 3000]) {
     withDisks(async ({ blank }) => {
       const { root, settings } = await blank('64M');
       const load = await prepareLoad(settings, 60);
-      const server = await startServerProcess(settings);
+      const server = await startCommand('serve', settings);
       const send = (entry) => sendAndApprove(server, load, entry);
       try {
         const { bavail, bsize } = await statfs(root);

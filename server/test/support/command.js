@@ -5,7 +5,7 @@ import { fileURLToPath } from 'node:url';
 const COMMAND = fileURLToPath(new URL('../../bin/pigeon-race.js', import.meta.url));
 
 /** Runs `pigeon-race` on a free loopback port with NTP off. `ended` gives { code, output }. */
-const launch = (args, settings) => {
+const launch = (args, settings, { program = COMMAND, cwd } = {}) => {
   const env = {
     PATH: process.env.PATH,
     HOST: '127.0.0.1',
@@ -13,7 +13,7 @@ const launch = (args, settings) => {
     NTP_HOST: 'off',
     ...settings,
   };
-  const child = spawn(process.execPath, [COMMAND, ...args], { env });
+  const child = spawn(process.execPath, [program, ...args], { env, cwd });
   let output = '';
   [child.stdout, child.stderr].forEach((stream) => stream.on('data', (text) => (output += text)));
   const ended = once(child, 'close').then(([code]) => ({ code, output }));
@@ -23,8 +23,8 @@ const launch = (args, settings) => {
 export const runCommand = (args, settings) => launch(args, settings).ended;
 
 /** A real server process. `stop(signal)` gives { code, output }. */
-export const startCommand = async (command, settings) => {
-  const { child, ended, output } = launch([command], settings);
+export const startCommand = async (command, settings, installed) => {
+  const { child, ended, output } = launch([command], settings, installed);
   const url = await new Promise((resolve, reject) => {
     child.stdout.on('data', () => {
       const address = /^Pigeon Race.* (http:\S+)\n/m.exec(output());
@@ -36,5 +36,5 @@ export const startCommand = async (command, settings) => {
     child.kill(signal);
     return ended;
   };
-  return { url, output, stop };
+  return { url, pid: child.pid, output, stop };
 };

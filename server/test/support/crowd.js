@@ -11,7 +11,6 @@ import { createDevice } from '../../src/signing/device.js';
 import { hashToken, newToken } from '../../src/tokens.js';
 import { birdBody, categoryBody, LIBERATION } from './api.js';
 import { northOf } from './arrivals.js';
-import { localSettings } from './serverProcess.js';
 
 // Fills a database for a real server, whose sign-up is slow on purpose and whose clock cannot be
 // turned back for enrolment.
@@ -21,7 +20,9 @@ const LADDER = Array.from({ length: 100 }, (_, place) => 100 - place);
 
 /** Runs `work(context)` on the data that a server with these settings uses. */
 export const withData = async (settings, work) => {
-  const context = await openContext(readConfig(localSettings(settings)));
+  const context = await openContext(
+    readConfig({ ...settings, NTP_HOST: 'off', LOG_LEVEL: 'silent' }),
+  );
   return work(context).finally(context.close);
 };
 

@@ -17,5 +17,5 @@ export const twoServers = async () => {
     await Promise.all([removeFolder(folder), database.drop()]);
   });
   const [first, second] = servers;
-  return { first, elsewhere: (user) => ({ ...user, ...clientOf(second, user.token) }) };
+  return { first, settings, elsewhere: (user) => ({ ...user, ...clientOf(second, user.token) }) };
 };

@@ -3,7 +3,7 @@ import { auditRace } from '../../src/features/audit/service.js';
 import { clientOf, ok } from './api.js';
 import { newPhoto, reviewer } from './arrivals.js';
 import { clockEntry, seedClub, seedLiveRace, withData } from './crowd.js';
-import { startServerProcess } from './serverProcess.js';
+import { startCommand } from './command.js';
 
 const PHONES = 12;
 const PHOTO_BYTES = 40_000;
@@ -41,7 +41,7 @@ export const sendAndApprove = async (server, { club, acknowledged }, entry) => {
 
 /** Kills a busy server once it has acknowledged `count` more arrivals. */
 export const killUnderLoad = async (settings, load, count) => {
-  const server = await startServerProcess(settings);
+  const server = await startCommand('serve', settings);
   const goal = load.acknowledged.size + count;
   let killed = false;
   const phone = async () => {
@@ -61,7 +61,7 @@ export const killUnderLoad = async (settings, load, count) => {
 
 /** A server started on `settings` has every record, photo and approval that was acknowledged. */
 export const assertNothingLost = async (settings, { club, race, acknowledged }) => {
-  const server = await startServerProcess(settings);
+  const server = await startCommand('serve', settings);
   try {
     const admin = clientOf(server, club.admin.token);
     const { cards } = reviewer(admin, race);

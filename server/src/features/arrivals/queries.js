@@ -17,6 +17,10 @@ export const findArrival = preparedRow((db, { id }) =>
   selectArrivals(db).where('arrivals.id', '=', id),
 );
 
+export const findPhotoOf = preparedRow((db, { id }) =>
+  db.selectFrom('arrivals').select(['userId', 'photoSha256', 'photoAt']).where('id', '=', id),
+);
+
 const selectPlaced = (db) => selectArrivals(db).select(positionOf.as('position'));
 
 export const findPlacedArrival = preparedRow((db, { id }) =>

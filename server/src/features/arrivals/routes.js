@@ -1,7 +1,7 @@
 import { field } from '#rules';
 import { ownerOfArrival, ownerOrAdminOfArrival, signedIn } from '../../http/access.js';
 import { pageQuery } from '../../http/paging.js';
-import { photoPart, sendPhoto } from '../../photos/upload.js';
+import { sendPhoto, withPhotoPart } from '../../photos/upload.js';
 import { receiveArrival } from './intakeService.js';
 import { listMyArrivals, readPhoto, receivePhoto } from './service.js';
 
@@ -23,8 +23,8 @@ export const arrivalRoutes = async (app, context) => {
     ({ user, sessionId, body }) => receiveArrival(context, { userId: user.id, sessionId }, body),
   );
 
-  app.put('/arrivals/:arrivalId/photo', { access: ownerOfArrival }, async (request) =>
-    receivePhoto(context, request.params.arrivalId, await photoPart(request)),
+  app.put('/arrivals/:arrivalId/photo', { access: ownerOfArrival }, (request) =>
+    withPhotoPart(request, (chunks) => receivePhoto(context, request.params.arrivalId, chunks)),
   );
 
   app.get(

@@ -24,7 +24,7 @@ export const listMyArrivals = ({ db }, userId, query) =>
 
 /** It attaches to all of this user's records that name it, and to nobody else's. */
 export const receivePhoto = async ({ db, photos, clock }, id, chunks) => {
-  const { userId, photoSha256 } = await queries.findArrival(db, { id });
+  const { userId, photoSha256 } = await queries.findPhotoOf(db, { id });
   await photos.save(chunks, (key) => {
     if (key !== photoSha256) throw invalid('This is not the photo that was signed.', 'photo');
   });
@@ -44,7 +44,7 @@ export const receivePhoto = async ({ db, photos, clock }, id, chunks) => {
 };
 
 export const readPhoto = async ({ db, photos }, id, size) => {
-  const { photoAt, photoSha256 } = await queries.findArrival(db, { id });
+  const { photoAt, photoSha256 } = await queries.findPhotoOf(db, { id });
   if (photoAt === null) throw notFound('photo');
   return size === 'small' ? photos.readThumbnail(photoSha256) : photos.read(photoSha256);
 };

@@ -33,7 +33,7 @@ const readEvidence = (db, raceId) =>
 
 const verifyAll = (arrivals) => {
   const keys = new Map();
-  return inBatches(arrivals, async (arrival) => {
+  return arrivals.map((arrival) => {
     const { publicKey, keyUserId, userId } = arrival;
     if (keyUserId !== userId) return false;
     try {
@@ -51,9 +51,9 @@ const checkRace = ({ race, loggedFacts }) => {
 };
 
 /** Also gives the flights that the signed records and the log say are approved. */
-const checkArrivals = async ({ arrivals, lastLines, photoUses }, facts, trustBrowsers) => {
+const checkArrivals = ({ arrivals, lastLines, photoUses }, facts, trustBrowsers) => {
   const courses = coursesOf(facts);
-  const verified = await verifyAll(arrivals);
+  const verified = verifyAll(arrivals);
   const attempts = new Map();
   const sequences = new Map();
   const approved = [];
@@ -130,7 +130,7 @@ export const auditRace = async ({ db, photos, trustBrowsers }, raceId) => {
   const evidence = await readEvidence(db, raceId);
   const { race, arrivals } = evidence;
   const facts = evidence.loggedFacts ?? raceFacts(race);
-  const { problems, approved } = await checkArrivals(evidence, facts, trustBrowsers);
+  const { problems, approved } = checkArrivals(evidence, facts, trustBrowsers);
   const withPhotos = arrivals.filter(({ photoAt }) => photoAt !== null);
   const holders = groupBy(withPhotos, ({ photoSha256 }) => photoSha256);
   return {
