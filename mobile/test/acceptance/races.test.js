@@ -4,7 +4,6 @@ import {
   fill,
   joinClub,
   LIBERATION,
-  pickDateTime,
   press,
   screen,
   see,
@@ -20,6 +19,7 @@ import {
   openRaceAs,
   openRacesAs,
   setUpRace,
+  typeNewRace,
 } from '../support/races';
 
 test('acceptance 04: a race with two categories in distinct colours is published and shows as open', async () => {
@@ -28,16 +28,7 @@ test('acceptance 04: a race with two categories in distinct colours is published
   const member = await joinClub(admin, club, await signUp(server));
 
   await openRacesAs(admin);
-  await press('New race');
-  await fill({
-    'Race name': 'Sample Race',
-    'Liberation point': '12.183378, 80.2707',
-    'Category name': 'Old birds',
-    'Limit per member': '5',
-    'Total limit': '200',
-  });
-  await pickDateTime('Start', at('07:00'));
-  await pickDateTime('End', at('18:00'));
+  await typeNewRace();
   await press('Add a category');
   await fill({ 'Category name': 'Young birds', 'Start offset (minutes)': '10' }, 1);
   await press('Save race');

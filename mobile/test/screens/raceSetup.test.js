@@ -19,7 +19,14 @@ import {
   signUp,
   timeIs,
 } from '../support';
-import { newestRace, openRaceAs, openRacesAs, setUpRace, storedRace } from '../support/races';
+import {
+  newestRace,
+  openRaceAs,
+  openRacesAs,
+  setUpRace,
+  storedRace,
+  typeNewRace,
+} from '../support/races';
 
 const TWO_CATEGORIES = { categories: [{}, { name: 'Young birds', colour: '#4d9fff' }] };
 
@@ -34,17 +41,7 @@ const fillNewRace = async (typed) => {
   const { admin, club } = await newClub();
   await openRacesAs(admin);
   await see('No races yet');
-  await press('New race');
-  await fill({
-    'Race name': 'Sample Race',
-    'Liberation point': '12.183378, 80.2707',
-    'Category name': 'Old birds',
-    'Limit per member': '5',
-    'Total limit': '200',
-    ...typed,
-  });
-  await pickDateTime('Start', at('07:00'));
-  await pickDateTime('End', at('18:00'));
+  await typeNewRace(typed);
   return () => newestRace(admin, club);
 };
 

@@ -1,5 +1,17 @@
 import { raceDay } from '../../../server/test/support/arrivals';
-import { act, addBird, ok, openAppAs, openTab, press, screen, server } from './index';
+import {
+  act,
+  addBird,
+  at,
+  fill,
+  ok,
+  openAppAs,
+  openTab,
+  pickDateTime,
+  press,
+  screen,
+  server,
+} from './index';
 
 /** The server's own race day. Its steps fix the clock, to which `timeIs` must add no offset. */
 export const setUpRace = (race) =>
@@ -18,6 +30,21 @@ export const openRaceAs = async (user) => {
   await press(/Sample Race/);
   await screen.findByRole('heading', { name: 'Categories' });
   return app;
+};
+
+/** From the Races tab, fills in a race with one category. `typed` changes any text field. */
+export const typeNewRace = async (typed) => {
+  await press('New race');
+  await fill({
+    'Race name': 'Sample Race',
+    'Liberation point': '12.183378, 80.2707',
+    'Category name': 'Old birds',
+    'Limit per member': '5',
+    'Total limit': '200',
+    ...typed,
+  });
+  await pickDateTime('Start', at('07:00'));
+  await pickDateTime('End', at('18:00'));
 };
 
 export const addBirds = (owner, ...rings) =>

@@ -1,6 +1,6 @@
 import { formatCount } from '@pigeon-race/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { Button, ListScreen, Notice, SearchInput, Select, Text } from '../../../components';
 import { useCommand } from '../../../store/useCommand';
 import { useResource } from '../../../store/useResource';
@@ -24,7 +24,7 @@ const suggestedFirst = (birds, suggestedIds) => {
 };
 
 /** `suggestedIds` start ticked, at the top of the list. */
-export const Enrolment = ({ race, suggestedIds }) => {
+export const Enrolment = memo(function Enrolment({ race, suggestedIds }) {
   const navigation = useNavigation();
   const loft = useResource(myBirds);
   const birds = useMemo(
@@ -107,4 +107,4 @@ export const Enrolment = ({ race, suggestedIds }) => {
       }
     />
   );
-};
+});

@@ -26,10 +26,10 @@ export const RaceScreen = ({ route }) => {
       {(race) => (
         <>
           <RaceSummary race={race} />
-          {isFlying(race) && <RaceClocking race={race} />}
-          <RaceActions race={race} clocking={isFlying(race) && entries.data?.total > 0} />
-          {race.enrolmentOpen && <MyEntries race={race} entries={entries} />}
-          {!isFlying(race) && <RaceClocking race={race} />}
+          <RaceClocking race={race}>
+            <RaceActions race={race} clocking={isFlying(race) && entries.data?.total > 0} />
+            {race.enrolmentOpen && <MyEntries race={race} entries={entries} />}
+          </RaceClocking>
           <TimesCard race={race} />
           <FlightCard race={race} entry={entries.data?.items[0]} />
           <CategoryList race={race} />

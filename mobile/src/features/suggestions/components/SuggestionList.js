@@ -1,5 +1,6 @@
 import { formatVelocity } from '@pigeon-race/rules';
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { Button, ListScreen, Text } from '../../../components';
 import { useResource } from '../../../store/useResource';
 import { countOf } from '../../../utils/words';
@@ -16,7 +17,7 @@ const reasonFor = ({ basis, resultCount, meanVelocityMpm }) =>
     ? 'No results yet'
     : `Mean ${formatVelocity(meanVelocityMpm)} m/min from ${countOf(resultCount, 'result')} ${DISTANCES[basis]}`;
 
-export const SuggestionList = ({ race }) => {
+export const SuggestionList = memo(function SuggestionList({ race }) {
   const navigation = useNavigation();
   const ranked = useResource(suggestions, race.id);
   const { chosen, toggle } = useBirdChoice();
@@ -59,4 +60,4 @@ export const SuggestionList = ({ race }) => {
       }
     />
   );
-};
+});
