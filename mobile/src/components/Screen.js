@@ -67,6 +67,7 @@ export const ListScreen = ({
       ItemSeparatorComponent={Separator}
       ListEmptyComponent={resource.status === 'ready' && empty ? <EmptyState {...empty} /> : null}
       onEndReached={resource.loadMore}
+      onEndReachedThreshold={1}
       refreshControl={usePullToRefresh(resource.refresh)}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={[bodyPadding, { gap: 0, paddingTop: 0 }]}
