@@ -86,6 +86,8 @@ beforeAll(startServer);
 afterAll(stopServer);
 afterEach(closeApp);
 beforeEach(async () => {
+  // Replies and timers change the screen at their own pace here, as they do on a phone.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   phone.reset();
   await server.reset();
   await timeIs(at('06:00'));
