@@ -81,6 +81,16 @@ test('a race that ends while paused stays so until its times are corrected', asy
   ]);
 });
 
+test('a correction is refused if the times have changed since its admin saw them', async () => {
+  const { race, control, correct, tryCorrecting } = await begin();
+  const seen = { startAt: race.startAt, endAt: race.endAt, pauses: [] };
+  const { pauses } = await control('pause', '08:30');
+  const { message } = await refused(tryCorrecting({ startAt: at('07:25'), seen }), 409);
+  assert.match(message, /Another admin has just changed the times/);
+  const corrected = await correct({ startAt: at('07:25'), pauses, seen: { ...seen, pauses } });
+  assert.deepEqual([corrected.startAt, corrected.pauses], [at('07:25'), pauses]);
+});
+
 test('the end can move later after it has passed, unless the race was closed by hand', async () => {
   const { setTime, correct, control, tryCorrecting } = await begin();
   setTime('19:00');

@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+import { conflict } from '../../http/errors.js';
 import { raceChanged } from '../log/service.js';
 import { close, correct, pause, publish, resume } from './changes.js';
 import { updateRace } from './queries.js';
@@ -19,11 +21,19 @@ const logged =
       return describeRace(trx, scope, at);
     });
 
+/** A correction replaces every time, so it would undo a pause that its admin has not seen. */
+const correctIfSeen = (race, at, body) => {
+  if (body.seen && !isDeepStrictEqual(body.seen, timesOf(race))) {
+    throw conflict('Another admin has just changed the times. Check them, and save again.');
+  }
+  return correct(race, at, body);
+};
+
 export const publishRace = logged('published', publish);
 export const pauseRace = logged('paused', pause);
 export const resumeRace = logged('resumed', resume);
 export const closeRace = logged('closed', close);
-export const correctTimes = logged('corrected', correct, (before, after, { reason }) => ({
+export const correctTimes = logged('corrected', correctIfSeen, (before, after, { reason }) => ({
   reason,
   detail: { before: timesOf(before), after: timesOf(after) },
 }));

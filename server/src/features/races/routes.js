@@ -1,3 +1,4 @@
+import { mixed } from 'yup';
 import { raceSchema, timesSchema } from '#rules';
 import { adminOfClub, adminOfRace, memberOfClub, memberOfRace } from '../../http/access.js';
 import { paged } from '../../http/paging.js';
@@ -35,7 +36,7 @@ export const raceRoutes = async (app, context) => {
   }
   app.put(
     '/races/:raceId/times',
-    { access: adminOfRace, schema: { body: timesSchema } },
+    { access: adminOfRace, schema: { body: timesSchema.shape({ seen: mixed().nullable() }) } },
     ({ scope, body }) => correctTimes(context, scope, body),
   );
 };

@@ -45,10 +45,11 @@ const useLatestTimes = ({ setValue }, race) => {
 
 export const TimesForm = ({ race }) => {
   const navigation = useNavigation();
+  const seen = { startAt: race.startAt, endAt: race.endAt, pauses: race.pauses };
   const form = useSchemaForm({
     schema: timesSchema,
-    defaultValues: { startAt: race.startAt, endAt: race.endAt, pauses: race.pauses, reason: '' },
-    save: (times) => correctTimes({ raceId: race.id, times }),
+    defaultValues: { ...seen, reason: '' },
+    save: (times) => correctTimes({ raceId: race.id, times: { ...times, seen } }),
     onSaved: () => navigation.popTo('Race', { raceId: race.id }),
   });
   const { fields, append, remove } = useFieldArray({ control: form.control, name: 'pauses' });
