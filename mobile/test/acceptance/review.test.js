@@ -1,5 +1,6 @@
-import { openAppAs, press, screen, see, within } from '../support';
-import { findRow, meanwhile, startRaceDay } from '../support/review';
+import { raceDay } from '../../../server/test/support/arrivals';
+import { openAppAs, press, screen, see, server, within } from '../support';
+import { findRow, meanwhile } from '../support/review';
 
 const openRaceAsAdmin = async ({ admin }) => {
   await openAppAs(admin);
@@ -19,7 +20,7 @@ const approveAndOpenResults = async (arrival, velocity) => {
 };
 
 test('acceptance 08: 100 km in 80 minutes is approved as 1250.000 m/min, position 1', async () => {
-  const day = await startRaceDay();
+  const day = await raceDay(server);
   const arrival = await day.arrive(await day.enter(), '08:20');
   await openRaceAsAdmin(day);
 
@@ -28,7 +29,7 @@ test('acceptance 08: 100 km in 80 minutes is approved as 1250.000 m/min, positio
 });
 
 test("acceptance 09: a pause of 10 minutes is left out of a later bird's velocity", async () => {
-  const day = await startRaceDay();
+  const day = await raceDay(server);
   const entry = await day.enter();
   await day.setTime('08:30');
   await openRaceAsAdmin(day);

@@ -1,5 +1,5 @@
 import { fireEvent } from '@testing-library/react-native';
-import { newPhone, northOf } from '../../../server/test/support/arrivals';
+import { newPhone, northOf, raceDay } from '../../../server/test/support/arrivals';
 import {
   act,
   at,
@@ -16,15 +16,16 @@ import {
   press,
   screen,
   see,
+  server,
   waitFor,
   within,
 } from '../support';
-import { findRow, followLink, meanwhile, openRaceScreenAs, startRaceDay } from '../support/review';
+import { findRow, followLink, meanwhile, openRaceScreenAs } from '../support/review';
 
 let day;
 
 beforeEach(async () => {
-  day = await startRaceDay({ categories: [{}, { name: 'Young birds', colour: '#4FC3F7' }] });
+  day = await raceDay(server, { categories: [{}, { name: 'Young birds', colour: '#4FC3F7' }] });
 });
 
 const openResults = (user = day.fancier) => openRaceScreenAs(user, day.race, 'results');

@@ -1,5 +1,5 @@
 import { fireEvent } from '@testing-library/react-native';
-import { northOf, reviewer } from '../../../server/test/support/arrivals';
+import { northOf, raceDay, reviewer } from '../../../server/test/support/arrivals';
 import {
   act,
   at,
@@ -15,12 +15,12 @@ import {
   waitFor,
   within,
 } from '../support';
-import { findCard, meanwhile, openRaceScreenAs, startRaceDay } from '../support/review';
+import { findCard, meanwhile, openRaceScreenAs } from '../support/review';
 
 let day;
 
 beforeEach(async () => {
-  day = await startRaceDay();
+  day = await raceDay(server);
 });
 
 const arrive = async (...how) => day.arrive(await day.enter(), ...how);

@@ -1,14 +1,15 @@
 import { fireEvent } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
+import { raceDay } from '../../../server/test/support/arrivals';
 import { MOST_ZOOM, panned, UNZOOMED, zoomed } from '../../src/features/review/zoom';
-import { act, press, screen, see } from '../support';
-import { openRaceScreenAs, startRaceDay } from '../support/review';
+import { act, press, screen, see, server } from '../support';
+import { openRaceScreenAs } from '../support/review';
 
 const FRAME = { width: 400, height: 600 };
 
 const openPhoto = async () => {
-  const day = await startRaceDay();
+  const day = await raceDay(server);
   const arrival = await day.arrive(await day.enter(), '08:20');
   await openRaceScreenAs(day.admin, day.race, 'review');
   await press(`Enlarge the photo of ${arrival.ring}`);

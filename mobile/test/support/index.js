@@ -1,6 +1,6 @@
 // Importing this gives a test file the stand-in server, and each of its tests a new phone at 06:00
 // on race day. Nothing from src/ may be imported before the server has an address.
-import { act, configure, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { at, PASSWORD } from '../../../server/test/support/api';
 import { phone } from '../device';
 import { server, startServer, stopServer } from './server';
@@ -59,7 +59,7 @@ export const fill = async (fields, index = 0) => {
 };
 
 /** Waits until the text is on screen. */
-export const see = async (text) => expect((await screen.findAllByText(text))[0]).toBeVisible();
+export const see = (text) => waitFor(() => expect(screen.getAllByText(text)[0]).toBeVisible());
 
 export const signInAs = async ({ login }) => {
   await fill({ 'Phone number or e-mail': login, Password: PASSWORD });

@@ -1,11 +1,4 @@
-import { raceDay } from '../../../server/test/support/arrivals';
-import { act, openAppAs, phone, screen, server, waitFor, within } from './index';
-
-/** A race with an admin and a fancier, whose arrivals are signed elsewhere at exact times. */
-export const startRaceDay = async (race) => {
-  await server.set({ clockOffsetMs: 0 });
-  return raceDay(server, race);
-};
+import { act, openAppAs, phone, screen, waitFor, within } from './index';
 
 /** Follows a link to one of a race's screens: "review", "results" or "log". */
 export const followLink = (race, name) =>

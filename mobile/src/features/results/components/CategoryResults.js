@@ -25,7 +25,9 @@ const NONE = {
 // A new leader moves every row down. Keyed by line, the list keeps what it has measured.
 const lineOf = (row, index) => String(index);
 
-export const CategoryResults = ({ race, category, top, ...frame }) => {
+/** It stands before the race has loaded too, so that a picker in `top` stays open as it turns. */
+export const CategoryResults = ({ raceResource, category, top, ...frame }) => {
+  const race = raceResource.data;
   const navigation = useNavigation();
   const { userId } = useSelector(selectSession);
   const results = useCategoryResults(race, category, { inView: true });
@@ -37,13 +39,13 @@ export const CategoryResults = ({ race, category, top, ...frame }) => {
   const list = useRef(null);
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false });
-  }, [category.id]);
+  }, [category?.id]);
 
   return (
     <>
       <ListScreen
         {...frame}
-        resource={results}
+        resource={race ? results : raceResource}
         keyOf={lineOf}
         listProps={{ ref: list, windowSize: 5 }}
         top={
@@ -53,14 +55,14 @@ export const CategoryResults = ({ race, category, top, ...frame }) => {
             {data?.total > 0 && (
               <Podium rows={data.items} colour={category.colour} onOpen={setOpenId} />
             )}
-            <Corrections race={race} />
-            <ExportButtons race={race} />
+            {race && <Corrections race={race} />}
+            {race && <ExportButtons race={race} />}
           </>
         }
         renderItem={(row) => (
           <ResultRow row={row} mine={row.userId === userId} onOpen={setOpenId} />
         )}
-        empty={race.status === 'closed' && !data?.provisional ? NONE : NONE_YET}
+        empty={race?.status === 'closed' && !data?.provisional ? NONE : NONE_YET}
       />
       {opened && <WorkingDialog row={opened} onClose={() => setOpenId(null)} />}
     </>

@@ -1,7 +1,7 @@
 import { SECOND } from '@pigeon-race/rules';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { LoadState, Screen, SegmentTabs, Stack } from '../../../components';
+import { SegmentTabs, Stack } from '../../../components';
 import { useResource } from '../../../store/useResource';
 import { space } from '../../../theme/theme';
 import { race as raceResource } from '../../races/racesSlice';
@@ -23,25 +23,17 @@ export const RaceResults = ({ raceId, picker, ...frame }) => {
   const resource = useResource(raceResource, raceId, { pollMs: RACE_POLL_MS });
   const [chosenId, setChosenId] = useState(null);
   const race = resource.data;
-  if (!race) {
-    return (
-      <Screen {...frame}>
-        {picker}
-        <LoadState resource={resource} />
-      </Screen>
-    );
-  }
-
-  const category = race.categories.find(({ id }) => id === chosenId) ?? race.categories[0];
-  const tabs = (
-    <SegmentTabs tabs={race.categories.map(tabOf)} value={category.id} onChange={setChosenId} />
+  const categories = race?.categories ?? [];
+  const category = categories.find(({ id }) => id === chosenId) ?? categories[0];
+  const tabs = race && (
+    <SegmentTabs tabs={categories.map(tabOf)} value={category.id} onChange={setChosenId} />
   );
   return (
     <>
       <CategoryResults
-        race={race}
+        raceResource={resource}
         category={category}
-        subtitle={race.name}
+        subtitle={race?.name}
         toolbar={tabs}
         {...frame}
         top={
@@ -51,7 +43,7 @@ export const RaceResults = ({ raceId, picker, ...frame }) => {
           </Stack>
         }
       />
-      {race.categories
+      {categories
         .filter((other) => other !== category)
         .map((other) => (
           <KeptResults key={other.id} race={race} category={other} />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Row, Stack, Text, Touchable } from '../../../components';
-import { radius } from '../../../theme/theme';
+import { Icon, Row, Stack, Text, Touchable } from '../../../components';
+import { radius, space } from '../../../theme/theme';
 import { formatClockTime, formatDay } from '../../../utils/times';
 import { witnessText } from '../reviewText';
 import { PlaceFacts, PlaceMap } from './Place';
@@ -47,9 +47,16 @@ export const Evidence = ({ card, wide, onOpen, children }) => {
     />
   );
   const map = (
-    <Touchable label={`Show where ${card.ring} was clocked`} onPress={() => onOpen('place', card)}>
+    <View>
       <PlaceMap card={card} height={wide ? 108 : 84} diagramOnly />
-    </Touchable>
+      <Touchable
+        label={`Show where ${card.ring} was clocked`}
+        onPress={() => onOpen('place', card)}
+        style={[StyleSheet.absoluteFill, styles.enlarge]}
+      >
+        <Icon name="arrow-expand" size={16} />
+      </Touchable>
+    </View>
   );
 
   if (wide) {
@@ -97,6 +104,7 @@ const styles = StyleSheet.create({
   photo: { width: SIDE, minHeight: 120, alignSelf: 'stretch' },
   widePhoto: { width: '32%', minHeight: 260, alignSelf: 'stretch' },
   side: { width: SIDE },
+  enlarge: { alignItems: 'flex-end', padding: space.sm },
   ring: { fontSize: 22 },
   dot: { width: 12, height: 12, borderRadius: radius.round },
   category: { flexShrink: 1 },
