@@ -1,6 +1,7 @@
-import { ok, press, screen } from '../support';
+import { raceDay } from '../../../server/test/support/arrivals';
+import { ok, press, screen, server } from '../support';
 import { shareAndRead, watchCaptures } from '../support/documents';
-import { openRaceScreenAs, startRaceDay } from '../support/review';
+import { openRaceScreenAs } from '../support/review';
 
 const CATEGORIES = [
   { name: 'Old birds' },
@@ -9,7 +10,7 @@ const CATEGORIES = [
 ];
 
 test('acceptance 10: a closed race gives a PDF of every category, and a certificate for each winner', async () => {
-  const day = await startRaceDay({ categories: CATEGORIES });
+  const day = await raceDay(server, { categories: CATEGORIES });
   const [old, young] = day.race.categories;
   const winner = await day.enter(day.fancier, old);
   const second = await day.enter(day.fancier, old);

@@ -1,8 +1,8 @@
 import { PixelRatio, Platform } from 'react-native';
-import { newPhone, northOf } from '../../../server/test/support/arrivals';
+import { newPhone, northOf, raceDay } from '../../../server/test/support/arrivals';
 import { at, LOFT, phone, press, screen, see, server } from '../support';
 import { shareAndRead, watchCaptures } from '../support/documents';
-import { followLink, openRaceScreenAs, startRaceDay } from '../support/review';
+import { followLink, openRaceScreenAs } from '../support/review';
 
 const TWO_CATEGORIES = { categories: [{}, { name: 'Young birds', colour: '#2ED573' }] };
 
@@ -12,7 +12,7 @@ const closeAndOpen = async (day, name) => {
 };
 
 const raceWithWinner = async (race) => {
-  const day = await startRaceDay(race);
+  const day = await raceDay(server, race);
   await day.place(await day.enter(), '08:20');
   return day;
 };
@@ -75,7 +75,7 @@ test('progress shows while the server is slow, and a full disk is reported', asy
 });
 
 test('both documents show flags, self-approval, and why they are provisional', async () => {
-  const day = await startRaceDay();
+  const day = await raceDay(server);
   const [own, waiting] = [await day.enter(day.admin), await day.enter()];
   const from = await newPhone(day.admin);
   await day.place(own, '08:20', { from, position: northOf(LOFT, 1000) });
@@ -130,7 +130,7 @@ test('results that never stand still give a message, not a mixed PDF', async () 
 });
 
 test('each bird of a dead heat gets a certificate, however many, at print size', async () => {
-  const day = await startRaceDay(TWO_CATEGORIES);
+  const day = await raceDay(server, TWO_CATEGORIES);
   const rings = [];
   for (let bird = 0; bird < 11; bird += 1) {
     const entry = await day.enter();
@@ -154,7 +154,7 @@ test('each bird of a dead heat gets a certificate, however many, at print size',
 });
 
 test('with no winner there is an empty state, and nothing to share', async () => {
-  await closeAndOpen(await startRaceDay(), 'certificates');
+  await closeAndOpen(await raceDay(server), 'certificates');
   await see('No winners yet');
   expect(screen.queryByRole('button', { name: 'Share or print' })).toBeNull();
 });
