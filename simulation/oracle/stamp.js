@@ -16,8 +16,10 @@ export const trueClock = ({ record, press }) => {
   const received = press.phone.syncs.filter((sync) => sync.at < press.at && isUsable(sync));
   const owed = received.filter(mustRemember(press));
   const sync = press.phone.syncs.find(
-    ({ wallTime, counterMs }) =>
-      wallTime === record.sync?.wallTime && counterMs === record.sync.counterMs,
+    (it) =>
+      it.wallTime === record.sync?.wallTime &&
+      it.counterMs === record.sync.counterMs &&
+      roundTripOf(it) === record.sync.roundTripMs,
   );
   if (record.sync && !(sync && isUsable(sync))) return { fault: 'names a sync that never was' };
   const unbroken = Boolean(sync) && sameSpell(sync, press);

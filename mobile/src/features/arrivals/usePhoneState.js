@@ -23,11 +23,13 @@ const useReading = (read, readFirst = read) => {
   return [value, setValue];
 };
 
+export const isAllowed = (state) => state === 'granted' || state === 'approximate';
+
 const permissionHook = (check, request) => {
-  // Android shows a refusal only in the answer to a request.
+  // Android prompts again after a first refusal. Where the system will not, this answers at once.
   const checkOrAsk = async () => {
     const state = await check();
-    return state === 'undetermined' ? request() : state;
+    return isAllowed(state) ? state : request();
   };
   return function usePermission({ ask } = {}) {
     const [state, setState] = useReading(check, ask ? checkOrAsk : check);

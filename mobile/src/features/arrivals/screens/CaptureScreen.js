@@ -10,15 +10,13 @@ import { Viewfinder } from '../components/Viewfinder';
 import { isPreview } from '../engine/capture';
 import { selectCaptures } from '../outboxSlice';
 import { useRaceClocking } from '../useArrivals';
-import { useCameraPermission, useLocationPermission } from '../usePhoneState';
+import { isAllowed, useCameraPermission, useLocationPermission } from '../usePhoneState';
 
 const CLOSED = {
   icon: 'flag-checkered',
   title: 'Nothing to clock',
   message: 'This race has closed, or you have no bird in it. What you submitted is still sent.',
 };
-
-const isAllowed = ({ state }) => state === 'granted' || state === 'approximate';
 
 const Explanation = ({ name, permission }) => {
   const check = PERMISSION_CHECKS[name][permission.state];
@@ -62,7 +60,7 @@ export const CaptureScreen = ({ navigation, route: { params } }) => {
   const lacking = [
     { name: 'camera', permission: camera },
     { name: 'location', permission: location },
-  ].find(({ permission }) => !isAllowed(permission));
+  ].find(({ permission }) => !isAllowed(permission.state));
 
   const onShot = () => {
     setPickedId(null);

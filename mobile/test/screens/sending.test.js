@@ -1,0 +1,94 @@
+import { act, phone, press, screen, see, server, signInAs, waitFor } from '../support';
+import {
+  capturesOnPhone,
+  clockBird,
+  openCameraAt,
+  readyToClock,
+  setOnline,
+} from '../support/capture';
+
+const RINGS = ['TN-24-0101', 'TN-24-0102', 'TN-24-0103'];
+
+const KINDS = { record: /^POST \/arrivals$/, photo: /^PUT \/arrivals/, key: /^PUT \/keys/ };
+
+/** Lists the outbox's calls as they leave the phone. `answer(kind, request)` may stand in for the server. */
+const watchLink = (answer) => {
+  const calls = [];
+  const { fetch: realFetch } = globalThis;
+  jest.spyOn(globalThis, 'fetch').mockImplementation((request, ...options) => {
+    const line = `${request.method} ${request.url?.split('/api')[1]}`;
+    const kind = phone.online && Object.keys(KINDS).find((name) => KINDS[name].test(line));
+    if (kind) calls.push(kind);
+    return (kind && answer?.(kind, request)) || realFetch(request, ...options);
+  });
+  return calls;
+};
+
+const hang = ({ signal }) =>
+  new Promise((_, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
+
+afterEach(() => jest.restoreAllMocks());
+
+test('every record goes before any photo, and a new one cuts in on a photo in flight', async () => {
+  const day = await readyToClock({ rings: RINGS });
+  let crawling = true;
+  const calls = watchLink((kind, request) => kind === 'photo' && crawling && hang(request));
+  await setOnline(false);
+  await openCameraAt('08:19');
+  await clockBird('08:20', RINGS[0]);
+  await clockBird('08:21', RINGS[1]);
+  await setOnline(true);
+  await waitFor(() => expect(calls).toEqual(['record', 'record', 'photo']));
+
+  await press('Close camera');
+  await see('The server has the times. Sending photos.');
+  expect(screen.getByRole('progressbar', { name: 'Photo sent' })).toBeVisible();
+  crawling = false;
+  await openCameraAt('08:22');
+  await clockBird('08:22', RINGS[2]);
+  await day.received(3);
+  expect(calls.slice(3)).toEqual(['record', 'photo', 'photo', 'photo']);
+});
+
+test.each([
+  ['a Wi-Fi login page', 200, '<html>Log in</html>'],
+  ['a reply about something else', 200, '{"id":"another","status":"uploaded"}'],
+  ["a proxy's 404", 404, 'Not found'],
+  ['a 429', 429, '{"error":{"code":"busy","message":"Slow down."}}'],
+])('%s neither acknowledges nor parks a record or its photo', async (_, status, body) => {
+  const day = await readyToClock({ rings: RINGS });
+  let blocked = 'record';
+  const calls = watchLink(
+    (kind) => kind === blocked && Promise.resolve(new Response(body, { status })),
+  );
+  const isWaiting = () => expect(day.app.store.getState().outbox.sendProblem).not.toBeNull();
+  await openCameraAt('08:19');
+  await clockBird('08:20', RINGS[0]);
+  await waitFor(isWaiting);
+  expect(capturesOnPhone()).toMatchObject([{ records: [{ sent: false, refusal: null }] }]);
+
+  blocked = 'photo';
+  await act(day.app.wake);
+  expect(calls).toContain('photo');
+  expect(capturesOnPhone()).toMatchObject([{ photoSent: false, photoRefusal: null }]);
+
+  blocked = null;
+  await act(day.app.wake);
+  expect(capturesOnPhone()).toEqual([]);
+  await day.received(1);
+});
+
+test('the key is registered again in a new session, before any record', async () => {
+  const day = await readyToClock({ rings: RINGS });
+  await openCameraAt('08:19');
+  await act(() => server.set({ unauthorised: true }));
+  await clockBird('08:20', RINGS[0]);
+  await see('1 to send after you sign in');
+  await press('Close camera');
+  await act(() => server.set({ unauthorised: false }));
+
+  const calls = watchLink();
+  await signInAs(day.fancier);
+  await day.received(1);
+  expect([...new Set(calls)]).toEqual(['key', 'record', 'photo']);
+});

@@ -1,0 +1,131 @@
+import { fireEvent } from '@testing-library/react-native';
+import { reviewer } from '../../../server/test/support/arrivals';
+import {
+  act,
+  addBird,
+  at,
+  createClub,
+  enrol,
+  joinClub,
+  LOFT,
+  ok,
+  openAppAs,
+  openRace,
+  phone,
+  press,
+  screen,
+  see,
+  server,
+  signUp,
+  waitFor,
+} from './index';
+
+export const RING = 'TN-24-0117';
+
+const { trueTime } = phone;
+
+/** Time stands still between calls of this, so that a stamp can be checked to the millisecond. */
+export const timeStandsAt = async (time) => {
+  await act(() => server.set({ fixedTime: at(time), clockOffsetMs: 0 }));
+  await act(async () => phone.advance(at(time) - phone.trueTime()));
+};
+
+const stopTime = () => {
+  const stoppedAt = trueTime() - phone.skippedMs;
+  phone.trueTime = () => stoppedAt + phone.skippedMs;
+  phone.skippedMs = at('06:00') - stoppedAt;
+  // The boot was an hour before, whatever the real date is.
+  phone.bootedAt = at('05:00');
+  return server.set({ fixedTime: at('06:00'), clockOffsetMs: 0 });
+};
+
+afterEach(() => {
+  phone.trueTime = trueTime;
+});
+
+/** As the phone shows it, in whatever zone the tests run. */
+export const shown = (time) => new Date(at(time)).toTimeString().slice(0, 8);
+
+export const capturesOnPhone = () =>
+  [...phone.databases.outbox]
+    .filter(([key]) => key.startsWith('capture/'))
+    .map(([, text]) => JSON.parse(text));
+
+/** A race at 06:00 with a fancier whose birds are entered in every category. */
+export const enteredRace = async ({ rings = [RING], ...raceChanges } = {}) => {
+  await stopTime();
+  const admin = await signUp(server, { displayName: 'Sample Admin' });
+  const club = await createClub(admin);
+  const fancier = await joinClub(admin, club, await signUp(server));
+  const race = await openRace(admin, club, raceChanges);
+  const birds = await Promise.all(rings.map((ring) => addBird(fancier, { ring })));
+  for (const category of race.categories) await ok(enrol(fancier, race, birds, category));
+
+  /** Waits until the server holds that many arrivals with their photos. Oldest first. */
+  const received = (count = 1) =>
+    waitFor(async () => {
+      const { items } = await ok(fancier.get('/me/arrivals'));
+      expect(items.filter(({ photoKey }) => photoKey)).toHaveLength(count);
+      return items.reverse();
+    });
+  return { admin, club, fancier, race, received, review: reviewer(admin, race) };
+};
+
+/** The fancier stands at the loft with the app open. It has synced, and cached the race. */
+export const waitAtLoft = async (day) => {
+  phone.setFix(LOFT);
+  const app = await openAppAs(day.fancier);
+  await act(app.wake);
+  const cachedRaces = () => phone.databases.cache.get('persist:enteredRaces');
+  await waitFor(() => expect(cachedRaces()).toContain(day.race.id));
+  return { ...day, app };
+};
+
+export const readyToClock = async (race) => waitAtLoft(await enteredRace(race));
+
+export const setOnline = (online) => act(async () => phone.setOnline(online));
+
+export const pickBird = async (ring) => {
+  const tile = await screen.findByRole('radio', { name: new RegExp(ring) });
+  await act(async () => fireEvent.press(tile));
+};
+
+export const openCameraAt = async (time) => {
+  await timeStandsAt(time);
+  await press('Clock Arrival');
+  await screen.findByTestId('camera');
+};
+
+export const photograph = async (time, ring = RING) => {
+  await pickBird(ring);
+  await timeStandsAt(time);
+  await press('Take photo');
+};
+
+export const submit = async () => {
+  await press('Submit');
+  await see(/^Saved \d\d:\d\d:\d\d$/);
+};
+
+export const clockBird = async (time, ring) => {
+  await photograph(time, ring);
+  await submit();
+};
+
+/** With no signal, clocks RING at 08:20, and goes back to Home. */
+export const queueArrival = async () => {
+  await setOnline(false);
+  await openCameraAt('08:19');
+  await clockBird('08:20');
+  await see('1 to send');
+  await press('Close camera');
+};
+
+/** What the server made of an arrival. */
+export const verdictOf = ({ ntpTime, flight, flags }) => ({
+  time: new Date(ntpTime).toISOString().slice(11, 23),
+  velocity: flight.velocityMpm?.toFixed(3),
+  flags: flags.map(({ name }) => name),
+});
+
+export const CLEAN_AT_0820 = { time: '08:20:00.000', velocity: '1250.000', flags: [] };
