@@ -16,11 +16,12 @@ const findChromium = () => {
   return found;
 };
 
-export const launchBrowser = (...args) =>
-  chromium.launch({
-    executablePath: findChromium(),
-    args: ['--use-fake-device-for-media-stream', '--disable-quic', ...args],
-  });
+export const launchOptions = (...args) => ({
+  executablePath: findChromium(),
+  args: ['--use-fake-device-for-media-stream', '--disable-quic', ...args],
+});
+
+export const launchBrowser = (...args) => chromium.launch(launchOptions(...args));
 
 /** A page in a context of its own, standing at the loft. A crash of the app fails the test. */
 export const openPhone = async (browser, server, options) => {
