@@ -21,18 +21,16 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => (
             onPress={() => navigation.navigate(name, params)}
             style={styles.tab}
           >
-            <View>
-              <Icon name={icon} size={26} tone={tone} />
-              {Boolean(tabBarBadge) && (
-                <Text variant="caption" tone="onAccent" centered style={styles.badge}>
-                  {tabBarBadge}
-                </Text>
-              )}
-            </View>
+            <Icon name={icon} size={26} tone={tone} />
             <View style={[styles.mark, selected && styles.marked]} />
             <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {title}
             </Text>
+            {Boolean(tabBarBadge) && (
+              <Text variant="caption" tone="onAccent" centered style={styles.badge}>
+                {tabBarBadge}
+              </Text>
+            )}
           </Touchable>
         );
       })}
@@ -48,8 +46,9 @@ const styles = StyleSheet.create({
   marked: { backgroundColor: colors.accent },
   badge: {
     position: 'absolute',
-    top: -space.xs,
-    left: space.lg + 2,
+    top: space.xs,
+    left: '50%',
+    marginLeft: space.xs,
     minWidth: 20,
     paddingHorizontal: space.xs,
     overflow: 'hidden',

@@ -16,6 +16,7 @@ test.each([
   ['NHPA15-2041', '2041'],
   ['2024-2031', '2031'],
   ['ABC', 'ABC'],
+  ['ABCDEFGHIJ1234567890', '4567890'],
 ])('the large digits of %s are %s', (ring, digits) => expect(ringDigits(ring)).toBe(digits));
 
 test.each([

@@ -1,7 +1,8 @@
-import { SECOND } from '@pigeon-race/rules';
+import { canClock, SECOND } from '@pigeon-race/rules';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useResource } from '../../store/useResource';
+import { useFromNow } from '../time/useNow';
 import { arrivalRows, birdsToClock } from './arrivalRows';
 import { enteredRaces, myArrivals, myRaceArrivals, selectReceipts } from './arrivalsSlice';
 import { selectCaptures, selectIsSending } from './outboxSlice';
@@ -27,6 +28,13 @@ const usePolling = () => {
 export const useMyArrivals = () => {
   const resource = useResource(myArrivals, undefined, usePolling());
   return { resource, rows: useRows(resource.data) };
+};
+
+/** Those of `races` in which a bird can be clocked now. */
+export const useClockable = (races) => {
+  const clockableAt = (now) => races.filter((race) => canClock(race, now)).map(({ id }) => id);
+  const ids = useFromNow((now) => clockableAt(now).join());
+  return races.filter(({ id }) => ids.includes(id));
 };
 
 /** One race as this phone can clock it. `race` is undefined if it is closed or was not entered. */

@@ -1,5 +1,5 @@
 import { SECOND, stampTime } from '@pigeon-race/rules';
-import { useEffect, useReducer } from 'react';
+import { useEffect, useReducer, useSyncExternalStore } from 'react';
 import { useSelector } from 'react-redux';
 import { readClock } from '../../services/clock';
 import { onForeground } from '../../services/lifecycle';
@@ -13,6 +13,17 @@ export const useStamp = (tickMs = SECOND) => {
   useEffect(() => later(tickMs - (stamp.ntpTime % tickMs), tick));
   useEffect(() => onForeground(tick), []);
   return stamp;
+};
+
+const everySecond = (tick) => {
+  const timer = setInterval(tick, SECOND);
+  return () => clearInterval(timer);
+};
+
+/** A plain value that follows from the synced time. It draws again only when that value changes. */
+export const useFromNow = (valueAt) => {
+  const sync = useSelector(selectSync);
+  return useSyncExternalStore(everySecond, () => valueAt(stampTime(sync, readClock()).ntpTime));
 };
 
 /** The synced time. */

@@ -6,21 +6,22 @@ import { formatClockTime } from '../../../utils/times';
 import { ringDigits } from '../ringDigits';
 
 const NARROWEST_TILE = 104;
-const TILE_HEIGHT = 76;
-const SHARE_OF_SCREEN = 0.3;
+const TILE_HEIGHT = 72;
+const DIGITS_HEIGHT = 38;
+const SHARE_OF_SCREEN = 0.26;
 // A figure is about this share of its font size wide.
 const FIGURE_WIDTH = 0.64;
 
 const Tile = memo(({ id, ring, clockedAt, picked, width, onPick }) => {
   const digits = ringDigits(ring);
-  const fontSize = Math.max(14, Math.min(34, (width - space.md) / digits.length / FIGURE_WIDTH));
+  const fontSize = Math.min(32, (width - space.md) / digits.length / FIGURE_WIDTH);
   const time = clockedAt !== null && formatClockTime(clockedAt);
   const toneOr = (tone) => (picked ? 'onAccent' : tone);
   return (
     <Touchable
       role="radio"
       aria-checked={picked}
-      label={time ? `${ring}, clocked ${time}` : ring}
+      label={time ? `${digits}, ${time}, ${ring} is clocked` : `${digits}, ${ring}`}
       onPress={() => onPick(id)}
       style={[styles.tile, { width }, time && styles.clocked, picked && styles.picked]}
     >
@@ -29,11 +30,11 @@ const Tile = memo(({ id, ring, clockedAt, picked, width, onPick }) => {
         tone={toneOr(time ? 'muted' : 'text')}
         centered
         allowFontScaling={false}
-        style={{ fontSize }}
+        style={{ fontSize, lineHeight: DIGITS_HEIGHT }}
       >
         {digits}
       </Text>
-      <Row gap="xs">
+      <Row gap="xs" style={styles.line}>
         {Boolean(time) && <Icon name="check-bold" size={16} tone={toneOr('good')} />}
         <Text variant="label" tone={toneOr(time ? 'good' : 'muted')} centered style={styles.ring}>
           {time || ring}
@@ -49,9 +50,7 @@ export const BirdTiles = ({ birds, pickedId, onPick }) => {
   const mostColumns = Math.floor(room / (NARROWEST_TILE * window.fontScale + space.sm));
   const columns = Math.max(2, Math.min(mostColumns, birds.length));
   const width = Math.floor(room / columns) - space.sm;
-  // Part of a row is left showing, which tells that the list scrolls.
-  const rowHeight = TILE_HEIGHT + space.sm;
-  const maxHeight = (Math.floor((window.height * SHARE_OF_SCREEN) / rowHeight) + 0.3) * rowHeight;
+  const maxHeight = window.height * SHARE_OF_SCREEN;
 
   return (
     <View role="radiogroup" aria-label="Your birds" style={[styles.group, { maxHeight }]}>
@@ -95,6 +94,7 @@ const styles = StyleSheet.create({
   },
   clocked: { borderColor: colors.border, backgroundColor: colors.ground },
   picked: { borderColor: colors.accent, backgroundColor: colors.accent },
-  ring: { flexShrink: 1 },
+  line: { maxWidth: '100%' },
+  ring: { flexShrink: 1, minWidth: 0 },
   none: { minHeight: TILE_HEIGHT, paddingTop: space.xl },
 });

@@ -11,7 +11,11 @@ const Banner = ({ icon, title, detail, fill }) => {
     <Row role="alert" style={[styles.banner, fill && { backgroundColor: colors[fill] }]}>
       <Icon name={icon} size={28} tone={fill ? tone : 'accent'} />
       <Stack gap="none" style={styles.words}>
-        <Text variant={detail ? 'title' : 'strong'} tone={tone} maxFontSizeMultiplier={1.3}>
+        <Text
+          variant={fill === 'good' ? 'title' : 'heading'}
+          tone={tone}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </Text>
         {Boolean(detail) && (
@@ -47,7 +51,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     maxWidth: '100%',
     paddingHorizontal: space.lg,
-    paddingVertical: space.sm,
+    paddingVertical: space.xs + 2,
     borderRadius: radius.card,
     backgroundColor: colors.scrim,
   },

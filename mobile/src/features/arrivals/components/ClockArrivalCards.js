@@ -1,14 +1,14 @@
-import { canClock, MINUTE } from '@pigeon-race/rules';
+import { MINUTE } from '@pigeon-race/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, Card, Notice, Stack, Text } from '../../../components';
 import { useResource } from '../../../store/useResource';
 import { countOf } from '../../../utils/words';
-import { useNow } from '../../time/useNow';
 import { enteredRaces } from '../arrivalsSlice';
 import { isPreview } from '../engine/capture';
 import { previewReopened, selectCaptures } from '../outboxSlice';
+import { useClockable } from '../useArrivals';
 import { useWarmGps } from '../usePhoneState';
 
 export const ClockArrivalButton = ({ raceId }) => {
@@ -41,9 +41,8 @@ const UnsubmittedPreviews = () => {
 };
 
 export const ClockArrivalCards = () => {
-  const now = useNow();
   const { data } = useResource(enteredRaces, undefined, { pollMs: MINUTE });
-  const races = data?.items.filter((race) => canClock(race, now)) ?? [];
+  const races = useClockable(data?.items ?? []);
   useWarmGps(races.length > 0);
 
   return (
@@ -52,7 +51,9 @@ export const ClockArrivalCards = () => {
       {races.map(({ id, name, clubName, birds }) => (
         <Card key={id} highlighted>
           <Stack gap="xs">
-            <Text variant="title">{name}</Text>
+            <Text variant="title" numberOfLines={2}>
+              {name}
+            </Text>
             <Text tone="muted">
               {clubName} · {countOf(birds.length, 'bird')} entered
             </Text>

@@ -1,26 +1,22 @@
-import { canClock } from '@pigeon-race/rules';
 import { useNavigation } from '@react-navigation/native';
 import { Button, SectionTitle } from '../../../components';
-import { useNow } from '../../time/useNow';
-import { useRaceClocking } from '../useArrivals';
+import { useClockable, useRaceClocking } from '../useArrivals';
 import { ArrivalCard } from './ArrivalCard';
 import { ClockArrivalButton } from './ClockArrivalCards';
 import { Readiness } from './Readiness';
 
 const ARRIVALS_SHOWN = 5;
 
-const ClockArrivalWhenStarted = ({ race }) =>
-  canClock(race, useNow()) && <ClockArrivalButton raceId={race.id} />;
-
 /** A fancier's own part of the race screen. `children` go under Clock Arrival. */
 export const RaceClocking = ({ race: { id, status }, children }) => {
   const navigation = useNavigation();
   const { race, rows } = useRaceClocking(id, { poll: status !== 'open' });
+  const [started] = useClockable(race ? [race] : []);
   const showAll = () => navigation.popTo('Main', { screen: 'Arrivals' });
 
   return (
     <>
-      {race && <ClockArrivalWhenStarted race={race} />}
+      {started && <ClockArrivalButton raceId={id} />}
       {children}
       {race && <Readiness loft={race.birds[0].loft} />}
       {rows.length > 0 && <SectionTitle title="My arrivals" />}

@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { Button, EmptyState, LoadState, Screen } from '../../../components';
 import { colors } from '../../../theme/theme';
 import { PERMISSION_CHECKS } from '../checks';
+import { CaptureBanner } from '../components/CaptureBanner';
 import { AllowAction } from '../components/CheckRow';
 import { Preview } from '../components/Preview';
 import { Viewfinder } from '../components/Viewfinder';
@@ -30,12 +31,13 @@ const Explanation = ({ name, permission }) => {
 };
 
 /** Why there is no camera. */
-const Obstacle = ({ races, race, lacking, onClose }) => (
+const Obstacle = ({ races, race, lacking, saved, onClose }) => (
   <Screen
     title="Clock Arrival"
     back={false}
     footer={<Button kind="secondary" title="Close" onPress={onClose} />}
   >
+    {saved && <CaptureBanner saved={saved} />}
     {race && <Explanation {...lacking} />}
     {!race && (races.data ? <EmptyState {...CLOSED} /> : <LoadState resource={races} />)}
   </Screen>
@@ -82,7 +84,9 @@ export const CaptureScreen = ({ navigation, route: { params } }) => {
           onClose={close}
         />
       ) : (
-        !preview && <Obstacle races={races} race={race} lacking={lacking} onClose={close} />
+        !preview && (
+          <Obstacle races={races} race={race} lacking={lacking} saved={saved} onClose={close} />
+        )
       )}
       {preview && (
         <Preview
