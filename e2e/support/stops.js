@@ -1,6 +1,24 @@
+import { PASSWORD } from '../../server/test/support/api.js';
 import { openTab, press, see, shootBird } from './browser.js';
 
 const pressFirst = (name) => (page) => page.getByRole('button', { name }).first().click();
+
+const createAccount = async (page) => {
+  await openTab(page, 'New here');
+  await page.getByLabel('Phone number or e-mail').fill('visitor@example.org');
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
+  await press(page, 'Create account');
+  await see(page, 'Set up your loft');
+};
+
+const saveProfile = async (page) => {
+  await page.getByLabel('Your name').fill('Sample Visitor');
+  await page.getByLabel('Loft name').fill('Sample Loft');
+  await press(page, 'Use where I am now');
+  await see(page, /^Found/);
+  await press(page, 'Save profile');
+  await see(page, 'Add your first bird');
+};
 
 /** Every screen, as [name, path, what to do there], for the person who would open it. */
 export const stopsOf = ({ club, open, live, closed, busy = live }, hasBirds) => {
@@ -8,8 +26,11 @@ export const stopsOf = ({ club, open, live, closed, busy = live }, hasBirds) => 
   return {
     visitor: [
       ['sign-in', '/'],
-      ['invite-welcome', '/invite/sample-token'],
+      ['profile-setup', '/', createAccount],
+      ['home-new', '/', saveProfile],
+      ['club-outsider', `/clubs/${club.id}`],
     ],
+    invitee: [['invite-welcome', '/invite/sample-token']],
     fancier: [
       ['home', '/'],
       ['loft', '/loft'],

@@ -23,7 +23,12 @@ export const SegmentTabs = ({ tabs, value, onChange }) => (
           style={[styles.tab, selected && { borderBottomColor: tab.colour ?? colors.accent }]}
         >
           {tab.colour && <View style={[styles.dot, { backgroundColor: tab.colour }]} />}
-          <Text variant="strong" tone={selected ? 'text' : 'muted'} numberOfLines={1}>
+          <Text
+            variant="strong"
+            tone={selected ? 'text' : 'muted'}
+            numberOfLines={1}
+            style={styles.label}
+          >
             {tab.label}
           </Text>
         </Touchable>
@@ -41,10 +46,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: space.sm,
-    maxWidth: 360,
     paddingHorizontal: space.md,
     borderBottomWidth: 3,
     borderBottomColor: 'transparent',
   },
+  label: { maxWidth: 280 },
   dot: { width: 12, height: 12, borderRadius: radius.round },
 });

@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { DateTimeInput } from '../../services/DateTimeInput';
 import { SelectInput } from '../../services/SelectInput';
+import { space } from '../../theme/theme';
 import { formatDayAndTime } from '../../utils/times';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
@@ -30,7 +31,7 @@ export const TextField = ({ form, name, tidy = String, ...props }) => {
 
 const Chosen = ({ icon, text, error }) => (
   <FieldBox icon={icon} error={error}>
-    <Text tone={text ? 'text' : 'muted'} style={styles.chosen}>
+    <Text tone={text ? 'text' : 'muted'} numberOfLines={2} style={styles.chosen}>
       {text || 'Choose'}
     </Text>
     <Icon name="chevron-down" />
@@ -66,4 +67,4 @@ export const DateTimeField = ({ form, name, label, hint, icon = 'calendar-clock'
   );
 };
 
-const styles = StyleSheet.create({ chosen: { flex: 1 } });
+const styles = StyleSheet.create({ chosen: { flex: 1, marginVertical: space.xs } });
