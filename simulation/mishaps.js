@@ -109,7 +109,7 @@ const MISHAPS = {
   },
 };
 
-export const MISHAP_NAMES = Object.keys(MISHAPS);
+const MISHAP_NAMES = Object.keys(MISHAPS);
 
 const COMMON = ['offline', 'flaky link', 'killed between writes', 'sleep', 'changed clock'];
 

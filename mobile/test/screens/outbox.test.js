@@ -1,7 +1,10 @@
 import { onBackgroundWake } from '../../src/services/background';
 import {
   act,
+  addBird,
   closeApp,
+  LOFT,
+  tick,
   openApp,
   openTab,
   phone,
@@ -18,6 +21,7 @@ import {
   capturesOnPhone,
   CLEAN_AT_0820,
   clockBird,
+  enteredRace,
   openCameraAt,
   photograph,
   queueArrival,
@@ -223,4 +227,23 @@ test('the race screen says whether the phone is ready, and what to do if not', a
 
   await timeStandsAt('07:00');
   await waitFor(() => expect(screen.getByRole('button', { name: 'Clock Arrival' })).toBeVisible());
+});
+
+test('a bird enrolled just before the signal went can be clocked after a restart', async () => {
+  const day = await enteredRace({ rings: ['TN-24-0118'] });
+  await addBird(day.fancier, { ring: RING });
+  phone.setFix(LOFT);
+  await openRaceAs(day.fancier);
+  await press('Enrol birds');
+  await tick(new RegExp(RING));
+  await press('Enrol 1 bird');
+  await waitFor(() => expect(phone.databases.cache.get('persist:enteredRaces')).toContain(RING));
+
+  closeApp();
+  phone.setOnline(false);
+  await openApp();
+  await openCameraAt('08:19');
+  await clockBird('08:20');
+  await setOnline(true);
+  await expectClean(day);
 });

@@ -92,3 +92,13 @@ test('the key is registered again in a new session, before any record', async ()
   await day.received(1);
   expect([...new Set(calls)]).toEqual(['key', 'record', 'photo']);
 });
+
+test('a record that the server has forgotten, as after a restore, is sent again', async () => {
+  const day = await readyToClock({ rings: RINGS });
+  const forgotten = [new Response('{"error":{"code":"not-found"}}', { status: 404 })];
+  const calls = watchLink((kind) => kind === 'photo' && forgotten.pop());
+  await openCameraAt('08:19');
+  await clockBird('08:20', RINGS[0]);
+  await day.received(1);
+  expect(calls).toEqual(['record', 'photo', 'record', 'photo']);
+});
