@@ -50,7 +50,4 @@ export const withPhotoPart = async (request, use) => {
 };
 
 export const sendPhoto = (reply, { type, size, body }) =>
-  reply
-    .type(type)
-    .headers({ 'content-length': size, 'cache-control': 'private, no-cache' })
-    .send(body);
+  reply.type(type).header('content-length', size).send(body);

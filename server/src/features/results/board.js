@@ -1,5 +1,6 @@
 import { LRUCache } from 'lru-cache';
 import { notFound } from '../../http/errors.js';
+import { categoryOf } from '../arrivals/judging.js';
 import { perDatabase } from '../perDatabase.js';
 import { findRace } from '../races/queries.js';
 import { withChanges } from './flightList.js';
@@ -29,13 +30,28 @@ const emptyBoard = () => ({
   turn: Promise.resolve(),
 });
 
-const applyChanges = (board, changed) => {
+/** Far smaller than a row as the driver makes it, and much quicker to scan. */
+const compact = (race, row) => ({
+  id: row.id,
+  entryId: row.entryId,
+  categoryId: categoryOf(race, row).id,
+  distanceM: row.distanceM,
+  ntpTime: row.ntpTime,
+  velocityMpm: row.velocityMpm,
+  approved: row.status === 'approved',
+  rejected: row.status === 'rejected',
+  waiting: row.waiting,
+  flagged: row.flagged,
+});
+
+const applyChanges = (board, rows) => {
+  const changed = rows.map((row) => compact(board.race, row));
   const replaced = changed.flatMap(({ id }) => board.byId.get(id) ?? []);
   changed.forEach((arrival) => board.byId.set(arrival.id, arrival));
   board.all = withChanges(board.all, replaced, changed);
   for (const { id } of board.race.categories) {
-    const isPlaced = ({ categoryId, status, velocityMpm }) =>
-      categoryId === id && status === 'approved' && velocityMpm !== null;
+    const isPlaced = ({ categoryId, approved, velocityMpm }) =>
+      categoryId === id && approved && velocityMpm !== null;
     const placed = board.placed.get(id) ?? [];
     board.placed.set(id, withChanges(placed, replaced.filter(isPlaced), changed.filter(isPlaced)));
   }

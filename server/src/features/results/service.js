@@ -31,7 +31,7 @@ const countsOf = (arrivals, categoryId) => {
   let undecided = 0;
   for (const arrival of arrivals) {
     if (arrival.categoryId !== categoryId) continue;
-    if (arrival.status !== 'rejected') clocked.add(arrival.entryId);
+    if (!arrival.rejected) clocked.add(arrival.entryId);
     undecided += arrival.waiting;
   }
   return { clocked: clocked.size, undecided };

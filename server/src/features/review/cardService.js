@@ -20,7 +20,7 @@ const positionIfApproved = (board, arrival, otherAttempts) => {
   if (arrival.velocityMpm === null) return null;
   const ownAhead = otherAttempts
     .map(({ id }) => board.byId.get(id))
-    .filter((other) => other.status === 'approved' && compareFlights(other, arrival) < 0);
+    .filter((other) => other.approved && compareFlights(other, arrival) < 0);
   return positionIn(board.placed.get(arrival.categoryId), arrival) - ownAhead.length;
 };
 
