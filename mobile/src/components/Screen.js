@@ -1,4 +1,5 @@
-import { FlatList, ScrollView, View } from 'react-native';
+import { memo, useDeferredValue } from 'react';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardScroll } from '../services/KeyboardScroll';
 import { EmptyState } from './EmptyState';
 import { Stack } from './Layout';
@@ -35,7 +36,13 @@ const idOf = (item) => item.id;
 
 // A list estimates where unseen rows lie from their heights alone. With a `gap` it goes astray,
 // and far down a long list it draws hundreds of rows at once.
-const Separator = () => <View style={{ height: bodyPadding.gap }} />;
+const Separator = memo(
+  () => <View style={styles.separator} />,
+  () => true,
+);
+
+// A row is drawn again when its screen is, and not each time that scrolling adds another.
+const Item = memo(({ item, render }) => render(item));
 
 /**
  * Lists the resource's items, or `items` if given, and pages as it scrolls. `top` scrolls with the
@@ -50,30 +57,42 @@ export const ListScreen = ({
   empty,
   listProps,
   ...frame
-}) => (
-  <ScreenFrame {...frame}>
-    <FlatList
-      tabIndex={0}
-      data={items}
-      keyExtractor={keyOf}
-      renderItem={({ item }) => renderItem(item)}
-      ListHeaderComponent={
-        <Stack>
-          {top}
-          <LoadState resource={resource} />
-        </Stack>
-      }
-      ListHeaderComponentStyle={{ paddingBottom: bodyPadding.gap }}
-      ItemSeparatorComponent={Separator}
-      ListEmptyComponent={resource.status === 'ready' && empty ? <EmptyState {...empty} /> : null}
-      onEndReached={resource.loadMore}
-      onEndReachedThreshold={1}
-      refreshControl={usePullToRefresh(resource.refresh)}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[bodyPadding, { gap: 0, paddingTop: 0 }]}
-      windowSize={7}
-      maxToRenderPerBatch={5}
-      {...listProps}
-    />
-  </ScreenFrame>
-);
+}) => {
+  const hasItems = items?.length > 0;
+  // The first rows are drawn after the frame and in short turns, so a tap is answered at once.
+  const filled = useDeferredValue(hasItems, false);
+  const isEmpty = resource.status === 'ready' && !hasItems;
+  return (
+    <ScreenFrame {...frame}>
+      <FlatList
+        tabIndex={0}
+        data={filled ? items : undefined}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => <Item item={item} render={renderItem} />}
+        ListHeaderComponent={
+          <Stack>
+            {top}
+            <LoadState resource={resource} />
+          </Stack>
+        }
+        ListHeaderComponentStyle={styles.top}
+        ItemSeparatorComponent={Separator}
+        ListEmptyComponent={isEmpty && empty ? <EmptyState {...empty} /> : null}
+        onEndReached={filled ? resource.loadMore : undefined}
+        onEndReachedThreshold={1}
+        refreshControl={usePullToRefresh(resource.refresh)}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.list}
+        maxToRenderPerBatch={5}
+        windowSize={7}
+        {...listProps}
+      />
+    </ScreenFrame>
+  );
+};
+
+const styles = StyleSheet.create({
+  list: { ...bodyPadding, gap: 0, paddingTop: 0 },
+  top: { paddingBottom: bodyPadding.gap },
+  separator: { height: bodyPadding.gap },
+});

@@ -1,15 +1,15 @@
-import { Text as NativeText } from 'react-native';
+import { Text as NativeText, StyleSheet } from 'react-native';
+import { stylesOf } from '../theme/stylesOf';
 import { colors, typography } from '../theme/theme';
 
 /** `tone` is the name of a theme colour. */
 export const Text = ({ variant = 'body', tone = 'text', centered, style, ...props }) => (
   <NativeText
-    style={[
-      typography[variant],
-      { color: colors[tone] },
-      centered && { textAlign: 'center' },
-      style,
-    ]}
+    style={[styles[variant], tones[tone], centered && styles.centered, style]}
     {...props}
   />
 );
+
+const tones = stylesOf(colors, 'color');
+
+const styles = StyleSheet.create({ ...typography, centered: { textAlign: 'center' } });

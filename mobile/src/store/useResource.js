@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, useRef } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
 import { selectRequest } from './requestsSlice';
 
@@ -22,7 +22,6 @@ export const useResource = (resource, argument, { pollMs, enabled = true } = {})
   const data = useSelector((state) => resource.select(state, argument));
   const error = useSelector((state) => selectRequest(state, key)?.error);
   const generation = useSelector((state) => state.requests.generation);
-  const active = useIsFocused() && enabled;
 
   const held = data?.items?.length ?? 0;
   const load = (options) =>
@@ -32,13 +31,17 @@ export const useResource = (resource, argument, { pollMs, enabled = true } = {})
   const latest = useRef(null);
   latest.current = { load, isLoading };
 
-  useEffect(() => {
-    if (!active) return undefined;
-    latest.current.load();
-    if (!pollMs) return undefined;
-    const timer = setInterval(() => latest.current.isLoading() || latest.current.load(), pollMs);
-    return () => clearInterval(timer);
-  }, [active, key, generation, pollMs]);
+  // Unlike useIsFocused, this does not draw a screen again as another opens over it.
+  const occasion = enabled && `${key} ${generation}`;
+  useFocusEffect(
+    useCallback(() => {
+      if (!occasion) return undefined;
+      latest.current.load();
+      if (!pollMs) return undefined;
+      const timer = setInterval(() => latest.current.isLoading() || latest.current.load(), pollMs);
+      return () => clearInterval(timer);
+    }, [occasion, pollMs]),
+  );
 
   return {
     data,

@@ -1,5 +1,5 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { Notifier } from '../../services/notifier';
 import { storage } from '../../services/storage';
 
@@ -12,10 +12,10 @@ const askOnce = async () => {
 };
 
 /** Asks for leave to notify, once on each phone, when it is `due` and this screen is in view. */
-export const useNotificationOffer = (due) => {
-  const asking = useIsFocused() && due;
-  useEffect(() => {
-    // Every decision also shows on screen, so nothing depends on the answer.
-    if (asking) askOnce().catch(() => {});
-  }, [asking]);
-};
+export const useNotificationOffer = (due) =>
+  useFocusEffect(
+    useCallback(() => {
+      // Every decision also shows on screen, so nothing depends on the answer.
+      if (due) askOnce().catch(() => {});
+    }, [due]),
+  );

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { ListCard, ListScreen, SearchInput } from '../../../components';
 import { useResource } from '../../../store/useResource';
 import { countOf } from '../../../utils/words';
@@ -6,6 +7,15 @@ import { describeBird } from '../birdText';
 import { useRingSearch } from '../useRingSearch';
 
 const NO_MATCH = { icon: 'magnify', title: 'No ring matches', message: 'Try fewer characters.' };
+
+const BirdRow = memo(({ bird, navigation }) => (
+  <ListCard
+    icon="bird"
+    title={bird.ring}
+    subtitle={describeBird(bird)}
+    onPress={() => navigation.navigate('Bird', { birdId: bird.id })}
+  />
+));
 
 export const LoftScreen = ({ navigation }) => {
   const loft = useResource(myBirds);
@@ -27,14 +37,7 @@ export const LoftScreen = ({ navigation }) => {
       resource={loft}
       items={found}
       top={loft.data?.total > 0 && <SearchInput {...searchProps} />}
-      renderItem={(bird) => (
-        <ListCard
-          icon="bird"
-          title={bird.ring}
-          subtitle={describeBird(bird)}
-          onPress={() => navigation.navigate('Bird', { birdId: bird.id })}
-        />
-      )}
+      renderItem={(bird) => <BirdRow bird={bird} navigation={navigation} />}
       empty={searching ? NO_MATCH : noBirds}
     />
   );
