@@ -1,27 +1,45 @@
+import { freeze } from '@reduxjs/toolkit';
 import { createTransform, persistReducer } from 'redux-persist';
 import { cacheStorage } from '../services/storage';
 
-// A slice is one row, and Android cannot read a row of 2 MB. Escaping adds about a fifth.
-const BUDGET_CHARS = 1_100_000;
+// A slice is one row, and Android cannot read a row of 2 MB.
+const BUDGET_BYTES = 1_300_000;
+
+// A Tamil letter takes three bytes.
+const bytesOf = (text) => text.replace(/[^ -~]/g, '...').length;
 
 const sizes = new WeakMap();
 
+const weigh = (value) => {
+  if (!sizes.has(value)) sizes.set(value, bytesOf(JSON.stringify(value)) + 1);
+  return sizes.get(value);
+};
+
+/** A list is measured by its items, so that adding a page measures only that page. */
 const sizeOf = (data) => {
-  if (!sizes.has(data)) sizes.set(data, JSON.stringify(data).length);
+  if (!data.items) return weigh(data);
+  if (!sizes.has(data)) {
+    const rest = weigh({ ...data, items: [] });
+    sizes.set(
+      data,
+      data.items.reduce((total, item) => total + weigh(item), rest),
+    );
+  }
   return sizes.get(data);
 };
 
 /** A list too long to keep whole keeps its head, which is what a reader wants of a result. */
 const shortened = (data, budget) => {
-  const share = budget / sizeOf(data) / 2;
-  return { ...data, items: data.items.slice(0, Math.floor(data.items.length * share)) };
+  let room = budget / 2;
+  const count = data.items.findIndex((item) => (room -= weigh(item)) < 0);
+  return { ...data, items: data.items.slice(0, count) };
 };
 
 const newestThatFit = (entries) => {
-  let budget = BUDGET_CHARS;
+  let budget = BUDGET_BYTES;
   const kept = [];
   for (const [key, whole] of Object.entries(entries).reverse()) {
-    const data = sizeOf(whole) > BUDGET_CHARS && whole.items ? shortened(whole, budget) : whole;
+    const data = sizeOf(whole) > BUDGET_BYTES && whole.items ? shortened(whole, budget) : whole;
     if (sizeOf(data) <= budget) {
       budget -= sizeOf(data);
       kept.unshift([key, data]);
@@ -30,11 +48,33 @@ const newestThatFit = (entries) => {
   return Object.fromEntries(kept);
 };
 
-const withinBudget = createTransform(newestThatFit, null, { whitelist: ['entries'] });
+// Immer walks every row of whatever is not frozen.
+const frozen = (entries) => {
+  Object.values(entries).forEach((data) => freeze(data));
+  return entries;
+};
+
+const withinBudget = createTransform(newestThatFit, frozen, { whitelist: ['entries'] });
+
+/** Left to itself, redux-persist encodes a row twice over, and writes it back at every launch. */
+const openRow = () => {
+  let stored;
+  return {
+    getItem: async (key) => JSON.parse((stored = await cacheStorage.getItem(key))),
+    setItem: async (key, state) => {
+      const text = JSON.stringify(state);
+      if (text === stored) return;
+      stored = undefined;
+      await cacheStorage.setItem(key, text);
+    },
+  };
+};
+
+const AS_IS = { serialize: false, deserialize: false };
 
 /** Keeps a resource slice readable offline. Never for anything that must not be lost. */
 export const cached = ({ name, reducer }) =>
   persistReducer(
-    { key: name, version: 1, storage: cacheStorage, timeout: 0, transforms: [withinBudget] },
+    { key: name, version: 1, storage: openRow(), timeout: 0, transforms: [withinBudget], ...AS_IS },
     reducer,
   );

@@ -1,4 +1,4 @@
-import { createSlice, nanoid } from '@reduxjs/toolkit';
+import { createSlice, freeze, nanoid } from '@reduxjs/toolkit';
 import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
 import { userKnown } from './actions';
 import { loadEnded, loadStarted, selectRequest } from './requestsSlice';
@@ -6,7 +6,8 @@ import { loadEnded, loadStarted, selectRequest } from './requestsSlice';
 const createResource = ({ name: sliceName, actions }, name, fetch) => {
   const keyOf = (argument) => `${sliceName}/${name}/${JSON.stringify(argument ?? null)}`;
   const select = (state, argument) => state[sliceName].entries[keyOf(argument)];
-  const put = (argument, data) => actions.stored({ key: keyOf(argument), data });
+  // Immer walks every row of whatever is not frozen.
+  const put = (argument, data) => actions.stored({ key: keyOf(argument), data: freeze(data) });
 
   /** Never rejects. Of two loads of one thing, only the later counts. */
   const load =
