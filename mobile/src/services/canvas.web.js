@@ -7,12 +7,13 @@ export const drawScaled = (source, width, height) => {
   const canvas = document.createElement('canvas');
   canvas.width = Math.round(width * scale);
   canvas.height = Math.round(height * scale);
-  canvas.getContext('2d').drawImage(source, 0, 0, canvas.width, canvas.height);
+  const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
+  context.drawImage(source, 0, 0, canvas.width, canvas.height);
   return canvas;
 };
 
-/** Not toBlob, which waits until the browser is idle: a photo must reach the disk at once. */
+/** Gives bytes. Not toBlob, which waits until the browser is idle: a photo must reach the disk at once. */
 export const canvasToJpeg = (canvas, quality = 0.8) => {
   const [, base64] = canvas.toDataURL('image/jpeg', quality).split(',');
-  return new Blob([toByteArray(base64)], { type: 'image/jpeg' });
+  return toByteArray(base64);
 };

@@ -21,7 +21,7 @@ const readPhoto = async (name) => {
 };
 
 // Bytes, because Safari's private windows cannot store a Blob.
-export const keepPhoto = async (shot, name) => set(name, await shot.arrayBuffer(), photos);
+export const keepPhoto = (shot, name) => set(name, shot, photos);
 
 export const hashPhoto = async (name) =>
   bytesToHex(new Uint8Array(await crypto.subtle.digest('SHA-256', await readPhoto(name))));

@@ -16,5 +16,6 @@ export const pickPhoto = async () => {
   const image = await createImageBitmap(file).catch(() => {
     throw new Error('That photo could not be opened.');
   });
-  return { uri: URL.createObjectURL(canvasToJpeg(drawScaled(image, image.width, image.height))) };
+  const bytes = canvasToJpeg(drawScaled(image, image.width, image.height));
+  return { uri: URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' })) };
 };

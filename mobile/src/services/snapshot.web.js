@@ -6,5 +6,5 @@ export const snapshotView = async (ref, { width }) => {
   const view = ref.current;
   const scale = width / view.getBoundingClientRect().width;
   const canvas = await html2canvas(view, { scale, logging: false });
-  return new Uint8Array(await canvasToJpeg(canvas, 0.92).arrayBuffer());
+  return canvasToJpeg(canvas, 0.92);
 };

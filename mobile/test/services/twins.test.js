@@ -12,7 +12,7 @@ const TWINS = [
       return { filePath: '/app/tmp/shot.jpg' };
     },
   },
-  { twin: 'browser', suffix: '.web.js', shotOf: (bytes) => new Blob([bytes]) },
+  { twin: 'browser', suffix: '.web.js', shotOf: (bytes) => new Uint8Array(bytes) },
 ];
 
 describe.each(TWINS)('the $twin twin', ({ suffix, shotOf }) => {
