@@ -53,7 +53,11 @@ export const optionalId = (label) =>
 
 export const id = (label) => optionalId(label).required(`Choose the ${label}.`);
 
-const readWhole = (value) => (/^\s*-?\d+\s*$/.test(value) ? Number(value) : value.trim() || null);
+// Digits may be grouped as the app shows them (100,000) or as is usual in India (1,00,000).
+const WHOLE = /^\s*-?(\d+|[1-9]\d{0,2}(,\d{2,3})*,\d{3})\s*$/;
+
+const readWhole = (value) =>
+  WHOLE.test(value) ? Number(value.replace(/,/g, '')) : value.trim() || null;
 
 export const wholeNumber = (label, min, max, write = formatCount) => {
   const range = `The ${label} must be a whole number from ${write(min)} to ${write(max)}.`;

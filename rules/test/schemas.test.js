@@ -53,6 +53,15 @@ test('a race as typed is the same as one sent as data', () => {
   assert.deepEqual(value, withCategories({ id: null }));
 });
 
+test('a whole number may have its digits grouped, but a decimal comma is refused', () => {
+  const totalOf = (maxTotal) =>
+    checkInput(raceSchema, withCategories({ maxTotal })).value?.categories[0].maxTotal;
+  assert.deepEqual(['1,000', ' 100,000 ', '1,00,000'].map(totalOf), [1000, 100_000, 100_000]);
+  for (const typed of ['1,5', '10,50', '0,500', '1,0000', ',100', '100,']) {
+    assert.equal(totalOf(typed), undefined, typed);
+  }
+});
+
 test('a race has up to 20 categories, and a ladder up to 1,000 places', () => {
   const categories = (length) =>
     withCategories(...Array.from({ length }, (_, n) => ({ name: `C${n}` })));
