@@ -1,5 +1,6 @@
 import {
   addBird,
+  at,
   closeApp,
   createClub,
   ok,
@@ -13,8 +14,11 @@ import {
   server,
   signUp,
   startLine,
+  timeIs,
+  waitFor,
 } from '../support';
 import { seeOnCard } from '../support/clubs';
+import { setUpRace } from '../support/races';
 
 test('an empty Home offers a first bird and a club', async () => {
   await openAppAs(await signUp(server));
@@ -52,6 +56,45 @@ test('a club opens offline after a restart, from what Home cached', async () => 
   await openTab('Champions');
   await see('Chennai · 2 members');
   await see('You are offline');
+});
+
+const restartOfflineOnceCached = async (...rows) => {
+  for (const [slice, text] of rows) {
+    await waitFor(() => expect(phone.databases.cache.get(`persist:${slice}`)).toContain(text));
+  }
+  closeApp();
+  phone.setOnline(false);
+  await openApp();
+};
+
+test('the next race and its chat work offline though neither was ever opened', async () => {
+  const { fancier, race } = await startLine(server);
+  await openAppAs(fancier);
+  await restartOfflineOnceCached(
+    ['races', 'Old birds'],
+    ['races', 'clubRaces'],
+    ['entries', race.id],
+  );
+
+  await press(/Sample Race/);
+  await see('Old birds');
+  await see('You have no birds in this race.');
+  await press('Back');
+  await press(/Sample Club/);
+  await openTab('Chat');
+  await screen.findByLabelText('Message');
+});
+
+test("a club's last result reads offline though it was never opened", async () => {
+  const day = await setUpRace();
+  await day.place(await day.enter(), '08:20');
+  await timeIs(at('19:00'));
+  await openAppAs(day.fancier);
+  await restartOfflineOnceCached(['results', '1250'], ['races', 'Old birds']);
+
+  await press(/Sample Club/);
+  await openTab('Leaderboard');
+  await see('1250.000');
 });
 
 test('a failing server gives Retry, which brings the clubs', async () => {

@@ -11,6 +11,7 @@ import { isMemberOf } from '../../clubs/membership';
 import { useMyClubs } from '../../clubs/useClub';
 import { useNotificationOffer } from '../../decisions/useNotificationOffer';
 import { isFlying } from '../../races/raceStatus';
+import { KeptClubs } from '../components/KeptClubs';
 import { NextRace } from '../components/NextRace';
 
 export const HomeScreen = ({ navigation }) => {
@@ -18,11 +19,9 @@ export const HomeScreen = ({ navigation }) => {
   const user = useResource(me).data;
   const birdCount = useResource(myBirds).data?.total;
   useResumeInvite(Boolean(user?.loft));
+  const raceDay = clubs.data?.items.some(({ nextRace }) => nextRace && isFlying(nextRace));
   // While birds are in the air, nothing may come between the fancier and the camera.
-  useNotificationOffer(
-    clubs.data?.total > 0 &&
-      !clubs.data.items.some(({ nextRace }) => nextRace && isFlying(nextRace)),
-  );
+  useNotificationOffer(clubs.data?.total > 0 && !raceDay);
 
   const addBird = birdCount === 0 && (
     <Button
@@ -71,6 +70,7 @@ export const HomeScreen = ({ navigation }) => {
             </ClubCard>
           ))}
           {findClub}
+          <KeptClubs clubs={clubs.data.items} raceDay={raceDay} />
         </>
       )}
       {birdCount > 0 && <LoftHealthCard />}
