@@ -1,5 +1,5 @@
 import { SECOND } from '@pigeon-race/rules';
-import { useEffect, useState } from 'react';
+import { useSteadyFor } from '../../utils/useSteadyFor';
 
 // Longer than a slow double tap, and than it takes to stop a thumb that is on its way down.
 const STEADY_AFTER_MS = SECOND;
@@ -16,15 +16,4 @@ export const withSpots = (cards) => {
   });
 };
 
-/** False until `spot` has stayed the same for a moment. */
-export const useSteady = (spot) => {
-  const [steadySpot, setSteadySpot] = useState(null);
-  useEffect(() => {
-    const timer = setTimeout(() => setSteadySpot(spot), STEADY_AFTER_MS);
-    return () => {
-      clearTimeout(timer);
-      setSteadySpot(null);
-    };
-  }, [spot]);
-  return steadySpot === spot;
-};
+export const useSteady = (spot) => useSteadyFor(STEADY_AFTER_MS, spot);

@@ -6,10 +6,14 @@ import { buzz } from '../../../services/device';
 import { useCommand } from '../../../store/useCommand';
 import { colors, radius, space } from '../../../theme/theme';
 import { formatClockTime } from '../../../utils/times';
+import { useSteadyFor } from '../../../utils/useSteadyFor';
 import { capturePlaceCheck, clockCheck, saveFailure, signatureCheck } from '../checks';
 import { discardCapture, submitCapture } from '../clocking';
 import { usePhotoUri } from '../usePhoneState';
 import { CheckRow } from './CheckRow';
+
+// The second half of a double tap on the shutter must not submit a photo that nobody has seen.
+const DOUBLE_TAP_MS = 300;
 
 const Photo = ({ capture }) => {
   const uri = usePhotoUri(capture);
@@ -33,7 +37,7 @@ export const Preview = ({ capture, onSubmitted, onRetaken, onClose }) => {
   const submit = useCommand(submitCapture);
   const retake = useCommand(discardCapture);
   const stamp = stampTime(capture.sync, capture.reading);
-  const busy = submit.busy || retake.busy;
+  const busy = !useSteadyFor(DOUBLE_TAP_MS) || submit.busy || retake.busy;
 
   const onSubmit = async () => {
     const { error } = await submit.run(capture.id);
