@@ -17,6 +17,7 @@ import {
   addBird,
   waitFor,
 } from '../support';
+import { returnToApp } from '../support/clubs';
 
 const stored = () =>
   JSON.stringify(Object.values(phone.databases).map((database) => [...database]));
@@ -92,6 +93,22 @@ test('the token is in the keychain alone, and signing out revokes it', async () 
   await see('New here');
   await waitFor(async () => expect((await clientOf(server, token).get('/me')).status).toBe(401));
   await waitFor(() => expect(stored()).not.toContain('Sample Loft'));
+});
+
+test('a keychain that was locked at launch signs nobody out, even with no signal', async () => {
+  await openAppAs(await signUp(server));
+  await waitFor(() => expect(stored()).toContain('Sample Loft'));
+  phone.setOnline(false);
+  let locked = true;
+  phone.intercept = async (operation) => {
+    if (locked && operation === 'keychain.get') throw new Error('User interaction is not allowed.');
+  };
+  await openApp();
+  await see('New here');
+
+  locked = false;
+  await returnToApp();
+  await see('Sample Loft');
 });
 
 test("a 401 leads to Sign-in, and the next user sees nothing of the last one's", async () => {

@@ -20,7 +20,8 @@ export const selectSession = (state) => state.session;
 
 const { sessionChanged } = sessionSlice.actions;
 
-const signedOut = (dispatch) => dispatch(sessionChanged({ status: 'signedOut', userId: null }));
+const signedOut = (dispatch, why) =>
+  dispatch(sessionChanged({ status: 'signedOut', userId: null, ...why }));
 
 const begin = (dispatch, userId, user) => {
   dispatch(userKnown(userId));
@@ -28,11 +29,12 @@ const begin = (dispatch, userId, user) => {
   dispatch(sessionChanged({ status: 'signedIn', userId }));
 };
 
-export const restoreSession = () => async (dispatch) => {
-  const session = await readSession();
-  if (session) begin(dispatch, session.userId);
-  else signedOut(dispatch);
-};
+/** A keychain that cannot be read leaves the session `unread`, and may yet give it up. */
+export const restoreSession = () => (dispatch, getState) =>
+  readSession().then(
+    (session) => (session ? begin(dispatch, session.userId) : signedOut(dispatch)),
+    () => selectSession(getState()).status === 'starting' && signedOut(dispatch, { unread: true }),
+  );
 
 /** A late 401 for an earlier token must not end the session that replaced it. */
 export const expireSession = (token) => (dispatch) => {

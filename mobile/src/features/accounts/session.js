@@ -10,9 +10,7 @@ let held = null;
 export const heldSession = () => held;
 
 export const readSession = async () => {
-  held = await readSecret(SECRET)
-    .then(JSON.parse)
-    .catch(() => null);
+  held = JSON.parse(await readSecret(SECRET));
   return held;
 };
 

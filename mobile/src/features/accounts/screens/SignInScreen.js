@@ -16,6 +16,7 @@ import {
 import { colors, radius, space } from '../../../theme/theme';
 import { ClockArrivalCards } from '../../arrivals/components/ClockArrivalCards';
 import { me, selectSession, signIn, signUp } from '../accountsSlice';
+import { useUnreadSession } from '../useUnreadSession';
 
 const MODES = {
   signIn: {
@@ -39,6 +40,7 @@ const MODES = {
 const TABS = Object.entries(MODES).map(([value, { label }]) => ({ value, label }));
 
 export const SignInScreen = () => {
+  useUnreadSession();
   const expired = useSelector(selectSession).status === 'expired';
   const lastUser = useSelector((state) => (expired ? me.select(state) : undefined));
   const [modeName, setModeName] = useState('signIn');
