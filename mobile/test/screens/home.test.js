@@ -6,6 +6,7 @@ import {
   ok,
   openApp,
   openAppAs,
+  openRace,
   openTab,
   phone,
   press,
@@ -95,6 +96,21 @@ test("a club's last result reads offline though it was never opened", async () =
   await press(/Sample Club/);
   await openTab('Leaderboard');
   await see('1250.000');
+});
+
+test('offline, a race that has started reads as live, and is the one that chat opens on', async () => {
+  const { admin, fancier, club } = await startLine(server, { endAt: at('08:00') });
+  await openRace(admin, club, { name: 'Second Race', startAt: at('10:00') });
+  await timeIs(at('09:00'));
+  await openAppAs(fancier);
+  await seeOnCard(/Second Race/, 'Open');
+  await restartOfflineOnceCached(['races', 'clubRaces']);
+
+  await timeIs(at('10:30'));
+  await seeOnCard(/Second Race/, 'Live');
+  await press(/Sample Club/);
+  await openTab('Chat');
+  await see(/^Second Race · /);
 });
 
 test('a failing server gives Retry, which brings the clubs', async () => {

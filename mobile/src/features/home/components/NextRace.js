@@ -4,9 +4,12 @@ import { ListCard, Text } from '../../../components';
 import { colors, space } from '../../../theme/theme';
 import { formatDayAndTime } from '../../../utils/times';
 import { RaceStatusPill } from '../../races/components/RaceStatusPill';
+import { statusAt } from '../../races/raceStatus';
+import { useFromNow } from '../../time/useNow';
 
 export const NextRace = ({ race }) => {
   const navigation = useNavigation();
+  const status = useFromNow((now) => race && statusAt(race, now));
   return race ? (
     <ListCard
       icon="flag-checkered"
@@ -15,7 +18,7 @@ export const NextRace = ({ race }) => {
       onPress={() => navigation.navigate('Race', { raceId: race.id })}
       style={styles.race}
     >
-      <RaceStatusPill status={race.status} />
+      <RaceStatusPill status={status} />
     </ListCard>
   ) : (
     <Text variant="small" tone="muted">
