@@ -83,6 +83,19 @@ describe('members', () => {
     expect(await rolesIn(admin, club)).toEqual(['admin']);
   });
 
+  test('a request that has just moved under the thumb cannot be approved by a second tap', async () => {
+    const { admin, club } = await startLine(server);
+    for (const displayName of ['Sample Friend', 'Sample Stranger']) {
+      const newcomer = await signUp(server, { displayName });
+      await ok(newcomer.post(`/clubs/${club.id}/membership`));
+    }
+    await openClubAs(admin, 'Members');
+    await press('Approve Sample Friend');
+    await screen.findByRole('button', { name: 'Approve Sample Stranger', disabled: true });
+    await press('Approve Sample Stranger');
+    await seeOnCard(/^Sample Stranger/, 'Member');
+  });
+
   test('the last admin can step down only once there is another', async () => {
     const { admin, fancier, club } = await startLine(server);
     await openClubAs(admin, 'Members');

@@ -11,6 +11,7 @@ import {
   Text,
 } from '../../../components';
 import { useCommand } from '../../../store/useCommand';
+import { useSteady } from '../../review/steadiness';
 import { approveMember, rejectMember, removeMember, setRole } from '../membersSlice';
 import { MembershipPill } from './MembershipPill';
 
@@ -24,7 +25,9 @@ const nameOf = ({ displayName }) => displayName ?? 'No name yet';
 const contactOf = ({ loftName, phone, email }) =>
   [loftName, phone, email].filter(Boolean).join(' · ');
 
-const JoinRequest = ({ member, who }) => {
+// The next request moves up under the thumb, where a double tap would admit a stranger.
+const JoinRequest = ({ member, who, spot }) => {
+  const steady = useSteady(spot);
   const approval = useCommand(approveMember);
   const name = nameOf(member);
   return (
@@ -55,6 +58,7 @@ const JoinRequest = ({ member, who }) => {
           title="Approve"
           label={`Approve ${name}`}
           busy={approval.busy}
+          disabled={!steady}
           onPress={() => approval.run(who)}
         />
       </Row>
@@ -109,10 +113,10 @@ const MemberDialog = ({ member, who, isMe, onClose }) => {
   );
 };
 
-export const MemberCard = memo(function MemberCard({ clubId, member, isMe }) {
+export const MemberCard = memo(function MemberCard({ clubId, member, isMe, spot }) {
   const [managing, setManaging] = useState(false);
   const who = { clubId, userId: member.userId };
-  if (member.status === 'pending') return <JoinRequest member={member} who={who} />;
+  if (member.status === 'pending') return <JoinRequest member={member} who={who} spot={spot} />;
   return (
     <>
       <ListCard

@@ -11,6 +11,8 @@ export const MembersTab = ({ club }) => {
   const navigation = useNavigation();
   const myId = useSelector(selectSession).userId;
   const members = useResource(clubMembers, club.id, { pollMs: 15 * SECOND });
+  const spotOf = (member) =>
+    member.status === 'pending' ? members.data.items.indexOf(member) : null;
   return (
     <ListScreen
       resource={members}
@@ -24,7 +26,12 @@ export const MembersTab = ({ club }) => {
       }
       keyOf={({ userId }) => userId}
       renderItem={(member) => (
-        <MemberCard clubId={club.id} member={member} isMe={member.userId === myId} />
+        <MemberCard
+          clubId={club.id}
+          member={member}
+          isMe={member.userId === myId}
+          spot={spotOf(member)}
+        />
       )}
     />
   );
