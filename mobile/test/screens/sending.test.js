@@ -11,10 +11,12 @@ const RINGS = ['TN-24-0101', 'TN-24-0102', 'TN-24-0103'];
 
 const KINDS = { record: /^POST \/arrivals$/, photo: /^PUT \/arrivals/, key: /^PUT \/keys/ };
 
+let realFetch;
+
 /** Lists the outbox's calls as they leave the phone. `answer(kind, request)` may stand in for the server. */
 const watchLink = (answer) => {
   const calls = [];
-  const { fetch: realFetch } = globalThis;
+  realFetch = globalThis.fetch;
   jest.spyOn(globalThis, 'fetch').mockImplementation((request, ...options) => {
     const line = `${request.method} ${request.url?.split('/api')[1]}`;
     const kind = phone.online && Object.keys(KINDS).find((name) => KINDS[name].test(line));
@@ -29,10 +31,22 @@ const hang = ({ signal }) =>
 
 afterEach(() => jest.restoreAllMocks());
 
-test('every record goes before any photo, and a new one cuts in on a photo in flight', async () => {
+/** Two birds are witnessed and the first photo is in flight, when a third is clocked. */
+const clockDuringPhoto = async (answerRecord) => {
   const day = await readyToClock({ rings: RINGS });
-  let crawling = true;
-  const calls = watchLink((kind, request) => kind === 'photo' && crawling && hang(request));
+  const link = { photo: null, third: null };
+  const calls = watchLink((kind, request) => {
+    if (kind === 'photo' && !link.photo) {
+      const finished = new Promise((finish) => (link.photo = { request, finish }));
+      return Promise.race([hang(request), finished.then(() => realFetch(request))]);
+    }
+    return (
+      kind === 'record' &&
+      link.photo &&
+      !link.third &&
+      answerRecord((link.third = request), link.photo)
+    );
+  });
   await setOnline(false);
   await openCameraAt('08:19');
   await clockBird('08:20', RINGS[0]);
@@ -43,11 +57,26 @@ test('every record goes before any photo, and a new one cuts in on a photo in fl
   await press('Close camera');
   await see('The server has the times. Sending photos.');
   expect(screen.getByRole('progressbar', { name: 'Photo sent' })).toBeVisible();
-  crawling = false;
   await openCameraAt('08:22');
   await clockBird('08:22', RINGS[2]);
+  return { day, calls, photo: link.photo };
+};
+
+test('every record goes before any photo, and a new one goes beside a photo in flight', async () => {
+  const { day, calls, photo } = await clockDuringPhoto(() => null);
+  await waitFor(async () => expect(await day.review.cards()).toHaveLength(3));
+  photo.finish();
   await day.received(3);
-  expect(calls.slice(3)).toEqual(['record', 'photo', 'photo', 'photo']);
+  expect(calls.slice(3)).toEqual(['record', 'photo', 'photo']);
+});
+
+test.each([
+  ['fails', () => Promise.reject(new TypeError('Network request failed')), ['record', 'record']],
+  ['is held up', (record, photo) => hang(photo.request).catch(() => realFetch(record)), ['record']],
+])('a photo in flight is stopped for a record that %s', async (_, answerRecord, records) => {
+  const { day, calls } = await clockDuringPhoto(answerRecord);
+  await day.received(3);
+  expect(calls.slice(3)).toEqual([...records, 'photo', 'photo', 'photo']);
 });
 
 test.each([

@@ -3,7 +3,7 @@ import { useSelector } from 'react-redux';
 import { ListCard, Notice, Text } from '../../../components';
 import { countOf } from '../../../utils/words';
 import { sendNow } from '../clocking';
-import { isParked, isPreview } from '../engine/capture';
+import { isParked, isPreview, recordsToSend } from '../engine/capture';
 import { selectOutbox } from '../outboxSlice';
 import { PhotoProgress } from './PhotoProgress';
 
@@ -14,7 +14,8 @@ const WAITING_FOR = {
 };
 
 const progressOf = ({ captures, upload, sendProblem }) => {
-  if (upload) return 'The server has the times. Sending photos.';
+  const timesSent = captures.every((capture) => recordsToSend(capture).length === 0);
+  if (upload && timesSent) return 'The server has the times. Sending photos.';
   if (sendProblem) return WAITING_FOR[sendProblem.kind] ?? 'The server is busy. Trying again.';
   return captures.some((it) => !isPreview(it) && !isParked(it)) && 'On the way.';
 };

@@ -8,6 +8,8 @@ const FIRST_RETRY_MS = 2 * SECOND;
 const LONGEST_RETRY_MS = MINUTE;
 // Well inside the 10 minutes after which a phone that was online has been slow to upload.
 const LONGEST_RETRY_AFTER_MS = 5 * MINUTE;
+// Half of the 10 s in which the server must witness a time that the phone cannot vouch for.
+const RECORD_PATIENCE_MS = 5 * SECOND;
 
 const retryDelayMs = (failures, { retryAfterMs = 0 }, random) => {
   const backoffMs = Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
@@ -48,6 +50,8 @@ export const createOutbox = (context, { onProgress, onProblem }) => {
         recordsToSend(capture).map((record) => () => sendRecord(context, capture, record)),
       );
 
+  const sendRecords = rerunning(() => sendEach(recordJobs()));
+
   const shouldGiveWay = () => signal.aborted || recordJobs().length > 0;
 
   const clearDelivered = async () => {
@@ -72,7 +76,7 @@ export const createOutbox = (context, { onProgress, onProblem }) => {
   };
 
   const sendAll = async () => {
-    await sendEach(recordJobs());
+    await sendRecords();
     const photos = disk.list().filter(hasPhotoToSend);
     await sendEach(photos.map(({ id }) => photoJob(id)));
     await clearDelivered();
@@ -90,9 +94,18 @@ export const createOutbox = (context, { onProgress, onProblem }) => {
     }
   });
 
-  /** A photo in flight would fill a poor link, so it is dropped for a record and starts again. */
+  /**
+   * Records go beside a photo in flight, which is dropped only if they are slow or fail. Dropping
+   * it frees little: a closed socket still sends its buffer, and the photo then starts again.
+   */
+  const cutIn = (photo) => {
+    const drop = () => photo.abort();
+    const cancelDrop = later(RECORD_PATIENCE_MS, drop);
+    sendRecords().catch(drop).finally(cancelDrop);
+  };
+
   const send = () => {
-    if (shouldGiveWay()) upload?.abort();
+    if (upload && !upload.signal.aborted && shouldGiveWay()) cutIn(upload);
     lastPass = pass();
   };
 
