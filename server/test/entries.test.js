@@ -95,3 +95,17 @@ test('my races are those that I entered and that have not closed, with my entrie
   setTime('18:00:00.001');
   assert.deepEqual(await myRaces(admin), []);
 });
+
+test('leaving or being removed frees a place in an open race, but not in one that is flying', async () => {
+  const { admin, fancier, club, race, enter, rival, setTime, results } = await raceDay(server);
+  const [removed, flying] = [await rival(), await rival()];
+  await enter();
+  const remove = ({ id }) => ok(admin.delete(`/clubs/${club.id}/members/${id}`));
+  await ok(fancier.delete(`/clubs/${club.id}/membership`));
+  await remove(removed);
+  assert.equal((await results()).entered, 1);
+
+  await setTime('08:00');
+  await remove(flying);
+  assert.equal((await ok(admin.get(`/races/${race.id}`))).categories[0].entryCount, 1);
+});

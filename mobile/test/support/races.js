@@ -13,9 +13,7 @@ import {
   server,
 } from './index';
 
-/** The server's own race day. Its steps fix the clock, to which `timeIs` must add no offset. */
-export const setUpRace = (race) =>
-  raceDay({ ...server, set: (switches) => server.set({ clockOffsetMs: 0, ...switches }) }, race);
+export const setUpRace = (race) => raceDay(server, race);
 
 export const openRacesAs = async (user) => {
   const app = await openAppAs(user);

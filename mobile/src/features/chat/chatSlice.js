@@ -47,7 +47,8 @@ export const chatQueueSlice = createSlice({
   reducers: { queueRead: queue.addMany, messageKept: queue.setOne, messageGone: queue.removeOne },
 });
 
-export const { queueRead, messageKept, messageGone } = chatQueueSlice.actions;
+export const { queueRead, messageKept } = chatQueueSlice.actions;
+const { messageGone } = chatQueueSlice.actions;
 
 export const selectWritten = queue.getSelectors((state) => state.chatQueue).selectAll;
 

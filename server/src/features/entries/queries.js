@@ -25,6 +25,18 @@ export const findArrivalOf = (db, entryId) =>
 export const deleteEntry = (trx, entryId) =>
   trx.deleteFrom('entries').where('id', '=', entryId).execute();
 
+export const deleteUnclockedEntries = (trx, userId, raceId) =>
+  trx
+    .deleteFrom('entries')
+    .where('userId', '=', userId)
+    .where('raceId', '=', raceId)
+    .where(
+      'id',
+      'not in',
+      trx.selectFrom('arrivals').select('entryId').where('userId', '=', userId),
+    )
+    .execute();
+
 export const racesToClock = (db, userId, now) =>
   db
     .selectFrom('races')

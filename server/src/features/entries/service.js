@@ -94,6 +94,19 @@ export const withdraw = ({ db, clock }, raceId, entryId) =>
     await bumpRevision(trx, raceId);
   });
 
+/** Someone who is about to leave a club gives up their places in its races that are still open. */
+export const withdrawFromClub = async (trx, { clubId, userId }, now) => {
+  const races = await entries
+    .racesToClock(trx, userId, now)
+    .where('races.clubId', '=', clubId)
+    .execute();
+  for (const { raceId } of races) {
+    if (!isEnrolling(await lockRace(trx, raceId), now)) continue;
+    await entries.deleteUnclockedEntries(trx, userId, raceId);
+    await bumpRevision(trx, raceId);
+  }
+};
+
 export const listEntries = ({ db }, { raceId, userId }, query) =>
   pageOf(entries.entriesOf(db, userId, raceId), query, present);
 

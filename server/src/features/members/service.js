@@ -3,6 +3,7 @@ import { conflict, forbidden, notFound } from '../../http/errors.js';
 import { pageOf } from '../../http/paging.js';
 import { clubSeenBy } from '../clubs/service.js';
 import { recordDecision } from '../decisions/service.js';
+import { withdrawFromClub } from '../entries/service.js';
 import * as members from './queries.js';
 
 const isAdmin = (member) => member?.status === 'active' && member.role === 'admin';
@@ -45,9 +46,10 @@ export const askToJoin = ({ db, clock }, { clubId, userId }) =>
     return clubSeenBy(trx, userId, clubId);
   });
 
-export const leaveClub = ({ db }, { clubId, userId }) =>
+export const leaveClub = ({ db, clock }, { clubId, userId }) =>
   changeMembers(db, { clubId, userId }, async (trx, self) => {
     await checkAdminRemains(trx, clubId, self);
+    await withdrawFromClub(trx, { clubId, userId }, clock.now());
     if (isListed(self)) await members.deleteMembership(trx, clubId, userId);
   });
 
@@ -82,7 +84,9 @@ export const setRole = (context, caller, userId, role) =>
   });
 
 export const removeMember = (context, caller, userId) =>
-  changeAsAdmin(context, caller, userId, (member) => {
+  changeAsAdmin(context, caller, userId, async (member, club, trx) => {
     checkActive(member);
-    return { role: 'member', status: 'removed', decidedAt: context.clock.now() };
+    const now = context.clock.now();
+    await withdrawFromClub(trx, { clubId: club.id, userId }, now);
+    return { role: 'member', status: 'removed', decidedAt: now };
   });

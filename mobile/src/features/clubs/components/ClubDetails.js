@@ -18,7 +18,8 @@ const WAYS_OUT = {
     icon: 'exit-run',
     question: {
       title: 'Leave this club?',
-      message: 'Your past results stay. To come back, you will have to ask again.',
+      message:
+        'Your birds are withdrawn from open races, and you cannot clock in one that is flying. Your past results stay.',
       confirmTitle: 'Yes, leave',
     },
   },

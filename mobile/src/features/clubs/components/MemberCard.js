@@ -77,7 +77,7 @@ const MemberDialog = ({ member, who, isMe, onClose }) => {
   return removing ? (
     <Dialog
       title={`Remove ${nameOf(member)}?`}
-      message="They will no longer see the club. Their past results stay."
+      message="They will no longer see the club, and their birds are withdrawn from open races. Their past results stay."
       onClose={onClose}
     >
       <Notice message={removal.error?.message} />
