@@ -4,19 +4,20 @@ import { Icon } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** For a bottom-tab navigator. Each screen's options give its `title`, `icon` and `tabBarBadge`. */
-export const TabBar = ({ state, descriptors, navigation, insets }) => (
+/** For a bottom-tab navigator. Options give each `title` and `icon`; `badges` are counts by route. */
+export const TabBar = ({ state, descriptors, navigation, insets, badges }) => (
   <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
     <View role="tablist" style={styles.tabs}>
       {state.routes.map(({ key, name, params }, index) => {
-        const { title = name, icon, tabBarBadge } = descriptors[key].options;
+        const { title = name, icon } = descriptors[key].options;
+        const badge = badges?.[name];
         const selected = index === state.index;
         const tone = selected ? 'accent' : 'muted';
         return (
           <Touchable
             key={key}
             role="tab"
-            label={tabBarBadge ? `${title}, ${tabBarBadge}` : title}
+            label={badge ? `${title}, ${badge}` : title}
             aria-selected={selected}
             onPress={() => navigation.navigate(name, params)}
             style={styles.tab}
@@ -26,9 +27,9 @@ export const TabBar = ({ state, descriptors, navigation, insets }) => (
             <Text variant="caption" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {title}
             </Text>
-            {Boolean(tabBarBadge) && (
+            {Boolean(badge) && (
               <Text variant="caption" tone="onAccent" centered style={styles.badge}>
-                {tabBarBadge}
+                {badge}
               </Text>
             )}
           </Touchable>

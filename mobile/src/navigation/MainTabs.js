@@ -11,25 +11,23 @@ const Tabs = createBottomTabNavigator();
 
 export const MAIN_TAB_PATHS = { Home: '', Loft: 'loft', Arrivals: 'arrivals', Profile: 'profile' };
 
-export const MainTabs = () => {
-  const unsent = useSelector(selectUnsentCount);
-  return (
-    <Tabs.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
-    >
-      <Tabs.Screen name="Home" component={HomeScreen} options={{ icon: 'home' }} />
-      <Tabs.Screen
-        name="Loft"
-        component={LoftScreen}
-        options={{ title: 'My Loft', icon: 'bird' }}
-      />
-      <Tabs.Screen
-        name="Arrivals"
-        component={ArrivalsScreen}
-        options={{ icon: 'timer-check-outline', tabBarBadge: unsent }}
-      />
-      <Tabs.Screen name="Profile" component={ProfileScreen} options={{ icon: 'account' }} />
-    </Tabs.Navigator>
-  );
-};
+// The count is read here, so that clocking a bird does not draw the whole navigator again.
+const MainTabBar = (props) => (
+  <TabBar {...props} badges={{ Arrivals: useSelector(selectUnsentCount) }} />
+);
+
+export const MainTabs = () => (
+  <Tabs.Navigator
+    tabBar={(props) => <MainTabBar {...props} />}
+    screenOptions={{ headerShown: false }}
+  >
+    <Tabs.Screen name="Home" component={HomeScreen} options={{ icon: 'home' }} />
+    <Tabs.Screen name="Loft" component={LoftScreen} options={{ title: 'My Loft', icon: 'bird' }} />
+    <Tabs.Screen
+      name="Arrivals"
+      component={ArrivalsScreen}
+      options={{ icon: 'timer-check-outline' }}
+    />
+    <Tabs.Screen name="Profile" component={ProfileScreen} options={{ icon: 'account' }} />
+  </Tabs.Navigator>
+);

@@ -5,6 +5,9 @@ import { canvasToJpeg, drawScaled } from './canvas.web';
 const VIDEO = { facingMode: 'environment', width: { ideal: 1600 }, height: { ideal: 1200 } };
 const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
 
+// One for every shot, since making it is slower than drawing on it.
+const canvas = document.createElement('canvas');
+
 export const CameraView = ({ ref, style, onReady, onError }) => {
   const video = useRef(null);
   const fail = useEffectEvent((error) => onError?.(error));
@@ -31,7 +34,7 @@ export const CameraView = ({ ref, style, onReady, onError }) => {
       const { videoWidth, videoHeight } = video.current;
       if (!videoWidth) throw new Error('The camera is not ready yet.');
       onShutter();
-      return canvasToJpeg(drawScaled(video.current, videoWidth, videoHeight));
+      return canvasToJpeg(drawScaled(video.current, videoWidth, videoHeight, canvas));
     },
   }));
 

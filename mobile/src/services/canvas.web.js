@@ -2,11 +2,10 @@ import { toByteArray } from 'base64-js';
 
 const LONGEST_SIDE = 1600;
 
-export const drawScaled = (source, width, height) => {
+export const drawScaled = (source, width, height, canvas = document.createElement('canvas')) => {
   const scale = Math.min(1, LONGEST_SIDE / Math.max(width, height));
-  const canvas = document.createElement('canvas');
-  canvas.width = Math.round(width * scale);
-  canvas.height = Math.round(height * scale);
+  const size = { width: Math.round(width * scale), height: Math.round(height * scale) };
+  if (canvas.width !== size.width || canvas.height !== size.height) Object.assign(canvas, size);
   const context = canvas.getContext('2d', { alpha: false, willReadFrequently: true });
   context.drawImage(source, 0, 0, canvas.width, canvas.height);
   return canvas;

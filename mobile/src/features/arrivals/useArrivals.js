@@ -2,6 +2,7 @@ import { canClock, SECOND } from '@pigeon-race/rules';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useResource } from '../../store/useResource';
+import { useSelectorInView } from '../../store/useSelectorInView';
 import { useFromNow } from '../time/useNow';
 import { arrivalRows, birdsToClock } from './arrivalRows';
 import { enteredRaces, myArrivals, myRaceArrivals, selectReceipts } from './arrivalsSlice';
@@ -10,8 +11,8 @@ import { selectCaptures, selectIsSending } from './outboxSlice';
 const POLL_MS = 15 * SECOND;
 
 const useRows = (listed, raceId) => {
-  const captures = useSelector(selectCaptures);
-  const receipts = useSelector(selectReceipts);
+  const captures = useSelectorInView(selectCaptures);
+  const receipts = useSelectorInView(selectReceipts);
   return useMemo(
     () =>
       arrivalRows({ captures, receipts, listed }).filter((row) => !raceId || row.raceId === raceId),

@@ -44,7 +44,7 @@ const Tile = memo(({ id, ring, clockedAt, picked, width, onPick }) => {
   );
 });
 
-export const BirdTiles = ({ birds, pickedId, onPick }) => {
+export const BirdTiles = memo(function BirdTiles({ birds, pickedId, onPick }) {
   const window = useWindowDimensions();
   const room = Math.min(window.width, size.column) - 2 * space.md + space.sm;
   const mostColumns = Math.floor(room / (NARROWEST_TILE * window.fontScale + space.sm));
@@ -59,7 +59,7 @@ export const BirdTiles = ({ birds, pickedId, onPick }) => {
         data={birds}
         extraData={pickedId}
         numColumns={columns}
-        initialNumToRender={4}
+        initialNumToRender={Math.ceil(maxHeight / (TILE_HEIGHT + space.sm))}
         maxToRenderPerBatch={3}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
@@ -76,7 +76,7 @@ export const BirdTiles = ({ birds, pickedId, onPick }) => {
       />
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   group: { flexShrink: 1 },

@@ -1,5 +1,6 @@
 import { HOUR } from '@pigeon-race/rules';
 import moment from 'moment';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, IconButton, Row, Stack, Text } from '../../../components';
 import { colors, radius, size, space } from '../../../theme/theme';
@@ -22,7 +23,7 @@ const Chip = ({ check: { tone, icon, title } }) => (
 );
 
 /** The running clock, and what the shutter would record now. It ticks apart from the tiles. */
-export const CaptureHeader = ({ race, loft, insetTop, onClose }) => {
+export const CaptureHeader = memo(function CaptureHeader({ race, loft, insetTop, onClose }) {
   const { stamp, fix } = useLiveStamp();
   return (
     <Stack gap="sm">
@@ -49,7 +50,7 @@ export const CaptureHeader = ({ race, loft, insetTop, onClose }) => {
       </Row>
     </Stack>
   );
-};
+});
 
 const styles = StyleSheet.create({
   bar: { paddingHorizontal: space.xs, paddingBottom: space.sm, backgroundColor: colors.scrim },

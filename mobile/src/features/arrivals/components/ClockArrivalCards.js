@@ -4,6 +4,7 @@ import { useEffect } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
 import { Button, Card, Notice, Stack, Text } from '../../../components';
 import { useResource } from '../../../store/useResource';
+import { useSelectorInView } from '../../../store/useSelectorInView';
 import { countOf } from '../../../utils/words';
 import { enteredRaces } from '../arrivalsSlice';
 import { isPreview } from '../engine/capture';
@@ -22,7 +23,7 @@ const UnsubmittedPreviews = () => {
   const navigation = useNavigation();
   const dispatch = useDispatch();
   const toReopen = useSelector((state) => state.outbox.previewToReopen);
-  const previews = useSelector(selectCaptures).filter(isPreview);
+  const previews = useSelectorInView(selectCaptures).filter(isPreview);
 
   useEffect(() => {
     if (!toReopen) return;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
 import { ListCard, Notice, Text } from '../../../components';
+import { useSelectorInView } from '../../../store/useSelectorInView';
 import { countOf } from '../../../utils/words';
 import { sendNow } from '../clocking';
 import { isParked, isPreview, recordsToSend } from '../engine/capture';
@@ -33,7 +33,7 @@ const describe = (outbox) => {
 /** What is still to send. On the Arrivals tab, `onTab` makes it send instead of leading there. */
 export const OutboxSummary = ({ onTab }) => {
   const navigation = useNavigation();
-  const outbox = useSelector(selectOutbox);
+  const outbox = useSelectorInView(selectOutbox);
   const { captures, readProblem } = outbox;
 
   if (readProblem) {

@@ -1,4 +1,5 @@
 import { formatPosition, stampTime } from '@pigeon-race/rules';
+import { memo } from 'react';
 import { Image, ScrollView, StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, IconButton, Notice, Row, ScreenFrame, Stack, Text } from '../../../components';
@@ -32,7 +33,7 @@ const Photo = ({ capture }) => {
 };
 
 /** Submit lies where the shutter was, and Retake, which gives up the time, well away from it. */
-export const Preview = ({ capture, onSubmitted, onRetaken, onClose }) => {
+export const Preview = memo(function Preview({ capture, onSubmitted, onRetaken, onClose }) {
   const signProblem = useSelector((state) => state.outbox.signProblem);
   const submit = useCommand(submitCapture);
   const retake = useCommand(discardCapture);
@@ -47,7 +48,7 @@ export const Preview = ({ capture, onSubmitted, onRetaken, onClose }) => {
   };
   const onRetake = async () => {
     const { error } = await retake.run(capture.id);
-    if (!error) onRetaken(capture);
+    if (!error) onRetaken(capture.birdId);
   };
 
   const heading = (
@@ -111,7 +112,7 @@ export const Preview = ({ capture, onSubmitted, onRetaken, onClose }) => {
       </ScreenFrame>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   heading: { paddingVertical: space.sm, paddingLeft: space.xs, paddingRight: space.lg },

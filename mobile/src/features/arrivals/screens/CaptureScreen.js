@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, EmptyState, LoadState, Screen } from '../../../components';
@@ -54,10 +54,13 @@ export const CaptureScreen = ({ navigation, route: { params } }) => {
   const [saved, setSaved] = useState(null);
 
   // A session that expires takes the screens beneath this one with it.
-  const close = () =>
-    navigation.canGoBack()
-      ? navigation.goBack()
-      : navigation.replace(navigation.getState().routeNames[0]);
+  const close = useCallback(
+    () =>
+      navigation.canGoBack()
+        ? navigation.goBack()
+        : navigation.replace(navigation.getState().routeNames[0]),
+    [navigation],
+  );
 
   const lacking = [
     { name: 'camera', permission: camera },
@@ -93,7 +96,7 @@ export const CaptureScreen = ({ navigation, route: { params } }) => {
           key={preview.id}
           capture={preview}
           onSubmitted={setSaved}
-          onRetaken={({ birdId }) => setPickedId(birdId)}
+          onRetaken={setPickedId}
           onClose={close}
         />
       )}
