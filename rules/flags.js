@@ -19,7 +19,8 @@ export const FLAG_LIMITS = {
 };
 
 // Each check gives the flag's detail, or a falsy value. Every member sees these in the results,
-// so they hold distances and spans of time, never a position.
+// so they hold distances and spans of time, never a position. They are stored, and the audit
+// compares them, so new wording needs a migration.
 const raise = (checks) => (facts) =>
   Object.entries(checks).flatMap(([name, check]) => {
     const detail = check(facts);
