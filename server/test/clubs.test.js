@@ -102,7 +102,7 @@ test('an invite works once, for 7 days, and a member does not use it up', async 
   await ok(admin.delete(`${path}/members/${stranger.id}`));
   assert.match((await refused(stranger.post('/invites/acceptance', first), 409)).message, /used/);
 
-  server.set({ clockOffsetMs: 1 });
+  server.set({ fixedTime: at('06:00') + 7 * DAY + 1 });
   assert.match((await refused(stranger.post('/invites/preview', second), 409)).message, /expired/);
   await refused(stranger.post('/invites/acceptance', { token: 'unknown' }), 404);
   server.reset();

@@ -154,7 +154,7 @@ describe('the link', () => {
     await see(/This invite has expired/);
     await press('Go to Home');
 
-    await server.set({ fixedTime: at('06:30'), clockOffsetMs: 0 });
+    await server.set({ fixedTime: at('06:30') });
     await ok((await signUp(server)).post('/invites/acceptance', { token }));
     await openLink(link);
     await see(/This invite has been used/);

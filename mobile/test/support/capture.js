@@ -26,7 +26,7 @@ const { trueTime } = phone;
 
 /** Time stands still between calls of this, so that a stamp can be checked to the millisecond. */
 export const timeStandsAt = async (time) => {
-  await act(() => server.set({ fixedTime: at(time), clockOffsetMs: 0 }));
+  await act(() => server.set({ fixedTime: at(time) }));
   await act(async () => phone.advance(at(time) - phone.trueTime()));
 };
 
@@ -36,7 +36,7 @@ const stopTime = () => {
   phone.skippedMs = at('06:00') - stoppedAt;
   // The boot was an hour before, whatever the real date is.
   phone.bootedAt = at('05:00');
-  return server.set({ fixedTime: at('06:00'), clockOffsetMs: 0 });
+  return server.set({ fixedTime: at('06:00') });
 };
 
 afterEach(() => {

@@ -121,7 +121,7 @@ export const enterBird = async (owner, race, category) =>
 
 /** Sets the clock to 06:00 on race day, and gives a club with an admin, a member and an open race. */
 export const startLine = async (server, raceChanges) => {
-  await server.set({ fixedTime: at('06:00'), clockOffsetMs: 0 });
+  await server.set({ fixedTime: at('06:00') });
   const admin = await signUp(server, { displayName: 'Sample Admin' });
   const club = await createClub(admin);
   const fancier = await joinClub(admin, club, await signUp(server));

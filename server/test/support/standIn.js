@@ -41,7 +41,7 @@ export const startStandIn = async ({ port = 0, ...overrides } = {}) => {
     photos: await openPhotoStore(config.photoDir),
     log: createLog(process.env.LOG_LEVEL ?? 'silent'),
     clock: {
-      now: () => (switches.fixedTime ?? Date.now()) + switches.clockOffsetMs,
+      now: () => switches.fixedTime ?? Date.now() + switches.clockOffsetMs,
       status: () => ({ source: 'host', offsetMs: switches.clockOffsetMs }),
     },
     ...overrides,
