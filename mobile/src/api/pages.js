@@ -3,20 +3,22 @@ import { ApiError } from './ApiError';
 import { api } from './index';
 
 const TRIES = 3;
+// Enough to learn that a held list has not changed, and the whole of most lists if it has.
+const HEAD = 200;
 
-const readPages = async (path, { params, count, held, onProgress }) => {
-  const pageAt = (offset) =>
+const readPages = async (path, { params, count, held, mayShift, onProgress }) => {
+  const pageAt = (offset, most = LIMITS.pageSize) =>
     api.get(path, {
-      params: { ...params, offset, limit: Math.min(count - offset, LIMITS.pageSize) },
+      params: { ...params, offset, limit: Math.min(count - offset, most) },
     });
 
-  const first = await pageAt(0);
+  const first = await (held?.revision === undefined ? pageAt(0) : pageAt(0, HEAD));
   const unchanged = first.revision !== undefined && first.revision === held?.revision;
   let items = unchanged && held.items.length > first.items.length ? held.items : first.items;
   while (items.length < Math.min(count, first.total)) {
     onProgress?.(items.length, first.total);
     const page = await pageAt(items.length);
-    if (page.revision !== first.revision) return null;
+    if (page.revision !== first.revision && !mayShift) return null;
     if (page.items.length === 0) break;
     items = items.concat(page.items);
   }
@@ -25,7 +27,8 @@ const readPages = async (path, { params, count, held, onProgress }) => {
 
 /**
  * The first `count` items of a paged list (all, by default) as one page. Pages of different
- * revisions are never joined, and those of `held` are not fetched again while its revision stands.
+ * revisions are joined only with `mayShift`, and those of `held` are not fetched again while its
+ * revision stands.
  */
 export const getPages = async (path, { count = Infinity, ...options } = {}) => {
   for (let tries = 0; tries < TRIES; tries += 1) {

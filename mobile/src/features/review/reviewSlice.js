@@ -8,8 +8,12 @@ const eachOnce = (cards) => [...new Map(cards.map((card) => [card.id, card])).va
 
 /** Never cached: its cards hold the positions of other people's homes. */
 export const reviewSlice = createResourceSlice('review', {
-  reviewQueue: async ({ raceId, state }, { count }) => {
-    const queue = await getPages(`/races/${raceId}/review`, { count, params: { state } });
+  reviewQueue: async ({ raceId, state }, paging) => {
+    const queue = await getPages(`/races/${raceId}/review`, {
+      ...paging,
+      params: { state },
+      mayShift: true,
+    });
     return { ...queue, items: eachOnce(queue.items) };
   },
 });

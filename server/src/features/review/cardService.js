@@ -60,5 +60,5 @@ export const readQueue = ({ db }, raceId, query) =>
     const cards = [];
     for (const { id } of items) cards.push(await cardOf(board, trx, id));
     const counts = Object.fromEntries(queues.map(([state, { length }]) => [state, length]));
-    return { items: cards, total, counts };
+    return { items: cards, total, counts, revision: board.revision };
   });
