@@ -1,12 +1,9 @@
 import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
 import { View } from 'react-native';
-import { canvasToJpeg, drawScaled } from './canvas.web';
+import { bitmapToJpeg } from './jpeg.web';
 
 const VIDEO = { facingMode: 'environment', width: { ideal: 1600 }, height: { ideal: 1200 } };
 const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
-
-// One for every shot, since making it is slower than drawing on it.
-const canvas = document.createElement('canvas');
 
 export const CameraView = ({ ref, style, onReady, onError }) => {
   const video = useRef(null);
@@ -31,10 +28,9 @@ export const CameraView = ({ ref, style, onReady, onError }) => {
 
   useImperativeHandle(ref, () => ({
     takePhoto: async (onShutter) => {
-      const { videoWidth, videoHeight } = video.current;
-      if (!videoWidth) throw new Error('The camera is not ready yet.');
+      if (!video.current.videoWidth) throw new Error('The camera is not ready yet.');
       onShutter();
-      return canvasToJpeg(drawScaled(video.current, videoWidth, videoHeight, canvas));
+      return bitmapToJpeg(await createImageBitmap(video.current));
     },
   }));
 

@@ -1,4 +1,4 @@
-import { canvasToJpeg, drawScaled } from './canvas.web';
+import { bitmapToJpeg } from './jpeg.web';
 
 const chooseFile = () =>
   new Promise((resolve) => {
@@ -16,6 +16,6 @@ export const pickPhoto = async () => {
   const image = await createImageBitmap(file).catch(() => {
     throw new Error('That photo could not be opened.');
   });
-  const bytes = canvasToJpeg(drawScaled(image, image.width, image.height));
+  const bytes = await bitmapToJpeg(image);
   return { uri: URL.createObjectURL(new Blob([bytes], { type: 'image/jpeg' })) };
 };

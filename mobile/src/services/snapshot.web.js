@@ -1,4 +1,4 @@
-import { canvasToJpeg } from './canvas.web';
+import { bitmapToJpeg } from './jpeg.web';
 
 export const snapshotView = async (ref, { width }) => {
   const { default: html2canvas } = await import('html2canvas-pro');
@@ -6,5 +6,5 @@ export const snapshotView = async (ref, { width }) => {
   const view = ref.current;
   const scale = width / view.getBoundingClientRect().width;
   const canvas = await html2canvas(view, { scale, logging: false });
-  return canvasToJpeg(canvas, 0.92);
+  return bitmapToJpeg(await createImageBitmap(canvas), { longestSide: Infinity, quality: 0.92 });
 };

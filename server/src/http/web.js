@@ -20,6 +20,7 @@ const HEADERS = {
       // A browser shows a PDF through a plugin, which inherits this policy.
       objectSrc: ['blob:'],
       styleSrc: ["'self'", "'unsafe-inline'"],
+      workerSrc: ['blob:'],
       // A club may serve plain HTTP on its own network.
       upgradeInsecureRequests: null,
     },
