@@ -105,6 +105,10 @@ export const openSqlite = async (file) => {
   await switchToWal(handle);
   handle.pragma('synchronous = FULL');
   handle.pragma('foreign_keys = ON');
+  // Neither bears on durability. A savepoint's undo log stays off the disk, and the checkpoint,
+  // which blocks every request, comes at each 40 MB of log and not each 4.
+  handle.pragma('temp_store = MEMORY');
+  handle.pragma('wal_autocheckpoint = 10000');
 
   const statements = new LRUCache({ max: 500, memoMethod: (text) => handle.prepare(text) });
   const database = { prepare: (text) => statements.memo(text), close: () => handle.close() };
