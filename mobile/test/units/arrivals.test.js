@@ -15,6 +15,8 @@ test.each([
   ['1207-2014-SAWU', '1207'],
   ['NHPA15-2041', '2041'],
   ['2024-2031', '2031'],
+  ['TN-2024-117', '117'],
+  ['1207-2014', '1207'],
   ['ABC', 'ABC'],
   ['ABCDEFGHIJ1234567890', '4567890'],
 ])('the large digits of %s are %s', (ring, digits) => expect(ringDigits(ring)).toBe(digits));
