@@ -79,18 +79,6 @@
   unicode-range: U+900-97F, U+200C-200D;
 }
 
-@font-face {
-  font-family: PrintTamil;
-  src: url('@expo-google-fonts/noto-sans-tamil/400Regular/NotoSansTamil_400Regular.ttf');
-  unicode-range: U+B80-BFF, U+200C-200D;
-}
-
-@font-face {
-  font-family: PrintDevanagari;
-  src: url('@expo-google-fonts/noto-sans-devanagari/400Regular/NotoSansDevanagari_400Regular.ttf');
-  unicode-range: U+900-97F, U+200C-200D;
-}
-
 /* html2canvas measures a box of its own here, and cannot wrap a long word if that box shrinks. */
 body > * {
   flex: none;

@@ -6,5 +6,5 @@ export const readFontFile = async (address) => {
   return new Uint8Array(await response.arrayBuffer());
 };
 
-/** Left to choose a Tamil font, a canvas can pick one that has only the word's first letter. */
-export const printFontFamily = (family) => `${family}, PrintTamil, PrintDevanagari, sans-serif`;
+/** A browser would take the letters that a font lacks from a serif. */
+export const printFontFamily = (family) => `${family}, sans-serif`;
