@@ -5,6 +5,9 @@ const STALE_CACHE_GRACE_MS = 48 * HOUR;
 
 const hasOpenPause = (race) => race.pauses.some(({ to }) => to === null);
 
+/** What a correction replaces. */
+export const timesOf = ({ startAt, endAt, pauses }) => ({ startAt, endAt, pauses });
+
 export const flyingEndsAt = (race) => Math.min(race.endAt, race.closedAt ?? Infinity);
 
 export const categoryStartAt = (race, category) => race.startAt + category.startOffsetMin * MINUTE;

@@ -21,7 +21,11 @@ export const flightOf = ({ startAt, pauses }, { distanceM, ntpTime }) => {
 /** Negative when `a` is the better flight, and zero for a dead heat. */
 export const compareFlights = (a, b) => b.velocityMpm - a.velocityMpm || a.ntpTime - b.ntpTime;
 
-const byId = (a, b) => Number(a.id > b.id) - Number(a.id < b.id);
+/** The order of a result, in which the id settles a dead heat. No velocity comes last. */
+export const inRankOrder = (a, b) =>
+  compareFlights(a, b) || Number(a.id > b.id) - Number(a.id < b.id);
+
+export const pointsFor = ({ pointsLadder }, position) => pointsLadder[position - 1] ?? 0;
 
 export const rankCategory = (course, arrivals) => {
   const flights = arrivals
@@ -31,13 +35,13 @@ export const rankCategory = (course, arrivals) => {
       velocityMpm: flightOf(course, arrival).velocityMpm,
     }))
     .filter(({ velocityMpm }) => velocityMpm !== null)
-    .sort((a, b) => compareFlights(a, b) || byId(a, b));
+    .sort(inRankOrder);
 
   let position = 0;
   return flights.map((flight, index) => {
     const deadHeat = index > 0 && compareFlights(flights[index - 1], flight) === 0;
     if (!deadHeat) position = index + 1;
-    const points = course.pointsLadder[position - 1] ?? 0;
+    const points = pointsFor(course, position);
     return { id: flight.id, velocityMpm: flight.velocityMpm, position, points };
   });
 };

@@ -1,4 +1,4 @@
-import { courseOf, flightOf } from '#rules';
+import { courseOf, flightOf, pointsFor } from '#rules';
 import { categoryOf, flagsOf } from './judging.js';
 
 /** An arrival as its owner sees it. */
@@ -20,6 +20,6 @@ export const arrivalView = (race, arrival, position) => {
     rejectReason: arrival.rejectReason,
     flight: flightOf(courseOf(race, category), arrival),
     position,
-    points: position === null ? null : (category.pointsLadder[position - 1] ?? 0),
+    points: position === null ? null : pointsFor(category, position),
   };
 };

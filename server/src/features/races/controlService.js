@@ -1,11 +1,10 @@
 import { isDeepStrictEqual } from 'node:util';
+import { timesOf } from '#rules';
 import { conflict } from '../../http/errors.js';
 import { raceChanged } from '../log/service.js';
 import { close, correct, pause, publish, resume } from './changes.js';
 import { updateRace } from './queries.js';
 import { describeRace, lockRace } from './service.js';
-
-const timesOf = ({ startAt, endAt, pauses }) => ({ startAt, endAt, pauses });
 
 /** Makes a change, judges the arrivals again and logs it, all in one write. */
 const logged =

@@ -1,9 +1,6 @@
-import { compareFlights } from '#rules';
+import { compareFlights, inRankOrder } from '#rules';
 
 const MOST_SINGLE_MOVES = 100;
-
-/** The order of rankCategory. An arrival with no velocity comes last. */
-const inRankOrder = (a, b) => compareFlights(a, b) || Number(a.id > b.id) - Number(a.id < b.id);
 
 const countBefore = (list, arrival, compare) => {
   let [low, high] = [0, list.length];

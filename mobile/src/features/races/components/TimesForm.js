@@ -1,4 +1,4 @@
-import { LIMITS, MINUTE, timesSchema } from '@pigeon-race/rules';
+import { LIMITS, MINUTE, timesOf, timesSchema } from '@pigeon-race/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef, useState } from 'react';
 import { useFieldArray, useWatch } from 'react-hook-form';
@@ -45,7 +45,7 @@ const useLatestTimes = ({ setValue }, race) => {
 
 export const TimesForm = ({ race }) => {
   const navigation = useNavigation();
-  const seen = { startAt: race.startAt, endAt: race.endAt, pauses: race.pauses };
+  const seen = timesOf(race);
   const form = useSchemaForm({
     schema: timesSchema,
     defaultValues: { ...seen, reason: '' },
