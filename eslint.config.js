@@ -3,6 +3,7 @@ import { createNodeResolver, importX } from 'eslint-plugin-import-x';
 import react from 'eslint-plugin-react';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
+import { featureZones } from './scripts/featureOrder.js';
 
 const forbid = (files, ...patterns) => ({
   files,
@@ -31,6 +32,7 @@ export default [
     },
     rules: {
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-restricted-paths': ['error', { zones: featureZones }],
       'import-x/named': 'error',
       'import-x/no-duplicates': 'error',
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
@@ -68,7 +70,7 @@ export default [
   // Imports run one way.
   forbid(
     ['rules/*.js', 'rules/{schemas,typing}/*.js'],
-    ['^(?!\\.|yup$)|(server|mobile)/', 'The rules are pure.'],
+    ['^(?!\\.|(yup|suncalc)$)|(server|mobile)/', 'The rules are pure.'],
   ),
   forbid(
     ['server/src/**/*{routes,Routes}.js'],

@@ -7,11 +7,12 @@ import { birdRoutes } from './features/birds/routes.js';
 import { championRoutes } from './features/champions/routes.js';
 import { chatRoutes } from './features/chat/routes.js';
 import { clubRoutes } from './features/clubs/routes.js';
-import { decisionRoutes } from './features/decisions/routes.js';
+import { noticeRoutes } from './features/notices/routes.js';
+import { correctionRoutes } from './features/corrections/routes.js';
 import { entryRoutes } from './features/entries/routes.js';
 import { inviteRoutes } from './features/invites/routes.js';
 import { keyRoutes } from './features/keys/routes.js';
-import { logRoutes } from './features/log/routes.js';
+import { raceLogRoutes } from './features/raceLog/routes.js';
 import { memberRoutes } from './features/members/routes.js';
 import { raceRoutes } from './features/races/routes.js';
 import { resultRoutes } from './features/results/routes.js';
@@ -27,18 +28,19 @@ import { webApp } from './http/web.js';
 const FEATURES = [
   timeRoutes,
   accountRoutes,
-  decisionRoutes,
+  noticeRoutes,
   birdRoutes,
   clubRoutes,
   memberRoutes,
   inviteRoutes,
   raceRoutes,
+  correctionRoutes,
   entryRoutes,
   suggestionRoutes,
   keyRoutes,
   arrivalRoutes,
   reviewRoutes,
-  logRoutes,
+  raceLogRoutes,
   resultRoutes,
   standingRoutes,
   championRoutes,
@@ -66,12 +68,12 @@ const logReply = async (request, reply) =>
   );
 
 /**
- * Every service is handed `context`: { db, photos, clock, log }, the settings from `readConfig`,
+ * Every service is handed `context`: { db, photos, clock, logger }, the settings from `readConfig`,
  * and `trustBrowsers`, which switches the "browser capture" flag off.
  */
 export const buildApp = (context) => {
   const app = Fastify({
-    loggerInstance: context.log,
+    loggerInstance: context.logger,
     logController: new LogController({ disableRequestLogging: true }),
     bodyLimit: LIMITS.jsonBytes,
     connectionTimeout: STALLED_MS,
@@ -83,7 +85,7 @@ export const buildApp = (context) => {
   app.setValidatorCompiler(yupValidator);
   app.setErrorHandler(sendError);
   app.removeContentTypeParser('text/plain');
-  if (context.log.isLevelEnabled('debug')) app.addHook('onResponse', logReply);
+  if (context.logger.isLevelEnabled('debug')) app.addHook('onResponse', logReply);
   app.register((scope) => api(scope, context), { prefix: '/api' });
   app.register(webApp, { webDir: context.webDir });
   return app;

@@ -2,7 +2,7 @@ import { access, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { openDatabase, SQLITE_FILE } from './db/index.js';
 import { startClock } from './features/time/clock.js';
-import { createLog } from './log.js';
+import { createLogger } from './logger.js';
 import { openPhotoStore } from './photos/store.js';
 
 /** Rethrows a failure as the fault of a setting. */
@@ -18,15 +18,15 @@ const openSqliteIn = async (dataDir, mustExist) => {
 
 /** Opens all that the services need. With `mustExist`, an empty data folder is an error. */
 export const openContext = async (config, { mustExist = false } = {}) => {
-  const log = createLog(config.logLevel);
+  const logger = createLogger(config.logLevel);
   const db = await (config.databaseUrl
     ? openDatabase({ url: config.databaseUrl }).catch(blame('DATABASE_URL'))
     : openSqliteIn(config.dataDir, mustExist).catch(blame('DATA_DIR')));
   const photos = await openPhotoStore(config.photoDir).catch(blame('PHOTO_DIR'));
-  const clock = await startClock({ ntpServer: config.ntpServer, log });
+  const clock = await startClock({ ntpServer: config.ntpServer, logger });
   const close = () => {
     clock.stop();
     return db.destroy();
   };
-  return { ...config, log, db, photos, clock, close };
+  return { ...config, logger, db, photos, clock, close };
 };

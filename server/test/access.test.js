@@ -1,14 +1,16 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { buildApp } from '../src/app.js';
-import { createLog } from '../src/log.js';
+import { createLogger } from '../src/logger.js';
 import { hashToken } from '../src/tokens.js';
 import { clientOf, ok, PASSWORD, refused } from './support/api.js';
 import { sharedServer } from './support/sharedServer.js';
 import { buildWorld, callOf, TOUR } from './support/tour.js';
 
 const logged = [];
-const server = await sharedServer({ log: createLog('debug', { write: (it) => logged.push(it) }) });
+const server = await sharedServer({
+  logger: createLogger('debug', { write: (it) => logged.push(it) }),
+});
 
 const KNOWN_TO_ADMIN = ['member', 'rival', 'pending'];
 

@@ -2,14 +2,14 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { LIMITS } from '#rules';
-import { createLog } from '../src/log.js';
+import { createLogger } from '../src/logger.js';
 import { ok, refused } from './support/api.js';
 import { sharedServer } from './support/sharedServer.js';
 import { buildWorld, callOf, TOUR } from './support/tour.js';
 
 const failures = [];
 const server = await sharedServer({
-  log: createLog('error', { write: (it) => failures.push(it) }),
+  logger: createLogger('error', { write: (it) => failures.push(it) }),
 });
 
 const RUNS = { seed: 7, numRuns: Number(process.env.FUZZ_RUNS ?? 25), endOnFailure: true };

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { rankCategory } from '#rules';
-import { withChanges } from '../src/features/results/flightList.js';
+import { withChanges } from '../src/features/ranking/flightList.js';
 import { at, LOFT, ok, refused } from './support/api.js';
 import { allPages, raceDay, resultsPath } from './support/arrivals.js';
 import { sharedServer } from './support/sharedServer.js';

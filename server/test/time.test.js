@@ -13,8 +13,12 @@ const clockOn = async (t, behaviour, timeoutMs = 30_000) => {
   t.mock.timers.enable({ apis: ['Date', 'setInterval'], now: at('06:00') });
   const events = new EventEmitter();
   const warnings = [];
-  const log = { info: () => {}, warn: (text) => events.emit('warned', warnings.push(text)) };
-  const clock = await startClock({ ntpServer: await startNtpServer(t, behaviour), log, timeoutMs });
+  const logger = { info: () => {}, warn: (text) => events.emit('warned', warnings.push(text)) };
+  const clock = await startClock({
+    ntpServer: await startNtpServer(t, behaviour),
+    logger,
+    timeoutMs,
+  });
   t.after(clock.stop);
   return { clock, warnings, events };
 };

@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSelector } from 'react-redux';
 import { TabBar } from '../components';
-import { ProfileScreen } from '../features/accounts/screens/ProfileScreen';
+import { ProfileScreen } from '../features/profile/screens/ProfileScreen';
 import { selectUnsentCount } from '../features/arrivals/outboxSlice';
 import { ArrivalsScreen } from '../features/arrivals/screens/ArrivalsScreen';
 import { LoftScreen } from '../features/birds/screens/LoftScreen';

@@ -1,11 +1,14 @@
-import { accountRoutes } from '../features/accounts/screens/routes';
+import { profileRoutes } from '../features/profile/screens/routes';
 import { arrivalRoutes } from '../features/arrivals/screens/routes';
 import { birdRoutes } from '../features/birds/screens/routes';
 import { championRoutes } from '../features/champions/screens/routes';
 import { clubRoutes } from '../features/clubs/screens/routes';
+import { clubHomeRoutes } from '../features/clubHome/screens/routes';
+import { correctionRoutes } from '../features/corrections/screens/routes';
 import { documentRoutes } from '../features/documents/screens/routes';
 import { entryRoutes } from '../features/entries/screens/routes';
-import { logRoutes } from '../features/log/screens/routes';
+import { raceLogRoutes } from '../features/raceLog/screens/routes';
+import { raceHomeRoutes } from '../features/raceHome/screens/routes';
 import { raceRoutes } from '../features/races/screens/routes';
 import { resultRoutes } from '../features/results/screens/routes';
 import { reviewRoutes } from '../features/review/screens/routes';
@@ -18,15 +21,18 @@ import { MAIN_TAB_PATHS, MainTabs } from './MainTabs';
  */
 export const ROUTES = [
   { name: 'Main', path: '', component: MainTabs, screens: MAIN_TAB_PATHS },
-  ...accountRoutes,
+  ...profileRoutes,
   ...arrivalRoutes,
   ...birdRoutes,
   ...clubRoutes,
+  ...clubHomeRoutes,
   ...raceRoutes,
+  ...raceHomeRoutes,
+  ...correctionRoutes,
   ...entryRoutes,
   ...suggestionRoutes,
   ...reviewRoutes,
-  ...logRoutes,
+  ...raceLogRoutes,
   ...resultRoutes,
   ...documentRoutes,
   ...championRoutes,

@@ -1,4 +1,4 @@
-import { rerunning } from '../utils/turns';
+import { oneAtATime } from '../utils/turns';
 
 /**
  * A worker's `wake` and `stop`, for rounds of `work(signal)` that never overlap. The next comes by
@@ -9,7 +9,7 @@ export const createRounds = (work, { retryMs, everyMs }) => {
   const { signal } = stopping;
   let timer;
 
-  const wake = rerunning(async () => {
+  const wake = oneAtATime(async () => {
     clearTimeout(timer);
     if (signal.aborted) return;
     const pauseMs = await work(signal).then(

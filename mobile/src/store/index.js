@@ -11,7 +11,7 @@ import { championsSlice } from '../features/champions/championsSlice';
 import { chatQueueSlice, chatSlice } from '../features/chat/chatSlice';
 import { clubLookupsSlice, clubsSlice } from '../features/clubs/clubsSlice';
 import { membersSlice } from '../features/clubs/membersSlice';
-import { logSlice } from '../features/log/logSlice';
+import { raceLogSlice } from '../features/raceLog/raceLogSlice';
 import { resultsSlice } from '../features/results/resultsSlice';
 import { reviewSlice } from '../features/review/reviewSlice';
 import { standingsSlice } from '../features/standings/standingsSlice';
@@ -46,7 +46,7 @@ const MEMORY_SLICES = [
   timeSlice,
   clubLookupsSlice,
   reviewSlice,
-  logSlice,
+  raceLogSlice,
   suggestionsSlice,
   chatQueueSlice,
 ];

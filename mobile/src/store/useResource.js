@@ -32,15 +32,15 @@ export const useResource = (resource, argument, { pollMs, enabled = true } = {})
   latest.current = { load, isLoading };
 
   // Unlike useIsFocused, this does not draw a screen again as another opens over it.
-  const occasion = enabled && `${key} ${generation}`;
+  const loadKey = enabled && `${key} ${generation}`;
   useFocusEffect(
     useCallback(() => {
-      if (!occasion) return undefined;
+      if (!loadKey) return undefined;
       latest.current.load();
       if (!pollMs) return undefined;
       const timer = setInterval(() => latest.current.isLoading() || latest.current.load(), pollMs);
       return () => clearInterval(timer);
-    }, [occasion, pollMs]),
+    }, [loadKey, pollMs]),
   );
 
   return {

@@ -1,13 +1,13 @@
 import { selectSession } from '../features/accounts/accountsSlice';
 import { clockingWorker, enteredRacesWorker } from '../features/arrivals/clocking';
 import { chatWorker } from '../features/chat/chatWorker';
-import { decisionsWorker } from '../features/decisions/decisionsWorker';
+import { noticesWorker } from '../features/notices/noticesWorker';
 
 /**
  * What runs behind the screens for the phone's user, even with an expired token. Each is
  * `(store, userId) => ({ wake, stop })`. `wake` resolves when its work is done, and never rejects.
  */
-const WORKERS = [clockingWorker, enteredRacesWorker, chatWorker, decisionsWorker];
+const WORKERS = [clockingWorker, enteredRacesWorker, chatWorker, noticesWorker];
 
 /** Starts and stops the workers as the user changes, and wakes them at each sign-in. */
 export const runWorkers = (store) => {

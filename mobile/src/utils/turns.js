@@ -9,7 +9,7 @@ export const takeTurns = () => {
 };
 
 /** Never runs `pass` twice at once: calls made during a pass are answered by one more. */
-export const rerunning = (pass) => {
+export const oneAtATime = (pass) => {
   const inTurn = takeTurns();
   let next = null;
   return () =>

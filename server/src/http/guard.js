@@ -1,5 +1,5 @@
 import { isId } from '#rules';
-import { noteContact } from '../features/keys/service.js';
+import { notePing } from '../features/keys/service.js';
 import { hashToken } from '../tokens.js';
 import { notFound, signedOut } from './errors.js';
 import { createRateLimits } from './rates.js';
@@ -25,7 +25,7 @@ export const guardRoutes = async (api, context) => {
     request.scope = scope;
 
     await limitAccount(request);
-    await noteContact(context, scope.sessionId);
+    await notePing(context, scope.sessionId);
     const refusal = access.refuse(scope);
     if (refusal) throw refusal;
     const malformed = Object.keys(request.params).find((name) => !isId(request.params[name]));

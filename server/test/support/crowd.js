@@ -5,7 +5,7 @@ import { openContext } from '../../src/context.js';
 import { createClub } from '../../src/features/clubs/service.js';
 import { inBatches } from '../../src/features/inBatches.js';
 import { registerKey } from '../../src/features/keys/service.js';
-import { raceChanged } from '../../src/features/log/service.js';
+import { raceChanged } from '../../src/features/corrections/raceChanged.js';
 import { insertRace, replaceCategories } from '../../src/features/races/queries.js';
 import { createDevice } from '../../src/signing/device.js';
 import { hashToken, newToken } from '../../src/tokens.js';

@@ -3,7 +3,7 @@ import { buildApp } from '../../src/app.js';
 import { readConfig } from '../../src/config.js';
 import { openDatabase } from '../../src/db/index.js';
 import { signedOut, unavailable } from '../../src/http/errors.js';
-import { createLog } from '../../src/log.js';
+import { createLogger } from '../../src/logger.js';
 import { openPhotoStore } from '../../src/photos/store.js';
 import { freshDatabase } from './database.js';
 import { newFolder, removeFolder } from './scratch.js';
@@ -39,7 +39,7 @@ export const startStandIn = async ({ port = 0, ...overrides } = {}) => {
     ...HURRIED,
     db: await openDatabase({ url: database.url }),
     photos: await openPhotoStore(config.photoDir),
-    log: createLog(process.env.LOG_LEVEL ?? 'silent'),
+    logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
     clock: {
       now: () => switches.fixedTime ?? Date.now() + switches.clockOffsetMs,
       status: () => ({ source: 'host', offsetMs: switches.clockOffsetMs }),

@@ -1,5 +1,5 @@
 import { writeDocument } from '../../services/files';
-import { fetchResults, fetchWinners } from './documentsSlice';
+import { fetchResults, fetchWinners } from './fetchResults';
 import { fileNameOf, phoneZone } from './documentText';
 import { openPdf, PAGE } from './pdf/openPdf';
 import { makeResultsPdf } from './pdf/resultsPdf';

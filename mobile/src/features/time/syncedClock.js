@@ -1,6 +1,6 @@
 import { betterSync, syncFromRoundTrip } from '@pigeon-race/rules';
 import { parseStored } from '../../utils/stored.js';
-import { rerunning } from '../../utils/turns.js';
+import { oneAtATime } from '../../utils/turns.js';
 
 const STORED_AS = 'sync';
 const VERSION = 1;
@@ -33,7 +33,7 @@ export const createSyncedClock = ({ api, storage, readClock, signal, onSync }) =
     return isSync(sync) ? sync : null;
   };
 
-  const sync = rerunning(async () => {
+  const sync = oneAtATime(async () => {
     await ready;
     const before = held;
     let shortestMs = Infinity;

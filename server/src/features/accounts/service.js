@@ -3,7 +3,7 @@ import { MINUTE, SECOND } from '#rules';
 import { lockRow } from '../../db/index.js';
 import { conflict, invalid, tooMany } from '../../http/errors.js';
 import { hashToken, newToken } from '../../tokens.js';
-import { bumpRevisionsOfOwner } from '../results/queries.js';
+import { bumpRevisionsOfOwner } from '../races/revision.js';
 import { loftOf } from './loft.js';
 import { readLogin } from './login.js';
 import { hashPassword, matchesPassword } from './passwords.js';

@@ -3,7 +3,7 @@ import { conflict, forbidden, invalid, notFound } from '../../http/errors.js';
 import { loftOf } from '../accounts/loft.js';
 import { isSignedBy } from '../keys/service.js';
 import { findRace } from '../races/queries.js';
-import { bumpRevision } from '../results/queries.js';
+import { bumpRevision } from '../races/revision.js';
 import {
   findReceiptFacts,
   insertArrival,

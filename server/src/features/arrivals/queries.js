@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import { prepared, preparedRow } from '../../db/index.js';
-import { positionOf } from '../results/queries.js';
+import { positionOf } from '../ranking/queries.js';
 
 const ROWS_PER_UPDATE = 500;
 

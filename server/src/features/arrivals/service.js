@@ -1,7 +1,7 @@
 import { invalid, notFound } from '../../http/errors.js';
 import { pageOf } from '../../http/paging.js';
 import { findRace } from '../races/queries.js';
-import { bumpRevision } from '../results/queries.js';
+import { bumpRevision } from '../races/revision.js';
 import { coursesOf, rejudged } from './judging.js';
 import * as queries from './queries.js';
 import { arrivalView } from './view.js';

@@ -7,7 +7,7 @@ import {
   judgeAgainst,
   undecidedStatus,
 } from '../arrivals/judging.js';
-import { fixedFacts } from '../log/facts.js';
+import { fixedFacts } from '../arrivals/facts.js';
 import { differences } from './compare.js';
 
 const STATUS_AFTER = { approved: 'approved', confirmed: 'approved', rejected: 'rejected' };

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { contains } from '../../db/contains.js';
 import { notClosedAt } from '../races/queries.js';
-import { positionOf } from '../results/queries.js';
+import { positionOf } from '../ranking/queries.js';
 
 const FIELDS = ['id', 'ring', 'colour', 'sex', 'birthYear', 'sireRing', 'damRing'];
 

@@ -25,3 +25,16 @@ export const clubsOf = (db, userId) =>
   clubsSeenBy(db, userId).where('status', 'in', ['active', 'pending']);
 
 export const insertClub = (trx, club) => trx.insertInto('clubs').values(club).execute();
+
+export const saveMembership = (trx, { clubId, userId, role, status, requestedAt, decidedAt }) => {
+  const standing = { role, status, requestedAt, decidedAt };
+  return trx
+    .insertInto('memberships')
+    .values({ clubId, userId, ...standing })
+    .onConflict((clash) => clash.columns(['clubId', 'userId']).doUpdateSet(standing))
+    .execute();
+};
+
+/** Makes someone a member with no request to decide. */
+export const admitMember = (trx, membership, now) =>
+  saveMembership(trx, { ...membership, status: 'active', requestedAt: now, decidedAt: now });

@@ -6,7 +6,7 @@ import { pageOf } from '../../http/paging.js';
 import { loftOf } from '../accounts/loft.js';
 import { birdsOf } from '../birds/queries.js';
 import { countEntries, describeRace, isEnrolling, lockRace } from '../races/service.js';
-import { bumpRevision } from '../results/queries.js';
+import { bumpRevision } from '../races/revision.js';
 import * as entries from './queries.js';
 
 const present = ({ userId, loftLat, loftLng, ...entry }) => ({

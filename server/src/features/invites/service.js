@@ -4,8 +4,9 @@ import { lockRow } from '../../db/index.js';
 import { conflict, found } from '../../http/errors.js';
 import { hashToken, newToken } from '../../tokens.js';
 import { readPhone } from '../accounts/login.js';
+import { admitMember } from '../clubs/queries.js';
 import { clubSeenBy } from '../clubs/service.js';
-import { admitMember, findMember } from '../members/queries.js';
+import { findMember } from '../members/queries.js';
 import { findInvite, insertInvite, markInviteUsed } from './queries.js';
 
 const INVITE_LASTS_MS = 7 * DAY;

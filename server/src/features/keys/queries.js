@@ -16,4 +16,4 @@ export const insertKey = insertIfNew('keys', ['id', 'userId', 'publicKey', 'crea
 
 export const bindSession = insertIfNew('keySessions', ['keyId', 'sessionId']);
 
-export const insertContact = insertIfNew('contacts', ['sessionId', 'at']);
+export const insertPing = insertIfNew('contacts', ['sessionId', 'at']);

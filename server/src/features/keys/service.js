@@ -3,11 +3,11 @@ import { MINUTE } from '#rules';
 import { conflict, invalid } from '../../http/errors.js';
 import { importPublicKey, signatureVerifies } from '../../signing/verify.js';
 import { perDatabase } from '../perDatabase.js';
-import { bindSession, findKey, insertContact, insertKey } from './queries.js';
+import { bindSession, findKey, insertPing, insertKey } from './queries.js';
 
 // A registered key never changes, and importing one costs more than checking a signature.
 const importedKeys = perDatabase(() => new LRUCache({ max: 5000 }));
-const lastContacts = perDatabase(() => new LRUCache({ max: 50_000 }));
+const lastPings = perDatabase(() => new LRUCache({ max: 50_000 }));
 
 const checkOnCurve = (publicKey) => {
   try {
@@ -46,12 +46,12 @@ export const isSignedBy = async (db, { userId, keyId }, signed) => {
 };
 
 /** Evidence for the "late upload" flag. A full disk must not stop reads, so this never throws. */
-export const noteContact = async ({ db, clock, log }, sessionId) => {
+export const notePing = async ({ db, clock, logger }, sessionId) => {
   const at = clock.now();
-  const contacts = lastContacts(db);
-  if (Math.abs(at - contacts.get(sessionId)) < MINUTE) return;
-  contacts.set(sessionId, at);
+  const pings = lastPings(db);
+  if (Math.abs(at - pings.get(sessionId)) < MINUTE) return;
+  pings.set(sessionId, at);
   await db
-    .write((trx) => insertContact(trx, { sessionId, at }))
-    .catch((error) => log.error({ err: error }, 'Could not log a contact'));
+    .write((trx) => insertPing(trx, { sessionId, at }))
+    .catch((error) => logger.error({ err: error }, 'Could not store a session ping'));
 };

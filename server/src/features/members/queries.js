@@ -25,18 +25,5 @@ export const findOtherAdmin = (db, clubId, userId) =>
     .limit(1)
     .executeTakeFirst();
 
-export const saveMembership = (trx, { clubId, userId, role, status, requestedAt, decidedAt }) => {
-  const standing = { role, status, requestedAt, decidedAt };
-  return trx
-    .insertInto('memberships')
-    .values({ clubId, userId, ...standing })
-    .onConflict((clash) => clash.columns(['clubId', 'userId']).doUpdateSet(standing))
-    .execute();
-};
-
-/** Makes someone a member with no request to decide. */
-export const admitMember = (trx, membership, now) =>
-  saveMembership(trx, { ...membership, status: 'active', requestedAt: now, decidedAt: now });
-
 export const deleteMembership = (trx, clubId, userId) =>
   trx.deleteFrom('memberships').where('clubId', '=', clubId).where('userId', '=', userId).execute();

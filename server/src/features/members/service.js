@@ -1,8 +1,9 @@
 import { lockRow } from '../../db/index.js';
 import { conflict, forbidden, notFound } from '../../http/errors.js';
 import { pageOf } from '../../http/paging.js';
+import { saveMembership } from '../clubs/queries.js';
 import { clubSeenBy } from '../clubs/service.js';
-import { recordDecision } from '../decisions/service.js';
+import { sendNotice } from '../notices/service.js';
 import { withdrawFromClub } from '../entries/service.js';
 import * as members from './queries.js';
 
@@ -31,7 +32,7 @@ const changeAsAdmin = ({ db }, caller, userId, decide) =>
     if (!member) throw notFound('member');
     const changed = { ...member, ...(await decide(member, club, trx)) };
     if (!isAdmin(changed)) await checkAdminRemains(trx, club.id, member);
-    await members.saveMembership(trx, { ...changed, clubId: club.id });
+    await saveMembership(trx, { ...changed, clubId: club.id });
     return changed;
   });
 
@@ -41,7 +42,7 @@ export const askToJoin = ({ db, clock }, { clubId, userId }) =>
   changeMembers(db, { clubId, userId }, async (trx, self) => {
     const request = { role: 'member', status: 'pending', requestedAt: clock.now() };
     if (!isListed(self)) {
-      await members.saveMembership(trx, { ...request, clubId, userId, decidedAt: null });
+      await saveMembership(trx, { ...request, clubId, userId, decidedAt: null });
     }
     return clubSeenBy(trx, userId, clubId);
   });
@@ -57,7 +58,7 @@ const decideRequest = (status, title, bodyFor) => (context, caller, userId) =>
   changeAsAdmin(context, caller, userId, async (member, club, trx) => {
     if (member.status !== 'pending') throw conflict('This request has already been decided.');
     const at = context.clock.now();
-    await recordDecision(trx, { userId, kind: 'join', title, body: bodyFor(club), at });
+    await sendNotice(trx, { userId, kind: 'join', title, body: bodyFor(club), at });
     return { status, decidedAt: at };
   });
 

@@ -34,8 +34,14 @@ export const describeRace = async (db, { raceId, role }, now) => {
 
 export const getRace = ({ db, clock }, scope) => describeRace(db, scope, clock.now());
 
+/** A row of `races` as a list shows it. */
+export const raceSummary = (row, now) => {
+  const { id, name, startAt, endAt } = row;
+  return { id, name, status: raceStatus(readRace(row), now), startAt, endAt };
+};
+
 export const listRaces = ({ db, clock }, { clubId, role }, query) =>
-  pageOf(racesOfClub(db, clubId, { withDrafts: role === 'admin' }), query, (row) => {
-    const { id, name, startAt, endAt } = row;
-    return { id, clubId, name, status: raceStatus(readRace(row), clock.now()), startAt, endAt };
-  });
+  pageOf(racesOfClub(db, clubId, { withDrafts: role === 'admin' }), query, (row) => ({
+    ...raceSummary(row, clock.now()),
+    clubId,
+  }));

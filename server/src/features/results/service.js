@@ -6,7 +6,7 @@ import { categoryOf, flagsOf } from '../arrivals/judging.js';
 import { inOrderOf } from '../arrivals/queries.js';
 import { perDatabase } from '../perDatabase.js';
 import { findRace } from '../races/queries.js';
-import { withBoard } from './board.js';
+import { withBoard } from '../ranking/board.js';
 import { arrivalsDownToPlace, countEntries, selectResultRows } from './queries.js';
 
 const pages = perDatabase(() => new LRUCache({ max: 100 }));

@@ -3,8 +3,8 @@ import { slicePage } from '../../http/paging.js';
 import { loftOf } from '../accounts/loft.js';
 import { categoryOf } from '../arrivals/judging.js';
 import { arrivalView } from '../arrivals/view.js';
-import { withBoard } from '../results/board.js';
-import { positionIn } from '../results/flightList.js';
+import { withBoard } from '../ranking/board.js';
+import { positionIn } from '../ranking/flightList.js';
 import { findCardRow, otherAttemptsOf } from './queries.js';
 
 const QUEUES = {

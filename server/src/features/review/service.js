@@ -2,10 +2,10 @@ import { formatVelocity } from '#rules';
 import { conflict, Refusal } from '../../http/errors.js';
 import { isDecided, undecidedStatus } from '../arrivals/judging.js';
 import { findArrival } from '../arrivals/queries.js';
-import { recordDecision } from '../decisions/service.js';
-import { decisionFacts } from '../log/facts.js';
-import { appendLog } from '../log/queries.js';
-import { bumpRevision } from '../results/queries.js';
+import { sendNotice } from '../notices/service.js';
+import { decisionFacts } from '../arrivals/facts.js';
+import { appendLog } from '../raceLog/queries.js';
+import { bumpRevision } from '../races/revision.js';
 import { readCard } from './cardService.js';
 import { otherAttemptsOf, saveDecision } from './queries.js';
 
@@ -90,8 +90,7 @@ const decideWith =
         facts,
       });
       const notice = NOTICES[action]?.(decided, reason);
-      if (notice)
-        await recordDecision(trx, { userId: arrival.userId, kind: 'arrival', at, ...notice });
+      if (notice) await sendNotice(trx, { userId: arrival.userId, kind: 'arrival', at, ...notice });
     };
 
     try {

@@ -21,7 +21,7 @@ const measureOffset = async (server, timeout, attemptsLeft = ATTEMPTS) => {
 };
 
 /** The host's clock, corrected by NTP for as long as `ntpServer` (or null) answers. */
-export const startClock = async ({ ntpServer, log, timeoutMs = SECOND }) => {
+export const startClock = async ({ ntpServer, logger, timeoutMs = SECOND }) => {
   const onHost = (problem) => ({ source: 'host', offsetMs: 0, problem });
   let state = onHost('NTP is switched off.');
   const now = () => Date.now() + state.offsetMs;
@@ -29,12 +29,12 @@ export const startClock = async ({ ntpServer, log, timeoutMs = SECOND }) => {
   const sync = async () => {
     try {
       const offsetMs = await measureOffset(ntpServer, timeoutMs);
-      if (state.source === 'host') log.info({ offsetMs }, 'Taking the time from NTP');
+      if (state.source === 'host') logger.info({ offsetMs }, 'Taking the time from NTP');
       state = { source: 'ntp', offsetMs, syncedAt: Date.now() + offsetMs, problem: null };
     } catch ({ message: problem }) {
       const stands = state.source === 'ntp' && now() - state.syncedAt <= SYNC_STANDS_MS;
       state = stands ? { ...state, problem } : onHost(problem);
-      log.warn(`${problem} Using ${stands ? 'its last answer' : "the host's clock"}.`);
+      logger.warn(`${problem} Using ${stands ? 'its last answer' : "the host's clock"}.`);
     }
   };
 

@@ -7,7 +7,7 @@ import { buzz } from '../../../services/device';
 import { useCommand } from '../../../store/useCommand';
 import { colors, radius, space } from '../../../theme/theme';
 import { formatClockTime } from '../../../utils/times';
-import { useSteadyFor } from '../../../utils/useSteadyFor';
+import { useSteadyFor } from '../../../utils/useSteady';
 import { capturePlaceCheck, clockCheck, saveFailure, signatureCheck } from '../checks';
 import { discardCapture, submitCapture } from '../clocking';
 import { usePhotoUri } from '../usePhoneState';

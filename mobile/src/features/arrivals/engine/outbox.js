@@ -1,5 +1,5 @@
 import { MINUTE, SECOND } from '@pigeon-race/rules';
-import { rerunning } from '../../../utils/turns.js';
+import { oneAtATime } from '../../../utils/turns.js';
 import { hasPhotoToSend, isDelivered, recordsToSend } from './capture.js';
 import { sendPhoto } from './sendPhoto.js';
 import { sendRecord } from './sendRecord.js';
@@ -50,7 +50,7 @@ export const createOutbox = (context, { onProgress, onProblem }) => {
         recordsToSend(capture).map((record) => () => sendRecord(context, capture, record)),
       );
 
-  const sendRecords = rerunning(() => sendEach(recordJobs()));
+  const sendRecords = oneAtATime(() => sendEach(recordJobs()));
 
   const shouldGiveWay = () => signal.aborted || recordJobs().length > 0;
 
@@ -82,7 +82,7 @@ export const createOutbox = (context, { onProgress, onProblem }) => {
     await clearDelivered();
   };
 
-  const pass = rerunning(async () => {
+  const pass = oneAtATime(async () => {
     cancelRetry?.();
     if (signal.aborted) return;
     const failure = await sendAll().catch((error) => error);

@@ -1,5 +1,5 @@
 import { encodeRecord, SECOND } from '@pigeon-race/rules';
-import { rerunning } from '../../../utils/turns.js';
+import { oneAtATime } from '../../../utils/turns.js';
 import { needsSigning, withRecords } from './capture.js';
 import { fixAtShutter, fixMayStillCome } from './stamp.js';
 
@@ -55,7 +55,7 @@ export const createSigning = (context, { onSigned, onProblem }) => {
     onSigned();
   };
 
-  const signAll = rerunning(async () => {
+  const signAll = oneAtATime(async () => {
     cancelTimer?.();
     followGps();
     let problem = null;

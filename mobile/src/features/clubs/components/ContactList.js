@@ -3,7 +3,7 @@ import { ActivityIndicator } from 'react-native';
 import { ListCard, ListScreen, Notice, SearchInput } from '../../../components';
 import { useCommand } from '../../../store/useCommand';
 import { colors } from '../../../theme/theme';
-import { createInvite } from '../invitesSlice';
+import { createInvite } from '../inviteCommands';
 
 const squeezed = (text) => text.toLowerCase().replace(/[\s().-]/g, '');
 

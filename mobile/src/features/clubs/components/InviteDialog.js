@@ -1,7 +1,7 @@
 import { Button, Card, Dialog, Notice, Text } from '../../../components';
 import { useCommand } from '../../../store/useCommand';
 import { formatDayAndTime } from '../../../utils/times';
-import { textInvite } from '../invitesSlice';
+import { textInvite } from '../inviteCommands';
 
 export const InviteDialog = ({ clubName, invite, onClose }) => {
   const { run, error } = useCommand(textInvite);

@@ -1,6 +1,6 @@
 import { Button, Notice } from '../../../components';
 import { useCommand } from '../../../store/useCommand';
-import { useNotificationOffer } from '../../decisions/useNotificationOffer';
+import { useNotificationOffer } from '../../notices/useNotificationOffer';
 import { askToJoin } from '../clubsSlice';
 import { isMemberOf, isWaitingFor } from '../membership';
 

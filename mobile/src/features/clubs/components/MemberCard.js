@@ -11,7 +11,7 @@ import {
   Text,
 } from '../../../components';
 import { useCommand } from '../../../store/useCommand';
-import { useSteady } from '../../review/steadiness';
+import { useSteady } from '../../../utils/useSteady';
 import { approveMember, rejectMember, removeMember, setRole } from '../membersSlice';
 import { MembershipPill } from './MembershipPill';
 
@@ -26,8 +26,8 @@ const contactOf = ({ loftName, phone, email }) =>
   [loftName, phone, email].filter(Boolean).join(' · ');
 
 // The next request moves up under the thumb, where a double tap would admit a stranger.
-const JoinRequest = ({ member, who, spot }) => {
-  const steady = useSteady(spot);
+const JoinRequest = ({ member, who, layoutKey }) => {
+  const steady = useSteady(layoutKey);
   const approval = useCommand(approveMember);
   const name = nameOf(member);
   return (
@@ -113,10 +113,11 @@ const MemberDialog = ({ member, who, isMe, onClose }) => {
   );
 };
 
-export const MemberCard = memo(function MemberCard({ clubId, member, isMe, spot }) {
+export const MemberCard = memo(function MemberCard({ clubId, member, isMe, layoutKey }) {
   const [managing, setManaging] = useState(false);
   const who = { clubId, userId: member.userId };
-  if (member.status === 'pending') return <JoinRequest member={member} who={who} spot={spot} />;
+  if (member.status === 'pending')
+    return <JoinRequest member={member} who={who} layoutKey={layoutKey} />;
   return (
     <>
       <ListCard

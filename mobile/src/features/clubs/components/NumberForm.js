@@ -1,6 +1,6 @@
 import { inviteSchema } from '@pigeon-race/rules';
 import { Notice, SubmitButton, TextField, useSchemaForm } from '../../../components';
-import { createInvite } from '../invitesSlice';
+import { createInvite } from '../inviteCommands';
 
 export const NumberForm = ({ clubId, contactsDenied, onInvited }) => {
   const form = useSchemaForm({

@@ -6,7 +6,7 @@ import { invitingClub } from '../clubsSlice';
 import { OpenInAppButton } from '../components/OpenInAppButton';
 import { enterClub } from '../enterClub';
 import { dropHeldInvite, useHoldInvite } from '../heldInvite';
-import { acceptInvite } from '../invitesSlice';
+import { acceptInvite } from '../inviteCommands';
 import { describeClub, isMemberOf } from '../membership';
 
 export const InviteScreen = ({ navigation, route }) => {

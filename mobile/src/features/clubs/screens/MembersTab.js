@@ -11,7 +11,7 @@ export const MembersTab = ({ club }) => {
   const navigation = useNavigation();
   const myId = useSelector(selectSession).userId;
   const members = useResource(clubMembers, club.id, { pollMs: 15 * SECOND });
-  const spotOf = (member) =>
+  const layoutKeyOf = (member) =>
     member.status === 'pending' ? members.data.items.indexOf(member) : null;
   return (
     <ListScreen
@@ -30,7 +30,7 @@ export const MembersTab = ({ club }) => {
           clubId={club.id}
           member={member}
           isMe={member.userId === myId}
-          spot={spotOf(member)}
+          layoutKey={layoutKeyOf(member)}
         />
       )}
     />

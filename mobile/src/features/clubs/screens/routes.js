@@ -1,6 +1,5 @@
 import { ClubAboutScreen } from './ClubAboutScreen';
 import { ClubFormScreen } from './ClubFormScreen';
-import { CLUB_TAB_PATHS, ClubScreen } from './ClubScreen';
 import { FindClubScreen } from './FindClubScreen';
 import { InviteFancierScreen } from './InviteFancierScreen';
 import { InviteScreen } from './InviteScreen';
@@ -9,7 +8,6 @@ import { InviteWelcomeScreen } from './InviteWelcomeScreen';
 export const clubRoutes = [
   { name: 'FindClub', path: 'clubs', component: FindClubScreen },
   { name: 'ClubForm', path: 'club-form', component: ClubFormScreen },
-  { name: 'Club', path: 'clubs/:clubId', component: ClubScreen, screens: CLUB_TAB_PATHS },
   { name: 'ClubAbout', path: 'clubs/:clubId/about', component: ClubAboutScreen },
   { name: 'InviteFancier', path: 'clubs/:clubId/invite', component: InviteFancierScreen },
   { name: 'Invite', path: 'invite/:token', component: InviteScreen },

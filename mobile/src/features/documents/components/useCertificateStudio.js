@@ -9,26 +9,26 @@ import { Certificate, PRINT_PIXELS } from './Certificate';
  */
 export const useCertificateStudio = () => {
   const view = useRef(null);
-  const [sitting, setSitting] = useState(null);
+  const [pending, setPending] = useState(null);
 
   useEffect(() => {
-    if (!sitting) return undefined;
+    if (!pending) return undefined;
     const frame = requestAnimationFrame(() =>
       snapshotView(view, PRINT_PIXELS)
-        .finally(() => setSitting(null))
-        .then(sitting.resolve, sitting.reject),
+        .finally(() => setPending(null))
+        .then(pending.resolve, pending.reject),
     );
     return () => cancelAnimationFrame(frame);
-  }, [sitting]);
+  }, [pending]);
 
   const photograph = useCallback(
-    (award) => new Promise((resolve, reject) => setSitting({ award, resolve, reject })),
+    (award) => new Promise((resolve, reject) => setPending({ award, resolve, reject })),
     [],
   );
 
-  const studio = sitting && (
+  const studio = pending && (
     <View aria-hidden style={styles.studio}>
-      <Certificate key={sitting.award.winner.id} ref={view} award={sitting.award} />
+      <Certificate key={pending.award.winner.id} ref={view} award={pending.award} />
     </View>
   );
   return { studio, photograph };

@@ -9,10 +9,10 @@ import { ClubCard } from '../../clubs/components/ClubCard';
 import { useResumeInvite } from '../../clubs/heldInvite';
 import { isMemberOf } from '../../clubs/membership';
 import { useMyClubs } from '../../clubs/useClub';
-import { useNotificationOffer } from '../../decisions/useNotificationOffer';
+import { useNotificationOffer } from '../../notices/useNotificationOffer';
 import { isFlying } from '../../races/raceStatus';
-import { KeptClubs } from '../components/KeptClubs';
 import { NextRace } from '../components/NextRace';
+import { usePrefetch } from '../usePrefetch';
 
 export const HomeScreen = ({ navigation }) => {
   const clubs = useMyClubs();
@@ -22,6 +22,7 @@ export const HomeScreen = ({ navigation }) => {
   const raceDay = clubs.data?.items.some(({ nextRace }) => nextRace && isFlying(nextRace));
   // While birds are in the air, nothing may come between the fancier and the camera.
   useNotificationOffer(clubs.data?.total > 0 && !raceDay);
+  usePrefetch(clubs.data?.items, raceDay);
 
   const addBird = birdCount === 0 && (
     <Button
@@ -70,7 +71,6 @@ export const HomeScreen = ({ navigation }) => {
             </ClubCard>
           ))}
           {findClub}
-          <KeptClubs clubs={clubs.data.items} raceDay={raceDay} />
         </>
       )}
       {birdCount > 0 && <LoftHealthCard />}

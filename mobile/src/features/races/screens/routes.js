@@ -1,9 +1,3 @@
 import { RaceFormScreen } from './RaceFormScreen';
-import { RaceScreen } from './RaceScreen';
-import { RaceTimesScreen } from './RaceTimesScreen';
 
-export const raceRoutes = [
-  { name: 'Race', path: 'races/:raceId', component: RaceScreen },
-  { name: 'RaceForm', path: 'race-form', component: RaceFormScreen },
-  { name: 'RaceTimes', path: 'races/:raceId/times', component: RaceTimesScreen },
-];
+export const raceRoutes = [{ name: 'RaceForm', path: 'race-form', component: RaceFormScreen }];

@@ -1,10 +1,8 @@
 import { formatCount, formatVelocity } from '@pigeon-race/rules';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Row, Stack, Text, Touchable } from '../../../components';
+import { Icon, Mark, PlaceBadge, Row, Stack, Text, Touchable } from '../../../components';
 import { radius, space } from '../../../theme/theme';
 import { podiumSteps } from '../podium';
-import { Mark } from './Mark';
-import { PlaceBadge } from './PlaceBadge';
 
 const STEP_HEIGHTS = { 1: 112, 2: 92, 3: 76 };
 const MOST_ON_A_STEP = 3;

@@ -1,11 +1,9 @@
 import { formatMetres, formatVelocity } from '@pigeon-race/rules';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Row, Stack, Text } from '../../../components';
+import { Card, Mark, PlaceBadge, Row, Stack, Text } from '../../../components';
 import { space } from '../../../theme/theme';
 import { countOf } from '../../../utils/words';
-import { Mark } from './Mark';
-import { PlaceBadge } from './PlaceBadge';
 
 export const SELF_APPROVED = {
   icon: 'account-check-outline',

@@ -1,9 +1,8 @@
 import { formatCount } from '@pigeon-race/rules';
-import { Notice, Row, Stack, Text } from '../../../components';
+import { Mark, Notice, Row, Stack, Text } from '../../../components';
 import { formatDayAndTime } from '../../../utils/times';
 import { countOf } from '../../../utils/words';
 import { RaceStatusPill } from '../../races/components/RaceStatusPill';
-import { Mark } from './Mark';
 
 const whyProvisional = ({ endedWhilePaused }, { undecided }) =>
   [

@@ -1,8 +1,5 @@
-import { Dialog, FlagList, Row, Text } from '../../../components';
+import { Dialog, FlagList, FlightWorking, Mark, PlaceBadge, Row, Text } from '../../../components';
 import { countOf } from '../../../utils/words';
-import { FlightWorking } from './FlightWorking';
-import { Mark } from './Mark';
-import { PlaceBadge } from './PlaceBadge';
 import { SELF_APPROVED } from './ResultRow';
 
 export const WorkingDialog = ({ row, onClose }) => (

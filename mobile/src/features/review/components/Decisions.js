@@ -4,12 +4,12 @@ import { Button, IconButton, Notice, Row } from '../../../components';
 import { useCommand } from '../../../store/useCommand';
 import { approveArrival } from '../reviewSlice';
 import { obstacleTo } from '../reviewText';
-import { useSteady } from '../steadiness';
+import { useSteady } from '../../../utils/useSteady';
 
 /** The buttons wait until the card has stood still, so that no tap lands on one by chance. */
-export const Decisions = ({ card, spot, onOpen, onOutcome }) => {
+export const Decisions = ({ card, layoutKey, onOpen, onOutcome }) => {
   const navigation = useNavigation();
-  const steady = useSteady(spot);
+  const steady = useSteady(layoutKey);
   const { run, busy, error } = useCommand(approveArrival);
   const { raceId, id: arrivalId, ring } = card;
   const open = !card.decision || card.needsConfirmation;

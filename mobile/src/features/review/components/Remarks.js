@@ -1,7 +1,6 @@
-import { FlagList, Notice, Stack, Text } from '../../../components';
+import { FlagList, Mark, Notice, Stack, Text } from '../../../components';
 import { formatDayAndTime } from '../../../utils/times';
 import { capitalise } from '../../../utils/words';
-import { Mark } from '../../results/components/Mark';
 import { attemptText } from '../reviewText';
 
 const RETURNED = 'It has changed since it was approved. Look again, then confirm or reverse.';

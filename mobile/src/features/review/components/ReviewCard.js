@@ -1,9 +1,8 @@
 import { formatCount } from '@pigeon-race/rules';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Text } from '../../../components';
+import { Card, FlightWorking, Text } from '../../../components';
 import { colors, space } from '../../../theme/theme';
-import { FlightWorking } from '../../results/components/FlightWorking';
 import { Decisions } from './Decisions';
 import { Evidence } from './Evidence';
 
@@ -16,7 +15,7 @@ const placeText = ({ status, position, positionIfApproved }) => {
   );
 };
 
-export const ReviewCard = memo(({ card, wide, spot, onOpen, onOutcome }) => (
+export const ReviewCard = memo(({ card, wide, layoutKey, onOpen, onOutcome }) => (
   <Card
     role="group"
     aria-label={`Arrival of ${card.ring}`}
@@ -28,7 +27,7 @@ export const ReviewCard = memo(({ card, wide, spot, onOpen, onOutcome }) => (
           {placeText(card)}
         </Text>
       </FlightWorking>
-      <Decisions card={card} spot={spot} onOpen={onOpen} onOutcome={onOutcome} />
+      <Decisions card={card} layoutKey={layoutKey} onOpen={onOpen} onOutcome={onOutcome} />
     </Evidence>
   </Card>
 ));

@@ -11,7 +11,7 @@ import { PlaceDialog } from '../components/Place';
 import { ReviewCard } from '../components/ReviewCard';
 import { QUEUE_STATES } from '../reviewSlice';
 import { outcomeNotice } from '../reviewText';
-import { withSpots } from '../steadiness';
+import { withLayoutKeys } from '../layoutKeys';
 import { useReviewQueue } from '../useReviewQueue';
 
 const WIDE_FROM = 900;
@@ -84,12 +84,12 @@ export const ReviewScreen = ({ navigation, route }) => {
         }}
         toolbar={<SegmentTabs tabs={tabsOf(counts)} value={state} onChange={setState} />}
         resource={queue}
-        items={queue.data && withSpots(queue.data.items)}
-        renderItem={({ card, spot }) => (
+        items={queue.data && withLayoutKeys(queue.data.items)}
+        renderItem={({ card, layoutKey }) => (
           <ReviewCard
             card={card}
             wide={wide}
-            spot={`${spot} ${surroundings}`}
+            layoutKey={`${layoutKey} ${surroundings}`}
             onOpen={onOpen}
             onOutcome={onOutcome}
           />

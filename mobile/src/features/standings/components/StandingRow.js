@@ -1,10 +1,8 @@
 import { formatCount } from '@pigeon-race/rules';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import { Card, Stack, Text } from '../../../components';
+import { Card, Mark, PlaceBadge, Stack, Text } from '../../../components';
 import { space } from '../../../theme/theme';
-import { Mark } from '../../results/components/Mark';
-import { PlaceBadge } from '../../results/components/PlaceBadge';
 
 export const StandingRow = memo(({ row: { position, displayName, loftName, points }, mine }) => (
   <Card highlighted={mine} style={styles.row}>

@@ -1,0 +1,36 @@
+import { isMemberOf } from '../clubs/membership';
+import { myEntries } from '../entries/entriesSlice';
+import { clubRaces, race } from '../races/racesSlice';
+import { categoryResults } from '../results/resultsSlice';
+
+const FIRST_PAGE = 50;
+
+/** Loads as much of a resource as is held, or its first page, and gives it. */
+const fetched = (resource, argument) => async (dispatch, getState) => {
+  const held = resource.select(getState(), argument)?.items?.length ?? 0;
+  await dispatch(resource.load(argument, { count: Math.max(held, FIRST_PAGE) }));
+  return resource.select(getState(), argument);
+};
+
+const prefetchRace = (raceId) => (dispatch) => {
+  dispatch(fetched(myEntries, raceId));
+  return dispatch(fetched(race, raceId));
+};
+
+const prefetchClub = (club, raceDay) => async (dispatch) => {
+  if (club.nextRace) dispatch(prefetchRace(club.nextRace.id));
+  const races = await dispatch(fetched(clubRaces, club.id));
+  const raceId = races?.items.find(({ status }) => status === 'closed')?.id;
+  if (!raceId || raceDay) return;
+  const lastRace = await dispatch(prefetchRace(raceId));
+  lastRace?.categories.forEach(({ id }) =>
+    dispatch(fetched(categoryResults, { raceId, categoryId: id })),
+  );
+};
+
+/**
+ * Loads each club's races, next race and last result, so that they can be read offline without
+ * having been opened. A poor link is left to arrivals, so no result loads on a `raceDay`.
+ */
+export const prefetchClubs = (clubs, raceDay) => (dispatch) =>
+  clubs.filter(isMemberOf).forEach((club) => dispatch(prefetchClub(club, raceDay)));

@@ -1,0 +1,44 @@
+import { profileSchema } from '@pigeon-race/rules';
+import {
+  LeaveGuard,
+  PositionField,
+  SubmitButton,
+  TextField,
+  useSchemaForm,
+} from '../../../components';
+import { saveProfile } from '../../accounts/accountsSlice';
+
+export const ProfileForm = ({ user, onSaved }) => {
+  const form = useSchemaForm({
+    schema: profileSchema,
+    defaultValues: {
+      displayName: user.displayName ?? '',
+      loftName: user.loftName ?? '',
+      loft: user.loft ?? '',
+    },
+    save: saveProfile,
+    onSaved,
+  });
+  return (
+    <>
+      <TextField
+        form={form}
+        name="displayName"
+        label="Your name"
+        icon="account-outline"
+        autoComplete="name"
+        autoCapitalize="words"
+      />
+      <TextField
+        form={form}
+        name="loftName"
+        label="Loft name"
+        icon="home-roof"
+        autoCapitalize="words"
+      />
+      <PositionField form={form} name="loft" label="Loft position" pinLabel="Your loft" />
+      <SubmitButton form={form} title="Save profile" />
+      {onSaved && <LeaveGuard form={form} />}
+    </>
+  );
+};

@@ -1,0 +1,18 @@
+import { createHash } from 'node:crypto';
+import { flagsOf } from './judging.js';
+
+/** What no later action may change about an arrival. */
+export const fixedFacts = (arrival) => ({
+  signedSha256: createHash('sha256').update(arrival.record).update(arrival.signature).digest('hex'),
+  categoryId: arrival.categoryId,
+  distanceM: arrival.distanceM,
+  receivedAt: arrival.receivedAt,
+  firstContactAt: arrival.firstContactAt,
+});
+
+/** What the admin had before them at a decision. */
+export const decisionFacts = (arrival) => ({
+  ...fixedFacts(arrival),
+  flags: flagsOf(arrival).map(({ name }) => ({ name })),
+  photoHeld: arrival.photoAt !== null,
+});
