@@ -19,6 +19,8 @@ const PASSES = [
   { data: 'crowded', viewport: LAPTOP, only: /^re(view|sults$)/ },
 ];
 
+const wanted = new RegExp(process.env.STOPS ?? '');
+
 const browser = await launchBrowser();
 after(() => browser.close());
 
@@ -33,7 +35,9 @@ for (const { data, viewport, textScale, only = /./ } of PASSES) {
     for (const [person, stops] of Object.entries(stopsOf(season, data !== 'empty'))) {
       const page = await openPhone(browser, server, { viewport });
       if (season[person]) await signIn(page, season[person]);
-      for (const [name, path, act] of stops.filter(([stop]) => only.test(stop))) {
+      for (const [name, path, act] of stops.filter(
+        ([stop]) => only.test(stop) && wanted.test(stop),
+      )) {
         await t.test(name, async () => {
           await page.goto(path);
           await settled(page);

@@ -1,7 +1,10 @@
 import { sql } from 'kysely';
 import { firstRelease } from './migrations/001-first-release.js';
 
-/** The format's version is the number of these that have run. Add to the end, and edit none. */
+/**
+ * The format's version is the number of these that have run. Add to the end, and edit none.
+ * Each gives its steps: SQL, or `async (trx) => {}`.
+ */
 const MIGRATIONS = [firstRelease];
 
 /** One transaction, so that a crash leaves nothing half made and a second process waits. */
@@ -19,8 +22,8 @@ export const migrate = (db) =>
       );
     }
     for (let version = stored + 1; version <= MIGRATIONS.length; version += 1) {
-      for (const statement of MIGRATIONS[version - 1](db.engine)) {
-        await sql.raw(statement).execute(trx);
+      for (const step of MIGRATIONS[version - 1](db.engine)) {
+        await (typeof step === 'string' ? sql.raw(step).execute(trx) : step(trx));
       }
       await trx.insertInto('migrations').values({ version }).execute();
     }
