@@ -19,6 +19,7 @@ import { entriesSlice } from '../features/entries/entriesSlice';
 import { racesSlice } from '../features/races/racesSlice';
 import { suggestionsSlice } from '../features/suggestions/suggestionsSlice';
 import { timeSlice } from '../features/time/timeSlice';
+import { basketingSlice } from '../features/basketing/basketingSlice';
 import { cached } from './cached';
 import { requestsSlice } from './requestsSlice';
 
@@ -49,6 +50,7 @@ const MEMORY_SLICES = [
   raceLogSlice,
   suggestionsSlice,
   chatQueueSlice,
+  basketingSlice,
 ];
 
 export const createAppStore = () =>
