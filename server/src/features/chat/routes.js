@@ -1,5 +1,5 @@
 import { messageSchema } from '#rules';
-import { memberOfChat, memberOfRace } from '../../http/access.js';
+import { memberOfRace } from '../../http/access.js';
 import { optionalCount, pageQuery } from '../../http/paging.js';
 import { listMessages, sendMessage } from './service.js';
 
@@ -11,7 +11,7 @@ const windowQuery = pageQuery.pick(['limit']).shape({
 export const chatRoutes = async (app, context) => {
   app.get(
     '/races/:raceId/messages',
-    { access: memberOfChat, schema: { querystring: windowQuery } },
+    { access: memberOfRace, schema: { querystring: windowQuery } },
     ({ scope, query }) => listMessages(context, scope, query),
   );
   app.post(

@@ -2,12 +2,13 @@ import { lockRow } from '../../db/index.js';
 import { conflict, found, invalid } from '../../http/errors.js';
 import { appendMessage, findMessage, messagesAfter, messagesBefore } from './queries.js';
 
-export const listMessages = async ({ db }, { raceId, lastMessage }, query) => {
+const PAST_THE_LAST = 2 ** 31 - 1;
+
+export const listMessages = async ({ db }, { raceId }, query) => {
   const { after = null, before = null, limit } = query;
   if (after !== null && before !== null) throw invalid('Give after or before, but not both.');
-  if ((after ?? 0) >= lastMessage) return { items: [], more: false };
   const read = after === null ? messagesBefore : messagesAfter;
-  const number = after ?? before ?? lastMessage + 1;
+  const number = after ?? before ?? PAST_THE_LAST;
   const rows = await read(db, { raceId, number, limit: limit + 1 });
   const items = rows.slice(0, limit);
   return { items: after === null ? items.reverse() : items, more: rows.length > limit };
