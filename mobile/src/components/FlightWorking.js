@@ -1,22 +1,19 @@
-import { formatDuration, formatMetres, formatVelocity, SECOND } from '@pigeon-race/rules';
-import moment from 'moment';
+import { formatDuration, formatMetres, formatVelocity } from '@pigeon-race/rules';
 import { StyleSheet, View } from 'react-native';
 import { colors, radius, space } from '../theme/theme';
-import { formatClockTime } from '../utils/times';
+import { formatExactTime, formatTimeSince } from '../utils/times';
 import { Row, Stack } from './Layout';
 import { Text } from './Text';
 
-/** Places can turn on a fraction of a second, so the working must add up to the last one. */
-const formatExactTime = (time) =>
-  time % SECOND === 0 ? formatClockTime(time) : moment(time).format('HH:mm:ss.SSS');
-
-const termsOf = ({ distanceM, startAt, ntpTime, pausedMs, flightMs }) => [
-  ['Distance', formatMetres(distanceM)],
-  ['Start', formatExactTime(startAt)],
-  ['Clocked', formatExactTime(ntpTime)],
-  ['Pause credited', pausedMs > 0 ? formatDuration(pausedMs) : 'None'],
-  ['Flight time', flightMs > 0 ? formatDuration(flightMs) : 'None'],
-];
+const termsOf = ({ distanceM, startAt, ntpTime, nightMs, pausedMs, flightMs }) =>
+  [
+    ['Distance', formatMetres(distanceM)],
+    ['Start', formatTimeSince(ntpTime, startAt, formatExactTime)],
+    ['Clocked', formatTimeSince(startAt, ntpTime, formatExactTime)],
+    nightMs > 0 && ['Night deducted', formatDuration(nightMs)],
+    ['Pause credited', pausedMs > 0 ? formatDuration(pausedMs) : 'None'],
+    ['Flight time', flightMs > 0 ? formatDuration(flightMs) : 'None'],
+  ].filter(Boolean);
 
 /** How a velocity was worked out. `children` stand beside the answer. */
 export const FlightWorking = ({ flight, columns = 3, children }) => (

@@ -6,6 +6,9 @@ const PILLS = {
   live: { label: 'Live', icon: 'access-point', tone: 'good' },
   paused: { label: 'Paused', icon: 'pause', tone: 'warning' },
   closed: { label: 'Closed', icon: 'flag-checkered', tone: 'muted' },
+  cancelled: { label: 'Cancelled', icon: 'cancel', tone: 'bad' },
+  final: { label: 'Final', icon: 'seal-variant', tone: 'good' },
+  postponed: { label: 'Postponed', icon: 'calendar-arrow-right', tone: 'warning' },
 };
 
 export const RaceStatusPill = ({ status }) => <StatusPill {...PILLS[status]} />;
