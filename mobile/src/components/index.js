@@ -29,4 +29,5 @@ export * from './form/LeaveGuard';
 export * from './form/PositionField';
 export * from './form/SubmitButton';
 export * from './form/fields';
+export * from './form/useRecordForm';
 export * from './form/useSchemaForm';

@@ -16,8 +16,9 @@ const resolverOf = (schema) => (input) => {
 /**
  * A form that is checked by `schema` and saved by the thunk that `save(values)` gives. A refusal
  * shows beside its field, or else in `problem`, and what was typed stays. `onSaved` gets the reply.
+ * `onRefused` sees a refusal first, and gives true if it has dealt with it.
  */
-export const useSchemaForm = ({ schema, defaultValues, save, onSaved }) => {
+export const useSchemaForm = ({ schema, defaultValues, save, onSaved, onRefused }) => {
   const dispatch = useDispatch();
   const form = useForm({ defaultValues, resolver: resolverOf(schema) });
   const [{ problem, saved }, setOutcome] = useState({});
@@ -35,8 +36,8 @@ export const useSchemaForm = ({ schema, defaultValues, save, onSaved }) => {
     async (values) => {
       setOutcome({});
       const { payload, error } = await dispatch(save(values));
-      if (error) refuse(error);
-      else setOutcome({ saved: { reply: payload } });
+      if (!error) setOutcome({ saved: { reply: payload } });
+      else if (!onRefused?.(error)) refuse(error);
     },
     () => setOutcome({}),
   );

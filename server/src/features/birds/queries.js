@@ -19,8 +19,7 @@ export const birdsWithRingLike = (db, ownerId, searchKey) =>
 export const findBird = (db, ownerId, column, value) =>
   birdsOf(db, ownerId).where(column, '=', value).executeTakeFirst();
 
-export const insertBird = (trx, bird) =>
-  trx.insertInto('birds').values(bird).returning(FIELDS).executeTakeFirst();
+export const insertBird = (trx, bird) => trx.insertInto('birds').values(bird).execute();
 
 export const updateBird = (trx, birdId, changes) =>
   trx

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   formatCount,
   LIMITS,
@@ -10,7 +9,19 @@ import {
 import { lockRow } from '../../db/index.js';
 import { conflict, found } from '../../http/errors.js';
 import { countOf, pageOf } from '../../http/paging.js';
+import { createOnce, versioning } from '../edits.js';
 import * as birds from './queries.js';
+
+const detailsOf = ({ ring, colour, sex, birthYear, sireRing, damRing }) => ({
+  ring,
+  colour,
+  sex,
+  birthYear,
+  sireRing,
+  damRing,
+});
+
+const { withVersion, refuseIfStale } = versioning('bird', detailsOf);
 
 /** One change to a loft at a time. Enrolment takes the same lock. */
 const changeLoft = (db, ownerId, change) =>
@@ -25,24 +36,39 @@ const checkRingIsFree = async (trx, ownerId, ring, birdId) => {
 };
 
 export const listBirds = ({ db }, ownerId, query) =>
-  pageOf(birds.birdsWithRingLike(db, ownerId, ringSearchKey(query.search ?? '')), query);
+  pageOf(
+    birds.birdsWithRingLike(db, ownerId, ringSearchKey(query.search ?? '')),
+    query,
+    withVersion,
+  );
 
-export const getBird = async ({ db }, ownerId, birdId) =>
-  found(await birds.findBird(db, ownerId, 'id', birdId), 'bird');
+const birdWithId = async (db, ownerId, birdId) =>
+  withVersion(found(await birds.findBird(db, ownerId, 'id', birdId), 'bird'));
 
-export const addBird = ({ db }, ownerId, bird) =>
+export const getBird = ({ db }, ownerId, birdId) => birdWithId(db, ownerId, birdId);
+
+export const addBird = ({ db }, ownerId, body) =>
   changeLoft(db, ownerId, async (trx) => {
-    await checkRingIsFree(trx, ownerId, bird.ring);
-    if ((await countOf(birds.birdsOf(trx, ownerId))) >= LIMITS.birdsPerLoft) {
-      throw conflict(`A loft can hold ${formatCount(LIMITS.birdsPerLoft)} birds at most.`);
-    }
-    return birds.insertBird(trx, { ...bird, id: randomUUID(), ownerId });
+    const birdId = await createOnce(
+      trx,
+      { table: 'birds', owner: { ownerId }, body },
+      async (id) => {
+        await checkRingIsFree(trx, ownerId, body.ring);
+        if ((await countOf(birds.birdsOf(trx, ownerId))) >= LIMITS.birdsPerLoft) {
+          throw conflict(`A loft can hold ${formatCount(LIMITS.birdsPerLoft)} birds at most.`);
+        }
+        await birds.insertBird(trx, { ...detailsOf(body), id, ownerId });
+      },
+    );
+    return birdWithId(trx, ownerId, birdId);
   });
 
-export const editBird = ({ db }, ownerId, birdId, bird) =>
+export const editBird = ({ db }, ownerId, birdId, body) =>
   changeLoft(db, ownerId, async (trx) => {
-    await checkRingIsFree(trx, ownerId, bird.ring, birdId);
-    return found(await birds.updateBird(trx, birdId, bird), 'bird');
+    const before = await birdWithId(trx, ownerId, birdId);
+    await checkRingIsFree(trx, ownerId, body.ring, birdId);
+    refuseIfStale(before, body);
+    return withVersion(await birds.updateBird(trx, birdId, detailsOf(body)));
   });
 
 export const deleteBird = ({ db, clock }, ownerId, birdId) =>

@@ -3,6 +3,7 @@ import { adminOfChampion, adminOfClub, memberOfChampion, memberOfClub } from '..
 import { paged } from '../../http/paging.js';
 import { noContent } from '../../http/replies.js';
 import { sendPhoto, withPhotoPart } from '../../photos/upload.js';
+import { creating, editing } from '../edits.js';
 import * as champions from './service.js';
 
 export const championRoutes = async (app, context) => {
@@ -16,12 +17,12 @@ export const championRoutes = async (app, context) => {
   );
   app.post(
     '/clubs/:clubId/champions',
-    { access: adminOfClub, schema: { body: championSchema } },
+    { access: adminOfClub, schema: { body: creating(championSchema) } },
     ({ params, body }) => champions.addChampion(context, params.clubId, body),
   );
   app.put(
     '/champions/:championId',
-    { access: adminOfChampion, schema: { body: championSchema } },
+    { access: adminOfChampion, schema: { body: editing(championSchema) } },
     ({ scope, params, body }) =>
       champions.editChampion(context, scope.clubId, params.championId, body),
   );

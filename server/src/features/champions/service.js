@@ -1,8 +1,18 @@
-import { randomUUID } from 'node:crypto';
+import { lockRow } from '../../db/index.js';
 import { found, invalid } from '../../http/errors.js';
 import { pageOf } from '../../http/paging.js';
+import { createOnce, versioning } from '../edits.js';
 import { findRace } from '../races/queries.js';
 import * as champions from './queries.js';
+
+const detailsOf = ({ fancierName, achievement, raceId, photoKey }) => ({
+  fancierName,
+  achievement,
+  raceId,
+  photoKey,
+});
+
+const { withVersion, refuseIfStale } = versioning('champion', detailsOf);
 
 const checkBelongsToClub = async (trx, clubId, { raceId, photoKey }) => {
   // Any other key could name an arrival's photo, which shows someone's home.
@@ -16,10 +26,11 @@ const checkBelongsToClub = async (trx, clubId, { raceId, photoKey }) => {
   }
 };
 
-const championWithId = async (db, id) => found(await champions.findChampion(db, id), 'champion');
+const championWithId = async (db, id) =>
+  withVersion(found(await champions.findChampion(db, id), 'champion'));
 
 export const listChampions = ({ db }, clubId, query) =>
-  pageOf(champions.championsOf(db, clubId), query);
+  pageOf(champions.championsOf(db, clubId), query, withVersion);
 
 export const savePhoto = async ({ db, photos }, clubId, chunks) => {
   const photoKey = await photos.saveWithoutMetadata(chunks);
@@ -30,18 +41,31 @@ export const savePhoto = async ({ db, photos }, clubId, chunks) => {
 export const readPhoto = async ({ db, photos }, championId) =>
   photos.read((await championWithId(db, championId)).photoKey);
 
-export const addChampion = ({ db, clock }, clubId, champion) =>
+export const addChampion = ({ db, clock }, clubId, body) =>
   db.write(async (trx) => {
-    await checkBelongsToClub(trx, clubId, champion);
-    const id = randomUUID();
-    await champions.insertChampion(trx, { ...champion, id, clubId, createdAt: clock.now() });
-    return championWithId(trx, id);
+    await lockRow(trx, 'clubs', clubId);
+    const championId = await createOnce(
+      trx,
+      { table: 'champions', owner: { clubId }, body },
+      async (id) => {
+        await checkBelongsToClub(trx, clubId, body);
+        await champions.insertChampion(trx, {
+          ...detailsOf(body),
+          id,
+          clubId,
+          createdAt: clock.now(),
+        });
+      },
+    );
+    return championWithId(trx, championId);
   });
 
-export const editChampion = ({ db }, clubId, championId, champion) =>
+export const editChampion = ({ db }, clubId, championId, body) =>
   db.write(async (trx) => {
-    await checkBelongsToClub(trx, clubId, champion);
-    await champions.updateChampion(trx, championId, champion);
+    await lockRow(trx, 'clubs', clubId);
+    refuseIfStale(await championWithId(trx, championId), body);
+    await checkBelongsToClub(trx, clubId, body);
+    await champions.updateChampion(trx, championId, detailsOf(body));
     return championWithId(trx, championId);
   });
 

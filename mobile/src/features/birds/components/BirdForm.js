@@ -7,7 +7,7 @@ import {
   SelectField,
   SubmitButton,
   TextField,
-  useSchemaForm,
+  useRecordForm,
 } from '../../../components';
 import { capitalise } from '../../../utils/words';
 import { deleteBird, saveBird } from '../birdsSlice';
@@ -21,10 +21,11 @@ const RingField = (props) => (
 
 export const BirdForm = ({ bird }) => {
   const navigation = useNavigation();
-  const form = useSchemaForm({
+  const form = useRecordForm({
     schema: birdFormSchema,
-    defaultValues: bird ?? NEW_BIRD,
-    save: (values) => saveBird({ birdId: bird?.id, bird: values }),
+    record: bird,
+    blank: NEW_BIRD,
+    save: (body, birdId) => saveBird({ birdId, bird: body }),
     onSaved: () => navigation.goBack(),
   });
 

@@ -10,7 +10,7 @@ import {
   SubmitButton,
   TextField,
   useField,
-  useSchemaForm,
+  useRecordForm,
 } from '../../../components';
 import { useCommand } from '../../../store/useCommand';
 import { RacePicker } from '../../races/components/RacePicker';
@@ -26,10 +26,11 @@ export const ChampionForm = ({ clubId, champion }) => {
   const navigation = useNavigation();
   const [photo, setPhoto] = useState(null);
   const picker = useCommand(choosePhoto);
-  const form = useSchemaForm({
+  const form = useRecordForm({
     schema: championSchema,
-    defaultValues: champion ?? NEW_CHAMPION,
-    save: (values) => saveChampion({ clubId, championId: champion?.id, champion: values, photo }),
+    record: champion,
+    blank: NEW_CHAMPION,
+    save: (body, championId) => saveChampion({ clubId, championId, champion: body, photo }),
     onSaved: () => navigation.goBack(),
   });
   const photoKey = useField(form, 'photoKey');

@@ -4,19 +4,16 @@ import {
   PositionField,
   SubmitButton,
   TextField,
-  useSchemaForm,
+  useRecordForm,
 } from '../../../components';
 import { saveProfile } from '../../accounts/accountsSlice';
 
 export const ProfileForm = ({ user, onSaved }) => {
-  const form = useSchemaForm({
+  const form = useRecordForm({
     schema: profileSchema,
-    defaultValues: {
-      displayName: user.displayName ?? '',
-      loftName: user.loftName ?? '',
-      loft: user.loft ?? '',
-    },
-    save: saveProfile,
+    record: user,
+    blank: { displayName: '', loftName: '', loft: '' },
+    save: (body) => saveProfile(body),
     onSaved,
   });
   return (
