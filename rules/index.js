@@ -22,3 +22,4 @@ export * from './typing/coordinates.js';
 export * from './typing/ladder.js';
 export * from './typing/ring.js';
 export * from './typing/search.js';
+export * from './typing/digits.js';
