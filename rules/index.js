@@ -23,3 +23,4 @@ export * from './typing/ladder.js';
 export * from './typing/ring.js';
 export * from './typing/search.js';
 export * from './typing/digits.js';
+export * from './bearing.js';
