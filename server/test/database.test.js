@@ -5,7 +5,7 @@ import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
 import { promisify } from 'node:util';
 import { sql } from 'kysely';
-import { lockRow, openDatabase } from '../src/db/index.js';
+import { lockRow, openDatabase, prepared } from '../src/db/index.js';
 import { freshDatabase } from './support/database.js';
 import { scratchFolder } from './support/scratch.js';
 
@@ -99,3 +99,23 @@ test('a database from a newer release is refused', async (t) => {
   await using(place, (db) => db.write(upgrade));
   await assert.rejects(openDatabase(place), /from a newer release/);
 });
+
+test('a prepared query refuses a missing value', () =>
+  using({}, async (db) => {
+    const find = prepared((from, { id }) =>
+      from.selectFrom('users').where('id', '=', id).select('id'),
+    );
+    assert.deepEqual(await find(db, { id: null }), []);
+    await assert.rejects(find(db, { userId: 'a' }), /needs id/);
+  }));
+
+test('an urgent write goes first, and slow writes let other work in between', () =>
+  using({}, async (db) => {
+    const order = [];
+    const slowly = (name) => async () => {
+      for (const until = performance.now() + 15; performance.now() < until;);
+      if (order.push(name) === 1) setImmediate(() => db.write(slowly('urgent'), { urgent: true }));
+    };
+    await Promise.all(['a', 'b', 'c'].map((name) => db.write(slowly(name))));
+    assert.deepEqual(order, ['a', 'urgent', 'b', 'c']);
+  }));

@@ -50,7 +50,7 @@ export const openPostgres = (url) => {
 
   return Object.assign(db, {
     engine: 'postgres',
-    write,
+    write: (work) => write(work),
     snapshot: (work) => db.transaction().setIsolationLevel('repeatable read').execute(work),
     copyInto: (folder) => dump(db, url, join(folder, 'pigeon-race.pgdump')),
   });

@@ -2,6 +2,12 @@ class Slot {
   constructor(name) {
     this.name = name;
   }
+
+  /** A driver would take undefined for null, and the query would silently find nothing. */
+  valueIn(values) {
+    if (values[this.name] === undefined) throw new Error(`The query needs ${this.name}.`);
+    return values[this.name];
+  }
 }
 
 const SLOTS = new Proxy({}, { get: (_, name) => new Slot(name) });
@@ -17,7 +23,7 @@ export const prepared = (build) => {
     const { adapter } = db.getExecutor();
     if (!byDialect.has(adapter)) byDialect.set(adapter, build(db, SLOTS).compile());
     const query = byDialect.get(adapter);
-    const parameters = query.parameters.map((it) => (it instanceof Slot ? values[it.name] : it));
+    const parameters = query.parameters.map((it) => (it instanceof Slot ? it.valueIn(values) : it));
     return (await db.executeQuery({ ...query, parameters })).rows;
   };
 };

@@ -1,22 +1,13 @@
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 import Database from 'better-sqlite3';
-import { CompiledQuery, Kysely, sql, SqliteDialect, SqliteQueryCompiler } from 'kysely';
+import { Kysely, sql, SqliteDialect, SqliteQueryCompiler } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { sharingCommits } from './sharedCommits.js';
 
 export const SQLITE_FILE = 'pigeon-race.sqlite';
 
-const MOST_WRITES_PER_COMMIT = 200;
 const WAL_ATTEMPTS = 50;
-
-const [BEGIN, COMMIT, ROLLBACK, SAVEPOINT, RELEASE, UNDO] = [
-  'begin immediate',
-  'commit',
-  'rollback',
-  'savepoint work',
-  'release work',
-  'rollback to work',
-].map((statement) => CompiledQuery.raw(statement));
 
 class Compiler extends SqliteQueryCompiler {
   /** A write holds the whole database here, so `for update` and its kin have nothing to add. */
@@ -46,58 +37,6 @@ const switchToWal = async (handle, attemptsLeft = WAL_ATTEMPTS) => {
     await sleep(100);
     await switchToWal(handle, attemptsLeft - 1);
   }
-};
-
-/**
- * Writes that wait together share one commit, and so one fsync. Each has a savepoint, so that a
- * refusal undoes only its own work, and none is settled before the commit. The one connection is
- * held throughout, which keeps reads from seeing rows that are not yet committed.
- */
-const sharingCommits = (db, handle) => {
-  const waiting = [];
-
-  const attempt = async (trx, { work, resolve, reject }) => {
-    await trx.executeQuery(SAVEPOINT);
-    try {
-      const value = await work(trx);
-      return () => resolve(value);
-    } catch (error) {
-      // A full disk can roll back the whole transaction, and the earlier writes with it.
-      if (!handle.inTransaction) throw error;
-      await trx.executeQuery(UNDO);
-      return () => reject(error);
-    } finally {
-      if (handle.inTransaction) await trx.executeQuery(RELEASE);
-    }
-  };
-
-  const commit = (batch) =>
-    db.connection().execute(async (trx) => {
-      await trx.executeQuery(BEGIN);
-      try {
-        const outcomes = [];
-        for (const write of batch) outcomes.push(await attempt(trx, write));
-        await trx.executeQuery(COMMIT);
-        return outcomes;
-      } finally {
-        if (handle.inTransaction) await trx.executeQuery(ROLLBACK);
-      }
-    });
-
-  const flush = async () => {
-    const batch = waiting.splice(0, MOST_WRITES_PER_COMMIT);
-    if (waiting.length > 0) setImmediate(flush);
-    try {
-      (await commit(batch)).forEach((settle) => settle());
-    } catch (error) {
-      batch.forEach(({ reject }) => reject(error));
-    }
-  };
-
-  return (work) =>
-    new Promise((resolve, reject) => {
-      if (waiting.push({ work, resolve, reject }) === 1) setImmediate(flush);
-    });
 };
 
 export const openSqlite = async (file) => {

@@ -34,14 +34,6 @@ const withOwnerAndRace = (table) => (query) =>
     `${table}.userId as ownerId`,
   );
 
-// Nearly every chat poll finds nothing new, and this lets it do so with no second query.
-const withLastMessage = (query) =>
-  withRace(query).select(
-    sql`coalesce((select max(number) from messages where "raceId" = races.id), 0)`.as(
-      'lastMessage',
-    ),
-  );
-
 const withOwnerOfBird = (query) => query.select(['birds.ownerId', 'birds.deletedAt']);
 
 const inPath = (thing, table, widen) => {
@@ -85,7 +77,6 @@ export const visitorOfClub = club(nobody);
 export const memberOfClub = club(unlessMember);
 export const adminOfClub = club(unlessAdmin);
 export const memberOfRace = race(unlessMember);
-export const memberOfChat = inPath('race', 'races', withLastMessage)(unlessMember);
 export const adminOfRace = race(unlessAdmin);
 export const memberOfChampion = champion(unlessMember);
 export const adminOfChampion = champion(unlessAdmin);

@@ -23,23 +23,31 @@ export const sharedSync = (path) => {
     }));
 };
 
-/** Straight to disk, so that a thousand slow uploads hold no photo in memory. Gives the SHA-256. */
-export const writeDurably = async (path, chunks) => {
-  const hash = createHash('sha256');
-  const file = createWriteStream(path, { flush: true, highWaterMark: WRITE_BUFFER_BYTES });
+/** Straight to disk, so that a thousand slow uploads hold no photo in memory. */
+export const writeDurably = async (path, chunks, onChunk) => {
+  const file = createWriteStream(path, {
+    flush: true,
+    mode: 0o600,
+    highWaterMark: WRITE_BUFFER_BYTES,
+  });
   const closed = finished(file);
   // A full disk can fail it while the next chunk is still on its way. It is awaited below.
   closed.catch(() => {});
   try {
     for await (const chunk of chunks) {
-      hash.update(chunk);
+      onChunk(chunk);
       if (!file.write(chunk)) await Promise.race([once(file, 'drain'), closed]);
     }
   } finally {
     file.end();
     await closed;
   }
-  return hash.digest('hex');
+};
+
+export const readStart = async (path, length) => {
+  const file = await open(path);
+  const reading = file.read({ buffer: Buffer.alloc(length) });
+  return (await reading.finally(() => file.close())).buffer;
 };
 
 export const sha256OfFile = async (path) => {

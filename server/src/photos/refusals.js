@@ -11,12 +11,15 @@ export const damaged = () => ofPhoto(415, 'wrong-kind', 'The photo is damaged an
 export const tooManyBytes = () =>
   ofPhoto(413, 'too-large', `A photo can have ${LIMITS.photoBytes / 2 ** 20} MB at most.`);
 
-export const tooManyPixels = (pixels) =>
+export const tooManyPixels = (pixels, most, what) =>
   ofPhoto(
     413,
     'too-large',
-    `The photo has ${formatCount(pixels)} pixels; the limit is ${LIMITS.photoPixels / 1e6} megapixels.`,
+    `${what} has ${formatCount(pixels)} pixels; the limit is ${most / 1e6} megapixels.`,
   );
+
+/** Whether the same bytes would always be refused. */
+export const isFaultOfPhoto = ({ status }) => status === 413 || status === 415;
 
 /** A 408, which a phone retries: nothing says that the photo itself is at fault. */
 export const brokenOff = () =>

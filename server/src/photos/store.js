@@ -1,13 +1,21 @@
-import { randomUUID } from 'node:crypto';
-import { access, mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { createHash, randomUUID } from 'node:crypto';
+import { createReadStream } from 'node:fs';
+import { mkdir, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import { DAY } from '#rules';
 import { notFound } from '../http/errors.js';
-import { sharedSync, syncToDisk, unlessMissing, writeDurably } from './disk.js';
-import { imageTypeOf, START_BYTES } from './header.js';
-import { shrink } from './shrink.js';
+import { readStart, sharedSync, syncToDisk, unlessMissing, writeDurably } from './disk.js';
+import {
+  imageTypeOf,
+  inDecodingTurn,
+  MOST_PROGRESSIVE_PIXELS,
+  readHeader,
+  shrink,
+  SIGNATURE_BYTES,
+} from './image.js';
+import { tooManyPixels } from './refusals.js';
+import { createThumbnails } from './thumbnails.js';
 
-const THUMBNAIL_PIXELS = 640;
 const DISPLAY_PIXELS = 1600;
 
 /** A crash leaves half-written uploads. Fresh ones may belong to another process. */
@@ -19,12 +27,10 @@ const sweep = async (folder) => {
 };
 
 const readImage = async (path) => {
-  const file = await open(path).catch(unlessMissing);
+  const file = await stat(path).catch(unlessMissing);
   if (!file) throw notFound('photo');
-  const { buffer } = await file.read({ buffer: Buffer.alloc(START_BYTES), position: 0 });
-  const { size } = await file.stat();
-  const type = imageTypeOf(buffer) || 'application/octet-stream';
-  return { type, size, body: file.createReadStream({ start: 0 }) };
+  const type = imageTypeOf(await readStart(path, SIGNATURE_BYTES)) ?? 'application/octet-stream';
+  return { type, size: file.size, body: createReadStream(path) };
 };
 
 /** Each photo is a file in `originals`, named by its SHA-256, which is also its key. */
@@ -38,8 +44,15 @@ export const openPhotoStore = async (folder) => {
 
   const spool = async (chunks, use) => {
     const path = join(incoming, randomUUID());
+    const hash = createHash('sha256');
+    let start = Buffer.alloc(0);
     try {
-      return await use({ path, key: await writeDurably(path, chunks) });
+      await writeDurably(path, chunks, (chunk) => {
+        hash.update(chunk);
+        if (start.length >= SIGNATURE_BYTES) return;
+        start = Buffer.concat([start, chunk.subarray(0, SIGNATURE_BYTES)]);
+      });
+      return await use({ path, start, key: hash.digest('hex') });
     } catch (error) {
       await rm(path, { force: true });
       throw error;
@@ -52,37 +65,48 @@ export const openPhotoStore = async (folder) => {
     return key;
   };
 
-  const makeThumbnail = async (key) => {
-    if ((await access(pathOf(key)).catch(unlessMissing)) === null) throw notFound('photo');
-    const bytes = await shrink(pathOf(key), THUMBNAIL_PIXELS);
-    await spool([bytes], ({ path }) => rename(path, join(thumbnails, key)));
-  };
+  const small = createThumbnails({
+    originalOf: pathOf,
+    // Those with no ending are from a release that also made them of damaged photos.
+    thumbnailOf: (key) => join(thumbnails, `${key}.jpg`),
+    write: (target, bytes) => spool([bytes], ({ path }) => rename(path, target)),
+  });
 
   return {
     originals,
     pathOf,
 
-    /** Keeps the bytes as they came, unless `checkKey` throws. Gives the key once they are safe. */
+    /**
+     * Keeps the bytes as they came, and gives the key once they are safe. `checkKey` may throw, and
+     * is called before the header is judged.
+     */
     save: (chunks, checkKey) =>
-      spool(chunks, (upload) => {
+      spool(chunks, async (upload) => {
         checkKey(upload.key);
+        await readHeader(upload.path, upload.start);
         return keep(upload);
       }),
 
     saveWithoutMetadata: (chunks) =>
-      spool(chunks, async ({ path }) => {
-        const key = await spool([await shrink(path, DISPLAY_PIXELS)], keep);
+      spool(chunks, async ({ path, start }) => {
+        const { pixels, isTooLargeToDecode } = await readHeader(path, start);
+        if (isTooLargeToDecode) {
+          throw tooManyPixels(pixels, MOST_PROGRESSIVE_PIXELS, 'This progressive photo');
+        }
+        const bytes = await inDecodingTurn({ pixels }, () => shrink(path, DISPLAY_PIXELS));
+        const key = await spool([bytes], keep);
         await rm(path);
         return key;
       }),
 
     read: (key) => readImage(pathOf(key)),
 
-    /** Made on first view: making it at upload would more than halve intake. */
     readThumbnail: async (key) => {
-      const path = join(thumbnails, key);
-      await access(path).catch(() => makeThumbnail(key));
-      return readImage(path);
+      const body = await small.read(key);
+      return body ? { type: 'image/jpeg', size: body.length, body } : readImage(pathOf(key));
     },
+
+    /** False only if the bytes that were sent cannot be wholly decoded. It never rejects. */
+    isReadable: small.isReadable,
   };
 };

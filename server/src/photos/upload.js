@@ -1,31 +1,22 @@
 import { LIMITS } from '#rules';
 import { invalid } from '../http/errors.js';
-import { createPixelCounter } from './header.js';
-import { brokenOff, notAPhoto, tooManyBytes, tooManyPixels } from './refusals.js';
+import { brokenOff, tooManyBytes } from './refusals.js';
 
 const FORM_OVERHEAD_BYTES = 16 * 1024;
 const FORM_LIMITS = { fileSize: LIMITS.photoBytes + 1, files: 1, fields: 5, fieldSize: 1024 };
 
-const refusalFor = (size, pixels) =>
-  (size > LIMITS.photoBytes && tooManyBytes()) ||
-  (pixels > LIMITS.photoPixels && tooManyPixels(pixels)) ||
-  (pixels === 0 && notAPhoto());
-
 const withinLimits = async function* (file) {
-  const countPixels = createPixelCounter();
-  let [size, pixels, refusal] = [0];
+  let size = 0;
   try {
     for await (const chunk of file) {
       size += chunk.length;
-      pixels = countPixels(chunk);
-      refusal = refusalFor(size, pixels);
-      if (refusal) break;
+      if (size > LIMITS.photoBytes) break;
       yield chunk;
     }
   } catch {
     throw brokenOff();
   }
-  if (refusal || !pixels) throw refusal || notAPhoto();
+  if (size > LIMITS.photoBytes) throw tooManyBytes();
 };
 
 const photoPart = async (request) => {

@@ -1,6 +1,7 @@
 import { passwordChangeSchema, profileSchema, signInSchema, signUpSchema } from '#rules';
 import { anyone, signedIn } from '../../http/access.js';
 import { noContent } from '../../http/replies.js';
+import { getUser, saveProfile } from './userService.js';
 import * as accounts from './service.js';
 
 export const accountRoutes = async (app, context) => {
@@ -15,9 +16,9 @@ export const accountRoutes = async (app, context) => {
     { access: signedIn },
     noContent(({ sessionId }) => accounts.signOut(context, sessionId)),
   );
-  app.get('/me', { access: signedIn }, ({ user }) => accounts.getUser(context, user.id));
+  app.get('/me', { access: signedIn }, ({ user }) => getUser(context, user.id));
   app.put('/me', { access: signedIn, schema: { body: profileSchema } }, ({ user, body }) =>
-    accounts.saveProfile(context, user.id, body),
+    saveProfile(context, user.id, body),
   );
   app.put(
     '/me/password',

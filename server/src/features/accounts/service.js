@@ -3,19 +3,15 @@ import { MINUTE, SECOND } from '#rules';
 import { lockRow } from '../../db/index.js';
 import { conflict, invalid, tooMany } from '../../http/errors.js';
 import { hashToken, newToken } from '../../tokens.js';
-import { bumpRevisionsOfOwner } from '../races/revision.js';
-import { loftOf } from './loft.js';
 import { readLogin } from './login.js';
 import { hashPassword, matchesPassword } from './passwords.js';
+import { presentUser } from './userService.js';
 import * as accounts from './queries.js';
+
+export { saveProfile } from './userService.js';
 
 const MOST_GUESSES = 10;
 const GUESSES_COUNT_MS = 15 * MINUTE;
-
-const present = (row) => {
-  const { id, phone, email, displayName, loftName, createdAt } = row;
-  return { id, phone, email, displayName, loftName, loft: loftOf(row), createdAt };
-};
 
 const loginOf = (user) => user.phone ?? user.email;
 
@@ -23,7 +19,7 @@ const openSession = async (trx, user, createdAt) => {
   const token = newToken();
   const session = { id: randomUUID(), tokenHash: hashToken(token), userId: user.id, createdAt };
   await accounts.insertSession(trx, session);
-  return { token, user: present(user) };
+  return { token, user: presentUser(user) };
 };
 
 /** Counted before the password is looked at, so that guesses sent together gain nothing. */
@@ -56,7 +52,7 @@ const writeAsChecked = ({ db }, { user, login, refusal }, work) =>
 const replacePassword = async (trx, userId, passwordHash, keptSessionId = '') => {
   const user = await accounts.updateUser(trx, userId, { passwordHash });
   await accounts.deleteOtherSessions(trx, userId, keptSessionId);
-  return present(user);
+  return presentUser(user);
 };
 
 export const signUp = async ({ db, clock, defaultRegion, passwordCost }, body) => {
@@ -84,19 +80,6 @@ export const signIn = async (context, { login: typed, password }) => {
 
 export const signOut = ({ db }, sessionId) =>
   db.write((trx) => accounts.deleteSession(trx, sessionId));
-
-export const getUser = async ({ db }, userId) => present(await accounts.findUser(db, 'id', userId));
-
-export const saveProfile = ({ db }, userId, { displayName, loftName, loft }) =>
-  db.write(async (trx) => {
-    const before = await accounts.findUser(trx, 'id', userId);
-    // Results and review cards show these names.
-    if (before.displayName !== displayName || before.loftName !== loftName) {
-      await bumpRevisionsOfOwner(trx, userId);
-    }
-    const changes = { displayName, loftName, loftLat: loft.lat, loftLng: loft.lng };
-    return present(await accounts.updateUser(trx, userId, changes));
-  });
 
 export const changePassword = async (context, userId, sessionId, body) => {
   const user = await accounts.findUser(context.db, 'id', userId);
