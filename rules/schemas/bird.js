@@ -1,7 +1,15 @@
-import { tidyRing } from '../typing/ring.js';
+import { plainDigits } from '../typing/digits.js';
+import { ringSearchKey, tidyRing } from '../typing/ring.js';
 import { choice, ifText, shape, text, verbatim, wholeNumber } from './fields.js';
 
 export const SEXES = ['cock', 'hen', 'unknown'];
+
+const differsFrom =
+  (field) =>
+  (ring, { parent: bird }) =>
+    typeof ring !== 'string' ||
+    typeof bird[field] !== 'string' ||
+    ringSearchKey(ring) !== ringSearchKey(bird[field]);
 
 const birdSchemaWith = (tidy) => {
   const ring = verbatim('ring')
@@ -14,7 +22,7 @@ const birdSchemaWith = (tidy) => {
       .test(
         'not-itself',
         `The ${parent}'s ring must differ from the bird's own.`,
-        (value, { parent: bird }) => !value || value !== bird.ring,
+        differsFrom('ring'),
       );
   return shape({
     ring: ring.required('Enter the ring.'),
@@ -22,10 +30,14 @@ const birdSchemaWith = (tidy) => {
     sex: choice('sex', SEXES),
     birthYear: wholeNumber('year of birth', 1950, 2100, String),
     sireRing: parentRing('sire'),
-    damRing: parentRing('dam'),
+    damRing: parentRing('dam').test(
+      'not-sire',
+      "The dam's ring must differ from the sire's.",
+      differsFrom('sireRing'),
+    ),
   });
 };
 
-export const birdSchema = birdSchemaWith((ring) => ring.trim().toUpperCase());
+export const birdSchema = birdSchemaWith((ring) => plainDigits(ring).trim().toUpperCase());
 
 export const birdFormSchema = birdSchemaWith(tidyRing);

@@ -3,6 +3,7 @@ import { formatCount } from '../format.js';
 import { LIMITS } from '../limits.js';
 import { isId } from '../record.js';
 import { readCoordinates } from '../typing/coordinates.js';
+import { plainDigits } from '../typing/digits.js';
 
 // eslint-disable-next-line no-control-regex
 const CONTROL_CHARACTERS = /[\u0000-\u0008\u000b-\u001f\u007f]/g;
@@ -56,8 +57,10 @@ export const id = (label) => optionalId(label).required(`Choose the ${label}.`);
 // Digits may be grouped as the app shows them (100,000) or as is usual in India (1,00,000).
 const WHOLE = /^\s*-?(\d+|[1-9]\d{0,2}(,\d{2,3})*,\d{3})\s*$/;
 
-const readWhole = (value) =>
-  WHOLE.test(value) ? Number(value.replace(/,/g, '')) : value.trim() || null;
+const readWhole = (typed) => {
+  const value = plainDigits(typed);
+  return WHOLE.test(value) ? Number(value.replace(/,/g, '')) : value.trim() || null;
+};
 
 export const wholeNumber = (label, min, max, write = formatCount) => {
   const range = `The ${label} must be a whole number from ${write(min)} to ${write(max)}.`;
@@ -104,6 +107,7 @@ const positionProblem = ({ lat, lng }) => {
   if (!Number.isFinite(lat) || Math.abs(lat) > 90) return 'The latitude must be from -90 to 90.';
   if (!Number.isFinite(lng) || Math.abs(lng) > 180)
     return 'The longitude must be from -180 to 180.';
+  if (lat === 0 && lng === 0) return '0, 0 is in the open sea. Give the real position.';
   return null;
 };
 

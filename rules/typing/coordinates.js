@@ -1,6 +1,11 @@
+import { plainDigits } from './digits.js';
+
 const NUMBER = /[-+]?(?:\d+\.?\d*|\.\d+)/g;
 const HEMISPHERE = /[NSEW]/g;
 const LONGEST = 100;
+// Federations print 51° 03' 12.5" as 510312.5, or as 51, 03, 12.5.
+const PACKED = /(^|[^\d.])(\d{1,3})(\d\d)(\d\d)(?!\d)/g;
+const LISTED = /^([-+]?\d+), *(\d+), *([\d.]+)[\s,;]+([-+]?\d+), *(\d+), *([\d.]+)$/;
 
 class Unreadable extends Error {}
 const refuse = (problem) => {
@@ -8,12 +13,13 @@ const refuse = (problem) => {
 };
 
 const normalise = (text) =>
-  text
+  plainDigits(text)
     .toUpperCase()
     .replace(/[\u2212\u2013]/g, '-')
     .replace(/[º˚]/g, '°')
     .replace(/[′’‘″”“"]/g, "'")
     .replace(/[()[\]]/g, ' ')
+    .replace(/\//g, ';')
     .trim();
 
 /** "13,08 80,27" has decimal commas; in "13,08" nothing tells a decimal comma from a separator. */
@@ -41,6 +47,14 @@ const halves = (text) => {
   return parts;
 };
 
+const unpacked = (parts) => {
+  const spaced = parts.map((part) => part.replace(PACKED, '$1$2 $3 $4'));
+  if (spaced.filter((part, index) => part !== parts[index]).length === 1) {
+    refuse('Write both in degrees, like 51.0535, 4.2584, or both like 510312.5/041530.2.');
+  }
+  return spaced;
+};
+
 const angleOf = (half) => {
   const numbers = half.match(NUMBER) ?? [];
   const [degrees, minutes = 0, seconds = 0] = numbers.map(Number);
@@ -63,7 +77,7 @@ const positionOf = (text) => {
   if (text.length > LONGEST || /[^\d\s.,;:°'NSEW+-]/.test(text)) {
     refuse('Type a latitude and a longitude, like 13.0827, 80.2707.');
   }
-  const parts = halves(withDecimalPoints(text));
+  const parts = unpacked(halves(withDecimalPoints(text.replace(LISTED, '$1 $2 $3; $4 $5 $6'))));
   if (parts.every((part) => /[NS]/.test(part)) || parts.every((part) => /[EW]/.test(part))) {
     refuse('Give N or S for the latitude, and E or W for the longitude.');
   }

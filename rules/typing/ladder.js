@@ -1,5 +1,8 @@
+import { plainDigits } from './digits.js';
+
 /** Reads "10, 5, 2" or "10 5 2". Gives { value } or { problem }. */
-export const readLadder = (text) => {
+export const readLadder = (typed) => {
+  const text = plainDigits(typed);
   const parts = text.split(/[\s,;]+/).filter(Boolean);
   const wrong = parts.find((part) => !/^\d+$/.test(part));
   if (wrong) return { problem: `"${wrong.slice(0, 20)}" is not a whole number of points.` };

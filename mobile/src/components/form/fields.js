@@ -8,6 +8,7 @@ import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { FieldBox, FieldFrame } from './FieldFrame';
 import { Input } from './Input';
+import { useTidying } from './useTidying';
 
 export const useField = (form, name) => {
   const { field, fieldState } = useController({ control: form.control, name });
@@ -17,16 +18,8 @@ export const useField = (form, name) => {
 /** `tidy` changes the text as it is typed. */
 export const TextField = ({ form, name, tidy = String, ...props }) => {
   const { ref, value, onChange, onBlur, error } = useField(form, name);
-  return (
-    <Input
-      ref={ref}
-      value={String(value ?? '')}
-      onChangeText={(text) => onChange(tidy(text))}
-      onBlur={onBlur}
-      error={error}
-      {...props}
-    />
-  );
+  const text = useTidying(tidy, String(value ?? ''), onChange);
+  return <Input ref={ref} {...text} onBlur={onBlur} error={error} {...props} />;
 };
 
 const Chosen = ({ icon, text, error }) => (

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { ringSearchKey } from '#rules';
 import { contains } from '../../db/contains.js';
 import { notClosedAt } from '../races/queries.js';
 import { positionOf } from '../ranking/queries.js';
@@ -13,11 +14,20 @@ export const birdsOf = (db, ownerId) =>
     .where('deletedAt', 'is', null)
     .orderBy('ring');
 
-export const birdsWithRingLike = (db, ownerId, searchKey) =>
-  birdsOf(db, ownerId).where(contains(sql`replace(ring, '-', '')`, searchKey));
+const ringKeyIn = (column) => sql`replace(${sql.ref(column)}, '-', '')`;
 
-export const findBird = (db, ownerId, column, value) =>
-  birdsOf(db, ownerId).where(column, '=', value).executeTakeFirst();
+export const birdsWithRingLike = (db, ownerId, searchKey) =>
+  birdsOf(db, ownerId).where(contains(ringKeyIn('ring'), searchKey));
+
+/** The birds whose own ring, or a parent's, is this one whatever its separators. */
+export const birdsWithRingIn = (db, ownerId, column, ring) =>
+  birdsOf(db, ownerId).where(ringKeyIn(column), '=', ringSearchKey(ring)).execute();
+
+export const setParentRing = (trx, birdIds, column, ring) =>
+  trx.updateTable('birds').set(column, ring).where('id', 'in', birdIds).execute();
+
+export const findBird = (db, ownerId, birdId) =>
+  birdsOf(db, ownerId).where('id', '=', birdId).executeTakeFirst();
 
 export const insertBird = (trx, bird) => trx.insertInto('birds').values(bird).execute();
 

@@ -1,5 +1,6 @@
 import {
   formatCount,
+  HOUR,
   LIMITS,
   loftHealth,
   RECENT_DECISIONS,
@@ -7,10 +8,14 @@ import {
   ringSearchKey,
 } from '#rules';
 import { lockRow } from '../../db/index.js';
-import { conflict, found } from '../../http/errors.js';
+import { conflict, found, invalid } from '../../http/errors.js';
 import { countOf, pageOf } from '../../http/paging.js';
 import { createOnce, versioning } from '../edits.js';
 import * as birds from './queries.js';
+import { checkRingIsFree, keepYoung } from './rings.js';
+
+// The year begins this long before UTC's in the earliest time zone.
+const FIRST_NEW_YEAR_MS = 14 * HOUR;
 
 const detailsOf = ({ ring, colour, sex, birthYear, sireRing, damRing }) => ({
   ring,
@@ -30,9 +35,11 @@ const changeLoft = (db, ownerId, change) =>
     return change(trx);
   });
 
-const checkRingIsFree = async (trx, ownerId, ring, birdId) => {
-  const holder = await birds.findBird(trx, ownerId, 'ring', ring);
-  if (holder && holder.id !== birdId) throw conflict(`${ring} is already in your loft.`, 'ring');
+const checkIsHatched = ({ birthYear }, now) => {
+  const thisYear = new Date(now + FIRST_NEW_YEAR_MS).getUTCFullYear();
+  if (birthYear > thisYear) {
+    throw invalid(`The year of birth cannot be after ${thisYear}.`, 'birthYear');
+  }
 };
 
 export const listBirds = ({ db }, ownerId, query) =>
@@ -43,16 +50,17 @@ export const listBirds = ({ db }, ownerId, query) =>
   );
 
 const birdWithId = async (db, ownerId, birdId) =>
-  withVersion(found(await birds.findBird(db, ownerId, 'id', birdId), 'bird'));
+  withVersion(found(await birds.findBird(db, ownerId, birdId), 'bird'));
 
 export const getBird = ({ db }, ownerId, birdId) => birdWithId(db, ownerId, birdId);
 
-export const addBird = ({ db }, ownerId, body) =>
+export const addBird = ({ db, clock }, ownerId, body) =>
   changeLoft(db, ownerId, async (trx) => {
     const birdId = await createOnce(
       trx,
       { table: 'birds', owner: { ownerId }, body },
       async (id) => {
+        checkIsHatched(body, clock.now());
         await checkRingIsFree(trx, ownerId, body.ring);
         if ((await countOf(birds.birdsOf(trx, ownerId))) >= LIMITS.birdsPerLoft) {
           throw conflict(`A loft can hold ${formatCount(LIMITS.birdsPerLoft)} birds at most.`);
@@ -63,11 +71,13 @@ export const addBird = ({ db }, ownerId, body) =>
     return birdWithId(trx, ownerId, birdId);
   });
 
-export const editBird = ({ db }, ownerId, birdId, body) =>
+export const editBird = ({ db, clock }, ownerId, birdId, body) =>
   changeLoft(db, ownerId, async (trx) => {
     const before = await birdWithId(trx, ownerId, birdId);
-    await checkRingIsFree(trx, ownerId, body.ring, birdId);
+    checkIsHatched(body, clock.now());
+    await checkRingIsFree(trx, ownerId, body.ring, before);
     refuseIfStale(before, body);
+    if (body.ring !== before.ring) await keepYoung(trx, ownerId, before, body.ring);
     return withVersion(await birds.updateBird(trx, birdId, detailsOf(body)));
   });
 

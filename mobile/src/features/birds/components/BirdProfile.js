@@ -1,10 +1,17 @@
+import { ringSearchKey } from '@pigeon-race/rules';
 import { useNavigation } from '@react-navigation/native';
 import { Card, Fact, ListCard, SectionTitle } from '../../../components';
 import { capitalise } from '../../../utils/words';
 
+const findByRing = (birds, ring) => {
+  const key = ringSearchKey(ring);
+  const alike = birds.filter((bird) => ringSearchKey(bird.ring) === key);
+  return alike.find((bird) => bird.ring === ring) ?? alike[0];
+};
+
 const Parent = ({ label, icon, ring, birds }) => {
   const navigation = useNavigation();
-  const inLoft = birds.find((bird) => bird.ring === ring);
+  const inLoft = ring ? findByRing(birds, ring) : undefined;
   return (
     <ListCard
       icon={icon}

@@ -33,7 +33,13 @@ export const ProfileForm = ({ user, onSaved }) => {
         icon="home-roof"
         autoCapitalize="words"
       />
-      <PositionField form={form} name="loft" label="Loft position" pinLabel="Your loft" />
+      <PositionField
+        form={form}
+        name="loft"
+        label="Loft position"
+        pinLabel="Your loft"
+        reference={{ position: user.loft, name: 'your saved loft' }}
+      />
       <SubmitButton form={form} title="Save profile" />
       {onSaved && <LeaveGuard form={form} />}
     </>
