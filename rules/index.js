@@ -24,3 +24,4 @@ export * from './typing/ring.js';
 export * from './typing/search.js';
 export * from './typing/digits.js';
 export * from './bearing.js';
+export * from './typing/shortRings.js';
