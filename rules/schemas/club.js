@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits.js';
-import { choice, id, optionalId, shape, text } from './fields.js';
+import { choice, id, optionalId, shape, text, wholeNumber } from './fields.js';
 
 export const clubSchema = shape({ name: text('club name'), region: text('region') });
 
@@ -17,4 +17,6 @@ export const championSchema = shape({
 export const messageSchema = shape({
   id: id('message id'),
   text: text('message', LIMITS.messageChars),
+  // Any time passes, so that a phone's wrong clock never costs it a message.
+  writtenAt: wholeNumber('time of writing', 0, Number.MAX_SAFE_INTEGER).notRequired(),
 });

@@ -1,6 +1,8 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
-import { DAY } from '#rules';
+import { CLUBS_FOUNDED } from '../src/features/clubs/service.js';
+import { WAITING_REQUESTS } from '../src/features/members/service.js';
 import { at, createClub, ok, openRace, refused, signUp, startLine } from './support/api.js';
 import { raceDay } from './support/arrivals.js';
 import { sharedServer } from './support/sharedServer.js';
@@ -85,27 +87,67 @@ test('a removed admin comes back as a member', async () => {
   assert.equal((await ok(admin.post(`${path}/members/${fancier.id}/approval`))).role, 'member');
 });
 
-test('an invite works once, for 7 days, and a member does not use it up', async () => {
-  const { admin, stranger, path } = await clubWithStranger();
-  const invite = () => ok(admin.post(`${path}/invites`, { phone: '098400-12345' }));
-  const [first, second] = [await invite(), await invite()];
-  assert.equal(first.phone, '+919840012345');
-  assert.ok((await refused(admin.post(`${path}/invites`, { phone: '98' }), 400)).fields.phone);
-  assert.equal((await ok(admin.post('/invites/acceptance', first))).membership.role, 'admin');
+test('only admins are given the count of waiting requests', async () => {
+  const { admin, fancier, stranger, path } = await clubWithStranger();
+  await ok(stranger.post(`${path}/membership`));
+  const countFor = async (user) => (await ok(user.get('/me/clubs'))).items[0].requestCount;
+  assert.deepEqual(await Promise.all([admin, fancier, stranger].map(countFor)), [1, null, null]);
+});
 
-  server.set({ fixedTime: at('06:00') + 7 * DAY });
-  assert.equal((await ok(stranger.post('/invites/preview', first))).membership, null);
-  for (let send = 0; send < 2; send += 1) {
-    const { membership } = await ok(stranger.post('/invites/acceptance', first));
-    assert.deepEqual(membership, { role: 'member', status: 'active' });
+test('a removed member is told, and can list the club until they clear it away', async () => {
+  const { admin, fancier, path } = await clubWithStranger();
+  const { cursor } = await ok(fancier.get('/me/decisions'));
+  await ok(admin.delete(`${path}/members/${fancier.id}`));
+  const { items } = await ok(fancier.get(`/me/decisions?after=${cursor}`));
+  assert.match(items[0].body, /removed you from Sample Club/);
+
+  const mine = async (query) => (await ok(fancier.get(`/me/clubs${query}`))).items;
+  assert.deepEqual(await mine(''), []);
+  const [{ membership, nextRace }] = await mine('?state=all');
+  assert.deepEqual([membership.status, nextRace], ['removed', null]);
+  await ok(fancier.delete(`${path}/membership`));
+  assert.deepEqual(await mine('?state=all'), []);
+});
+
+test('a renamed club is found by its new name, and an old form cannot undo that', async () => {
+  const admin = await signUp(server);
+  const { id, version } = await createClub(admin);
+  const rename = (name, seen) =>
+    admin.put(`/clubs/${id}`, { name, region: 'Salem', version: seen });
+  await ok(rename('Salem Flyers', version));
+  await ok(rename('Salem Flyers', version));
+  assert.equal((await ok(admin.get('/clubs?search=salem'))).items[0].id, id);
+  assert.equal((await refused(rename('Old Form', version), 409)).current.name, 'Salem Flyers');
+  assert.equal((await ok(rename('No Version'))).name, 'No Version');
+});
+
+test('an account founds only so many clubs, and a retry makes no twin', async () => {
+  const admin = await signUp(server);
+  const found = (id, user = admin) =>
+    user.post('/clubs', { id, name: 'Sample', region: 'Chennai' });
+  const id = randomUUID();
+  await Promise.all([ok(found(id)), ok(found(id))]);
+  await refused(found(id, await signUp(server)), 409);
+  await Promise.all(Array.from({ length: CLUBS_FOUNDED }, () => found()));
+  assert.equal((await ok(admin.get('/me/clubs'))).total, CLUBS_FOUNDED);
+  assert.match((await refused(found(), 409)).message, /10 clubs at most/);
+  assert.equal((await ok(found(id))).id, id);
+  await ok(admin.delete(`/clubs/${id}`));
+  await ok(found());
+});
+
+test('an account has only so many requests waiting', async () => {
+  const fancier = await signUp(server);
+  const paths = [];
+  while (paths.length <= WAITING_REQUESTS) {
+    paths.push(`/clubs/${(await createClub(await signUp(server))).id}/membership`);
   }
-  await ok(admin.delete(`${path}/members/${stranger.id}`));
-  assert.match((await refused(stranger.post('/invites/acceptance', first), 409)).message, /used/);
-
-  server.set({ fixedTime: at('06:00') + 7 * DAY + 1 });
-  assert.match((await refused(stranger.post('/invites/preview', second), 409)).message, /expired/);
-  await refused(stranger.post('/invites/acceptance', { token: 'unknown' }), 404);
-  server.reset();
+  const [last, ...others] = paths;
+  for (const path of others) await ok(fancier.post(path));
+  await refused(fancier.post(last), 409);
+  await ok(fancier.post(others[0]));
+  await ok(fancier.delete(others[0]));
+  await ok(fancier.post(last));
 });
 
 test('the next race is the soonest that has not closed', async () => {

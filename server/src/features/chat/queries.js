@@ -5,7 +5,8 @@ const allMessages = (db) =>
   db
     .selectFrom('messages')
     .innerJoin('users', 'users.id', 'messages.userId')
-    .select(['messages.id', 'raceId', 'userId', 'displayName', 'text', 'sentAt', 'number']);
+    .select(['messages.id', 'raceId', 'userId', 'displayName', 'text', 'number'])
+    .select(['writtenAt', 'sentAt']);
 
 const messagesFrom = (comparison, direction) =>
   prepared((db, { raceId, number, limit }) =>
@@ -24,10 +25,25 @@ export const findMessage = preparedRow((db, { id }) =>
 );
 
 /** Needs the race's lock, so that numbers commit in order and a poll never passes one by. */
-export const appendMessage = prepared((db, { id, raceId, userId, text, sentAt }) => {
+export const appendMessage = prepared((db, { id, raceId, userId, text, writtenAt, sentAt }) => {
   const number = sql`(select coalesce(max(number), 0) + 1 from messages where "raceId" = ${raceId})`;
   return db
     .insertInto('messages')
-    .values({ id, raceId, userId, text, sentAt, number })
+    .values({ id, raceId, userId, text, writtenAt, sentAt, number })
     .onConflict((clash) => clash.column('id').doNothing());
 });
+
+export const messagesSince = (db, userId, time) =>
+  db.selectFrom('messages').where('userId', '=', userId).where('sentAt', '>', time);
+
+/** The last message of each published race that has one, latest first. */
+export const lastMessagesOf = (db, clubId) =>
+  db
+    .selectFrom('races')
+    .innerJoin('messages', 'messages.raceId', 'races.id')
+    .select(['raceId', 'messages.id as messageId', 'userId', 'sentAt'])
+    .where('clubId', '=', clubId)
+    .where('publishedAt', 'is not', null)
+    .where('number', '=', sql`(select max(number) from messages where "raceId" = races.id)`)
+    .orderBy('sentAt', 'desc')
+    .orderBy('raceId');

@@ -1,7 +1,7 @@
 import { messageSchema } from '#rules';
-import { memberOfRace } from '../../http/access.js';
-import { optionalCount, pageQuery } from '../../http/paging.js';
-import { listMessages, sendMessage } from './service.js';
+import { memberOfClub, memberOfRace } from '../../http/access.js';
+import { optionalCount, paged, pageQuery } from '../../http/paging.js';
+import { listChats, listMessages, sendMessage } from './service.js';
 
 const windowQuery = pageQuery.pick(['limit']).shape({
   after: optionalCount('message number'),
@@ -9,6 +9,9 @@ const windowQuery = pageQuery.pick(['limit']).shape({
 });
 
 export const chatRoutes = async (app, context) => {
+  app.get('/clubs/:clubId/chats', { access: memberOfClub, schema: paged }, ({ params, query }) =>
+    listChats(context, params.clubId, query),
+  );
   app.get(
     '/races/:raceId/messages',
     { access: memberOfRace, schema: { querystring: windowQuery } },

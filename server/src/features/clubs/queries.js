@@ -1,9 +1,11 @@
 import { sql } from 'kysely';
 import { contains } from '../../db/contains.js';
 
-const memberCount = sql`(
+const countWith = (status) => sql`(
   select count(*) from memberships as other
-  where other."clubId" = clubs.id and other.status = 'active')`;
+  where other."clubId" = clubs.id and other.status = ${status})`;
+
+const requestCount = sql`case when role = 'admin' then ${countWith('pending')} end`;
 
 const clubsSeenBy = (db, userId) =>
   db
@@ -11,7 +13,8 @@ const clubsSeenBy = (db, userId) =>
     .leftJoin('memberships', (join) =>
       join.onRef('memberships.clubId', '=', 'clubs.id').on('memberships.userId', '=', userId),
     )
-    .select(['clubs.id', 'name', 'region', memberCount.as('memberCount'), 'role', 'status'])
+    .select(['clubs.id', 'name', 'region', 'role', 'status'])
+    .select([countWith('active').as('memberCount'), requestCount.as('requestCount')])
     .orderBy('searchName')
     .orderBy('clubs.id');
 
@@ -21,10 +24,24 @@ export const findClub = (db, userId, clubId) =>
 export const clubsNamedLike = (db, userId, searchName) =>
   clubsSeenBy(db, userId).where(contains(sql.ref('searchName'), searchName));
 
-export const clubsOf = (db, userId) =>
-  clubsSeenBy(db, userId).where('status', 'in', ['active', 'pending']);
+export const clubsOf = (db, userId, statuses) =>
+  clubsSeenBy(db, userId).where('status', 'in', statuses);
+
+export const clubsFoundedBy = (db, userId) =>
+  db.selectFrom('clubs').where('createdBy', '=', userId);
 
 export const insertClub = (trx, club) => trx.insertInto('clubs').values(club).execute();
+
+export const updateClub = (trx, clubId, changes) =>
+  trx.updateTable('clubs').set(changes).where('id', '=', clubId).execute();
+
+export const findMembership = (db, clubId, userId) =>
+  db
+    .selectFrom('memberships')
+    .selectAll()
+    .where('clubId', '=', clubId)
+    .where('userId', '=', userId)
+    .executeTakeFirst();
 
 export const saveMembership = (trx, { clubId, userId, role, status, requestedAt, decidedAt }) => {
   const standing = { role, status, requestedAt, decidedAt };

@@ -27,3 +27,31 @@ export const findOtherAdmin = (db, clubId, userId) =>
 
 export const deleteMembership = (trx, clubId, userId) =>
   trx.deleteFrom('memberships').where('clubId', '=', clubId).where('userId', '=', userId).execute();
+
+export const requestsOf = (db, userId) =>
+  db.selectFrom('memberships').where('userId', '=', userId).where('status', '=', 'pending');
+
+/** An invite whose maker is not known may be theirs, so it goes too. */
+export const cancelInvitesBy = (trx, clubId, userId) =>
+  trx
+    .updateTable('invites')
+    .set({ cancelled: 1 })
+    .where('clubId', '=', clubId)
+    .where((eb) => eb('createdBy', '=', userId).or('createdBy', 'is', null))
+    .execute();
+
+/** The bars are the invites' own, so they outlast whatever becomes of the membership. */
+export const barFromInvites = (trx, { clubId, userId }, now) =>
+  trx
+    .insertInto('inviteBars')
+    .columns(['inviteId', 'userId'])
+    .expression(
+      trx
+        .selectFrom('invites')
+        .select((eb) => ['id', eb.val(userId).as('userId')])
+        .where('clubId', '=', clubId)
+        .where('expiresAt', '>=', now)
+        .where('usedBy', 'is', null),
+    )
+    .onConflict((clash) => clash.doNothing())
+    .execute();

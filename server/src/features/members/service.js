@@ -1,57 +1,61 @@
 import { lockRow } from '../../db/index.js';
-import { conflict, forbidden, notFound } from '../../http/errors.js';
-import { pageOf } from '../../http/paging.js';
+import { conflict, found } from '../../http/errors.js';
+import { countOf, pageOf } from '../../http/paging.js';
+import { changeClub, changeClubAsAdmin, isAdmin } from '../clubs/lock.js';
 import { saveMembership } from '../clubs/queries.js';
 import { clubSeenBy } from '../clubs/service.js';
 import { sendNotice } from '../notices/service.js';
 import { withdrawFromClub } from '../entries/service.js';
 import * as members from './queries.js';
 
-const isAdmin = (member) => member?.status === 'active' && member.role === 'admin';
+export const WAITING_REQUESTS = 20;
+
 const isListed = (member) => member?.status === 'active' || member?.status === 'pending';
 
-/** One change to a club's members at a time. `change` gets the caller's own membership. */
-const changeMembers = (db, { clubId, userId }, change) =>
-  db.write(async (trx) => {
-    const club = await lockRow(trx, 'clubs', clubId);
-    return change(trx, await members.findMember(trx, clubId, userId), club);
-  });
-
-const checkAdminRemains = async (trx, clubId, member) => {
-  if (isAdmin(member) && !(await members.findOtherAdmin(trx, clubId, member.userId))) {
+/** For a member who is about to leave, or to be an ordinary member. */
+const endAnyOffice = async (trx, clubId, member) => {
+  if (!isAdmin(member)) return;
+  if (!(await members.findOtherAdmin(trx, clubId, member.userId))) {
     throw conflict('A club needs at least one admin. Make another member an admin first.', 'role');
   }
+  await members.cancelInvitesBy(trx, clubId, member.userId);
 };
 
 /** Saves the changes that `decide(member, club, trx)` gives. */
 const changeAsAdmin = ({ db }, caller, userId, decide) =>
-  changeMembers(db, caller, async (trx, self, club) => {
-    // Another admin may have demoted the caller while this waited for the lock.
-    if (!isAdmin(self)) throw forbidden('You are no longer an admin of this club.');
-    const member = await members.findMember(trx, club.id, userId);
-    if (!member) throw notFound('member');
+  changeClubAsAdmin(db, caller, async (trx, club) => {
+    const member = found(await members.findMember(trx, club.id, userId), 'member');
     const changed = { ...member, ...(await decide(member, club, trx)) };
-    if (!isAdmin(changed)) await checkAdminRemains(trx, club.id, member);
+    if (!isAdmin(changed)) await endAnyOffice(trx, club.id, member);
     await saveMembership(trx, { ...changed, clubId: club.id });
     return changed;
   });
 
 export const listMembers = ({ db }, clubId, query) => pageOf(members.membersOf(db, clubId), query);
 
+const checkMayAsk = async (trx, userId) => {
+  await lockRow(trx, 'users', userId);
+  if ((await countOf(members.requestsOf(trx, userId))) >= WAITING_REQUESTS) {
+    throw conflict(`You have ${WAITING_REQUESTS} requests waiting. Withdraw one of them first.`);
+  }
+};
+
 export const askToJoin = ({ db, clock }, { clubId, userId }) =>
-  changeMembers(db, { clubId, userId }, async (trx, self) => {
+  changeClub(db, { clubId, userId }, async (trx, _club, self) => {
     const request = { role: 'member', status: 'pending', requestedAt: clock.now() };
     if (!isListed(self)) {
+      await checkMayAsk(trx, userId);
       await saveMembership(trx, { ...request, clubId, userId, decidedAt: null });
     }
     return clubSeenBy(trx, userId, clubId);
   });
 
+/** Also withdraws a request, and clears away a rejection or a removal. */
 export const leaveClub = ({ db, clock }, { clubId, userId }) =>
-  changeMembers(db, { clubId, userId }, async (trx, self) => {
-    await checkAdminRemains(trx, clubId, self);
+  changeClub(db, { clubId, userId }, async (trx, _club, self) => {
+    await endAnyOffice(trx, clubId, self);
     await withdrawFromClub(trx, { clubId, userId }, clock.now());
-    if (isListed(self)) await members.deleteMembership(trx, clubId, userId);
+    await members.deleteMembership(trx, clubId, userId);
   });
 
 const decideRequest = (status, title, bodyFor) => (context, caller, userId) =>
@@ -89,5 +93,8 @@ export const removeMember = (context, caller, userId) =>
     checkActive(member);
     const now = context.clock.now();
     await withdrawFromClub(trx, { clubId: club.id, userId }, now);
+    await members.barFromInvites(trx, { clubId: club.id, userId }, now);
+    const body = `An admin removed you from ${club.name}. Your past results stay.`;
+    await sendNotice(trx, { userId, kind: 'join', title: 'Removed from a club', body, at: now });
     return { role: 'member', status: 'removed', decidedAt: now };
   });
