@@ -20,6 +20,7 @@ import { racesSlice } from '../features/races/racesSlice';
 import { suggestionsSlice } from '../features/suggestions/suggestionsSlice';
 import { timeSlice } from '../features/time/timeSlice';
 import { basketingSlice } from '../features/basketing/basketingSlice';
+import { chatRaceSlice } from '../features/chat/chatRaceSlice';
 import { cached } from './cached';
 import { requestsSlice } from './requestsSlice';
 
@@ -38,6 +39,7 @@ const CACHED_SLICES = [
   entriesSlice,
   chatSlice,
   championsSlice,
+  chatRaceSlice,
 ];
 
 const MEMORY_SLICES = [
