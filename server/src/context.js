@@ -2,6 +2,7 @@ import { access, mkdir } from 'node:fs/promises';
 import { join } from 'node:path';
 import { openDatabase, SQLITE_FILE } from './db/index.js';
 import { startClock } from './features/time/clock.js';
+import { clockMemoryIn } from './features/time/memory.js';
 import { createLogger } from './logger.js';
 import { openPhotoStore } from './photos/store.js';
 
@@ -16,16 +17,23 @@ const openSqliteIn = async (dataDir, mustExist) => {
   return openDatabase({ file });
 };
 
-/** Opens all that the services need. With `mustExist`, an empty data folder is an error. */
-export const openContext = async (config, { mustExist = false } = {}) => {
+/**
+ * Opens all that the services need. With `mustExist`, an empty data folder is an error. Only a
+ * process that is `serving` gives out the time, so only its clock is remembered.
+ */
+export const openContext = async (config, { mustExist = false, serving = false } = {}) => {
   const logger = createLogger(config.logLevel);
   const db = await (config.databaseUrl
     ? openDatabase({ url: config.databaseUrl }).catch(blame('DATABASE_URL'))
     : openSqliteIn(config.dataDir, mustExist).catch(blame('DATA_DIR')));
   const photos = await openPhotoStore(config.photoDir).catch(blame('PHOTO_DIR'));
-  const clock = await startClock({ ntpServer: config.ntpServer, logger });
-  const close = () => {
-    clock.stop();
+  const clock = await startClock({
+    ntpServer: config.ntpServer,
+    logger,
+    ...(serving && { memory: clockMemoryIn(config.dataDir, logger) }),
+  });
+  const close = async () => {
+    await clock.stop();
     return db.destroy();
   };
   return { ...config, logger, db, photos, clock, close };

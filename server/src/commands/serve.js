@@ -30,6 +30,6 @@ export const serveUntil = async (stopped, context, announce) => {
 };
 
 export const serve = async () => {
-  const context = await openContext(readConfig(process.env));
+  const context = await openContext(readConfig(process.env), { serving: true });
   await serveUntil(stopSignal(), context, (url) => console.log(`Pigeon Race is at ${url}`));
 };

@@ -14,6 +14,7 @@ const SWITCHES_OFF = {
   unauthorised: false,
   clockOffsetMs: 0,
   fixedTime: null,
+  lostNtp: false,
 };
 
 // Tests sign up thousands of fanciers, and make a season's calls within a minute.
@@ -42,7 +43,14 @@ export const startStandIn = async ({ port = 0, ...overrides } = {}) => {
     logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
     clock: {
       now: () => switches.fixedTime ?? Date.now() + switches.clockOffsetMs,
-      status: () => ({ source: 'host', offsetMs: switches.clockOffsetMs }),
+      status: () => ({
+        source: 'host',
+        offsetMs: switches.clockOffsetMs,
+        problem: switches.lostNtp
+          ? 'The NTP server did not answer (Timeout).'
+          : 'NTP is switched off.',
+        lostNtp: switches.lostNtp,
+      }),
     },
     ...overrides,
   };
