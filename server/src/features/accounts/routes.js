@@ -1,6 +1,7 @@
 import { passwordChangeSchema, profileSchema, signInSchema, signUpSchema } from '#rules';
 import { anyone, signedIn } from '../../http/access.js';
 import { noContent } from '../../http/replies.js';
+import { editing } from '../edits.js';
 import { getUser, saveProfile } from './userService.js';
 import * as accounts from './service.js';
 
@@ -17,7 +18,7 @@ export const accountRoutes = async (app, context) => {
     noContent(({ sessionId }) => accounts.signOut(context, sessionId)),
   );
   app.get('/me', { access: signedIn }, ({ user }) => getUser(context, user.id));
-  app.put('/me', { access: signedIn, schema: { body: profileSchema } }, ({ user, body }) =>
+  app.put('/me', { access: signedIn, schema: { body: editing(profileSchema) } }, ({ user, body }) =>
     saveProfile(context, user.id, body),
   );
   app.put(

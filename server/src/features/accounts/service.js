@@ -3,7 +3,7 @@ import { MINUTE, SECOND } from '#rules';
 import { lockRow } from '../../db/index.js';
 import { conflict, invalid, tooMany } from '../../http/errors.js';
 import { hashToken, newToken } from '../../tokens.js';
-import { readLogin } from './login.js';
+import { readLogin, readNewLogin } from './login.js';
 import { hashPassword, matchesPassword } from './passwords.js';
 import { presentUser } from './userService.js';
 import * as accounts from './queries.js';
@@ -56,7 +56,7 @@ const replacePassword = async (trx, userId, passwordHash, keptSessionId = '') =>
 };
 
 export const signUp = async ({ db, clock, defaultRegion, passwordCost }, body) => {
-  const { column, login } = readLogin(body.login, defaultRegion);
+  const { column, login } = readNewLogin(body.login, defaultRegion);
   const passwordHash = await hashPassword(body.password, passwordCost);
   const createdAt = clock.now();
   return db.write(async (trx) => {
