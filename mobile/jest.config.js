@@ -5,6 +5,7 @@ const UNBUILT_PACKAGES = [
   '@react-native[^/]*',
   '@react-navigation',
   '@dr.pogodin',
+  '@sayem314',
   '@exodus',
   '@noble',
   '@rnmapbox',

@@ -1,5 +1,5 @@
 import assert from 'node:assert/strict';
-import { existsSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { join, parse } from 'node:path';
 import { test } from 'node:test';
 import { captures, assertWellFormed, fontFamiliesUsed, servicesSource } from './sources.js';
@@ -8,7 +8,13 @@ import { MOBILE, filesIn, packageDir, read } from './tools.js';
 const MAIN = 'android/app/src/main';
 
 // What in the services needs which permission, besides those that they ask for by name.
-const IMPLIED = { INTERNET: /serverUrl/, VIBRATE: /Vibration/, POST_NOTIFICATIONS: /notifee/ };
+const IMPLIED = {
+  INTERNET: /serverUrl/,
+  VIBRATE: /Vibration/,
+  POST_NOTIFICATIONS: /notifee/,
+  FOREGROUND_SERVICE: /asForegroundService/,
+  FOREGROUND_SERVICE_LOCATION: /SERVICE_TYPE_LOCATION/,
+};
 
 const gradle = ['settings', 'build', 'app/build']
   .map((name) => read(`android/${name}.gradle`))
@@ -76,6 +82,37 @@ test('the manifest declares the permissions that are used, and no others', () =>
   ];
   const declared = captures(manifest, /"android\.permission\.(\w+)" \/>/g);
   assert.deepEqual(declared.sort(), used.sort());
+});
+
+test("notifee's foreground service has the types that the app starts it with", () => {
+  const [service] = manifest.match(/<service\s+android:name="app.notifee.core.Foreground[^>]+/);
+  assert.deepEqual(
+    captures(service, /android:foregroundServiceType="(\w+)"/g),
+    captures(servicesSource, /FOREGROUND_SERVICE_TYPE_(\w+)/g).map((type) => type.toLowerCase()),
+  );
+  assert.match(service, /tools:replace="android:foregroundServiceType"/);
+});
+
+test("autolinking is run again when the workspace's lockfile changes", () => {
+  const [list] = captures(gradle, /def lockFiles = layout.rootDirectory.files\((.+)\)/g);
+  assert.deepEqual(
+    captures(list, /"(.+?)"/g).map((path) => join(MOBILE, 'android', path)),
+    [join(MOBILE, '../package-lock.json'), join(MOBILE, 'package.json')],
+  );
+  assert.match(gradle, /autolinkLibrariesFromCommand\(.+, lockFiles\)/);
+});
+
+test('the guide names each SDK platform that the app or a library is fixed to', () => {
+  const libraries = Object.keys(JSON.parse(read('package.json')).dependencies)
+    .map((name) => join(MOBILE, '../node_modules', name, 'android/build.gradle'))
+    .filter(existsSync)
+    .map((path) => readFileSync(path, 'utf8'));
+  const fixed = captures(
+    [gradle, ...libraries].join('\n'),
+    /^\s*compileSdk(?:Version)?[ =]+(\d+)/gm,
+  );
+  const [named] = captures(read('../docs/phone-build.md'), /SDK platforms\s+([\d,\sand]+)/g);
+  assert.deepEqual(captures(named, /(\d+)/g), fixed.sort());
 });
 
 test('the activity starts the registered app, opens invites, and allows no backup', () => {

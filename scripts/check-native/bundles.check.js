@@ -1,8 +1,9 @@
 import assert from 'node:assert/strict';
-import { readFileSync, readdirSync, statSync } from 'node:fs';
+import { existsSync, readFileSync, readdirSync, statSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { before, describe, test } from 'node:test';
 import {
+  MOBILE,
   OS_BIN,
   PLATFORMS,
   SAMPLE_SERVER,
@@ -10,6 +11,7 @@ import {
   linkedPackages,
   packageDir,
   reactNative,
+  read,
   run,
   scratch,
 } from './tools.js';
@@ -64,13 +66,13 @@ for (const platform of PLATFORMS) {
       );
     });
 
-    test('reads the clock by its own counter', () => {
-      const counters = sources.filter((source) => source.includes('services/counter'));
-      const expected = platform === 'android' ? 'counter.android.js' : 'counter.js';
-      assert.deepEqual(
-        counters.map((source) => basename(source)),
-        [expected],
-      );
+    test('has its own counter, and its own way to work from a pocket', () => {
+      const found = sources.filter((source) => /services\/(counter|pocket)/.test(source));
+      const suffix = platform === 'android' ? '.android.js' : '.js';
+      assert.deepEqual(found.map((source) => basename(source)).sort(), [
+        `counter${suffix}`,
+        `pocket${suffix}`,
+      ]);
     });
 
     test('has every native package that it uses autolinked', () => {
@@ -91,6 +93,14 @@ for (const platform of PLATFORMS) {
     });
   });
 }
+
+test('every native package in package.json is autolinked', () => {
+  const unlinked = Object.keys(JSON.parse(read('package.json')).dependencies).filter((name) => {
+    const root = join(MOBILE, '../node_modules', name);
+    return existsSync(root) && hasNativeCode(root) && !linked[name];
+  });
+  assert.deepEqual(unlinked, []);
+});
 
 test('every native package that a linked one needs is linked too', () => {
   const missing = Object.values(linked).flatMap(({ root }) => {

@@ -79,10 +79,22 @@ test('each permission that is used has its usage string and its handler', () => 
     assert.ok(info[key], `Info.plist lacks ${key}`);
     assert.ok(!handler || podfile.includes(`'${handler}'`), `The Podfile lacks ${handler}`);
   }
+});
+
+test('the string that geolocation requires is there, but "Always" is never asked for', () => {
+  // The older NSLocationAlwaysUsageDescription is the one that makes the library ask.
   assert.deepEqual(
-    Object.keys(info).filter((key) => key.startsWith('NSLocationAlways')),
-    [],
+    Object.keys(info).filter((key) => key.startsWith('NSLocationAlways') && info[key]),
+    ['NSLocationAlwaysAndWhenInUseUsageDescription'],
   );
+  assert.match(servicesSource, /authorizationLevel: 'whenInUse'/);
+  assert.doesNotMatch(podfile, /LocationAlways/);
+});
+
+test('leaving the foreground asks for time to finish sending, and gives it back', () => {
+  const [body] = delegate.match(/func sceneDidEnterBackground[^]+?\n {2}\}/);
+  assert.match(body, /beginBackgroundTask/);
+  assert.match(body, /endBackgroundTask/);
 });
 
 test('the scene starts the registered app, opens invites, and may be woken to send', () => {

@@ -1,6 +1,7 @@
-import { useEffect, useImperativeHandle, useState } from 'react';
+import { useEffect, useImperativeHandle, useRef, useState } from 'react';
 import { Camera, usePhotoOutput } from 'react-native-vision-camera';
 import { onBackground, onForeground } from './lifecycle';
+import { withRoom } from './reserve';
 
 // A module constant, because a new object would rebuild the camera session on every render.
 const PHOTO_OPTIONS = {
@@ -8,13 +9,24 @@ const PHOTO_OPTIONS = {
   containerFormat: 'jpeg',
   quality: 0.8,
 };
+// The shutter's click would put up the birds that are still on the roof.
+const SHOT_SETTINGS = { flashMode: 'off', enableShutterSound: false };
 
-export const CameraView = ({ ref, style, onReady, onError }) => {
+/** `onReady({ hasTorch })` is called at each start, and when an interruption ends. */
+export const CameraView = ({ ref, style, torch = false, onReady, onInterrupted, onError }) => {
   const output = usePhotoOutput(PHOTO_OPTIONS);
+  const camera = useRef(null);
   const [isActive, setActive] = useState(true);
+  const [starts, setStarts] = useState(0);
 
   useEffect(() => onForeground(() => setActive(true)), []);
   useEffect(() => onBackground(() => setActive(false)), []);
+
+  // The torchMode prop would report a torch that fails as a broken camera, and would not light
+  // it again after the stop that puts it out.
+  useEffect(() => {
+    if (starts) camera.current?.controller?.setTorchMode(torch ? 'on' : 'off').catch(() => {});
+  }, [torch, starts]);
 
   useImperativeHandle(
     ref,
@@ -25,10 +37,11 @@ export const CameraView = ({ ref, style, onReady, onError }) => {
           if (!hasFired) onShutter();
           hasFired = true;
         };
-        const shot = await output.capturePhotoToFile(
-          // The shutter's click would put up the birds that are still on the roof.
-          { flashMode: 'off', enableShutterSound: false },
-          { onWillCapturePhoto: fire },
+        // The camera does not always say why it could not write, so any failure after the
+        // exposure counts as a full disk. The photo is taken again at once, and the time stands.
+        const shot = await withRoom(
+          () => output.capturePhotoToFile(SHOT_SETTINGS, { onWillCapturePhoto: fire }),
+          () => hasFired,
         );
         // A camera that reports no exposure still gives a time: a late one, never an early one.
         fire();
@@ -38,14 +51,24 @@ export const CameraView = ({ ref, style, onReady, onError }) => {
     [output],
   );
 
+  const onRunning = () => {
+    setStarts((count) => count + 1);
+    onReady?.({ hasTorch: camera.current?.controller?.device.hasTorch ?? false });
+  };
+
   return (
     <Camera
+      ref={camera}
       style={style}
       device="back"
       outputs={[output]}
       isActive={isActive}
       resizeMode="cover"
-      onStarted={onReady}
+      enableNativeTapToFocusGesture
+      enableNativeZoomGesture
+      onStarted={onRunning}
+      onInterruptionStarted={() => onInterrupted?.()}
+      onInterruptionEnded={onRunning}
       onError={onError}
     />
   );

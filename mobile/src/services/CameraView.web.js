@@ -1,19 +1,35 @@
-import { useEffect, useEffectEvent, useImperativeHandle, useRef } from 'react';
+import { useEffect, useEffectEvent, useImperativeHandle, useRef, useState } from 'react';
 import { View } from 'react-native';
 import { bitmapToJpeg } from './jpeg.web';
 
 const VIDEO = { facingMode: 'environment', width: { ideal: 1600 }, height: { ideal: 1200 } };
 const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: 'cover' };
 
-export const CameraView = ({ ref, style, onReady, onError }) => {
+const trackOf = (element) => element.srcObject?.getVideoTracks()[0];
+const hasTorch = (track) => Boolean(track?.getCapabilities?.().torch);
+
+export const CameraView = ({ ref, style, torch = false, onReady, onInterrupted, onError }) => {
   const video = useRef(null);
+  const [starts, setStarts] = useState(0);
+  const onRunning = () => {
+    setStarts((count) => count + 1);
+    onReady?.({ hasTorch: hasTorch(trackOf(video.current)) });
+  };
   const fail = useEffectEvent((error) => onError?.(error));
+  const interrupt = useEffectEvent(() => onInterrupted?.());
+  const resume = useEffectEvent(() => video.current && onRunning());
 
   useEffect(() => {
     const element = video.current;
     const opening = navigator.mediaDevices.getUserMedia({ video: VIDEO }).then(
       (stream) => {
         element.srcObject = stream;
+        // The picture freezes meanwhile, and a photo of it would be of an earlier moment.
+        Object.assign(trackOf(element), {
+          onmute: () => interrupt(),
+          onunmute: () => resume(),
+          onended: () => fail(new Error('The camera was taken away.')),
+        });
         return stream.getTracks();
       },
       (error) => {
@@ -26,6 +42,11 @@ export const CameraView = ({ ref, style, onReady, onError }) => {
     };
   }, []);
 
+  useEffect(() => {
+    const track = trackOf(video.current);
+    if (hasTorch(track)) track.applyConstraints({ advanced: [{ torch }] }).catch(() => {});
+  }, [torch, starts]);
+
   useImperativeHandle(ref, () => ({
     takePhoto: async (onShutter) => {
       if (!video.current.videoWidth) throw new Error('The camera is not ready yet.');
@@ -36,7 +57,7 @@ export const CameraView = ({ ref, style, onReady, onError }) => {
 
   return (
     <View style={style}>
-      <video ref={video} style={FILL} onPlaying={() => onReady?.()} autoPlay muted playsInline />
+      <video ref={video} style={FILL} onPlaying={onRunning} autoPlay muted playsInline />
     </View>
   );
 };

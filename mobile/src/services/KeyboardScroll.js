@@ -9,12 +9,13 @@ export const AboveKeyboard = ({ children, enabled = true }) => {
   const measureTop = () =>
     frame.current.measure((_x, _y, _width, _height, _pageX, pageY) => setTop(pageY));
   return (
-    <View ref={frame} style={styles.fill} onLayout={measureTop}>
+    <View ref={frame} style={styles.fill} onLayout={measureTop} pointerEvents="box-none">
       <KeyboardAvoidingView
         style={styles.fill}
         behavior="padding"
         keyboardVerticalOffset={top}
         enabled={enabled}
+        pointerEvents="box-none"
       >
         {children}
       </KeyboardAvoidingView>

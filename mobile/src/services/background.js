@@ -1,4 +1,6 @@
+import { Platform } from 'react-native';
 import BackgroundFetch from 'react-native-background-fetch';
+import { isForeground, onForeground } from './lifecycle';
 
 const SCHEDULE = {
   minimumFetchInterval: 15,
@@ -22,5 +24,16 @@ export const onBackgroundWake = (task) => {
     timeout ? finish(taskId) : run(taskId),
   );
   // It rejects when the user has switched background refresh off; opening the app still sends.
-  BackgroundFetch.configure(SCHEDULE, run, finish).catch(() => {});
+  const configure = () => BackgroundFetch.configure(SCHEDULE, run, finish).catch(() => {});
+
+  // On Android it reschedules the job, which would end the very wake-up that started the app.
+  // An iPhone has no headless task, and hears of its wake-up only once this is called.
+  if (Platform.OS === 'ios' || isForeground()) {
+    configure();
+  } else {
+    const stopWaiting = onForeground(() => {
+      stopWaiting();
+      configure();
+    });
+  }
 };

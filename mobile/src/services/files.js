@@ -2,7 +2,6 @@ import {
   CachesDirectoryPath,
   DocumentDirectoryPath,
   exists,
-  getFSInfo,
   hash,
   mkdir,
   moveFile,
@@ -11,22 +10,25 @@ import {
   writeFile,
 } from '@dr.pogodin/react-native-fs';
 import { fromByteArray } from 'base64-js';
+import { withRoom } from './reserve';
+
+export { freeBytes } from './space';
 
 // Callers keep names, never paths, because the iOS container moves with each update.
 const PHOTOS = `${DocumentDirectoryPath}/arrivals`;
 const photoPath = (name) => `${PHOTOS}/${name}`;
 
 /** The camera's own folder can be purged. Moving leaves the bytes as they were taken. */
-export const keepPhoto = async (shot, name) => {
-  await mkdir(PHOTOS, { NSURLIsExcludedFromBackupKey: true });
-  await moveFile(shot.filePath, photoPath(name));
-};
+export const keepPhoto = (shot, name) =>
+  withRoom(async () => {
+    await mkdir(PHOTOS, { NSURLIsExcludedFromBackupKey: true });
+    await moveFile(shot.filePath, photoPath(name));
+  });
 
 export const hashPhoto = (name) => hash(photoPath(name), 'sha256');
 export const hasPhoto = (name) => exists(photoPath(name));
 export const photoUri = async (name) => `file://${photoPath(name)}`;
 export const listPhotos = async () => ((await exists(PHOTOS)) ? readdir(PHOTOS) : []);
-export const freeBytes = async () => (await getFSInfo()).freeSpace;
 
 export const removePhoto = (name) =>
   unlink(photoPath(name)).catch(async (error) => {

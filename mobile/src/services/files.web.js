@@ -1,5 +1,8 @@
 import { bytesToHex } from '@noble/hashes/utils.js';
-import { createStore, del, get, keys, set } from 'idb-keyval';
+import { createStore, del, get, keys } from 'idb-keyval';
+import { setDurably } from './durable.web';
+
+export { freeBytes } from './space';
 
 const photos = createStore('photos', 'items');
 const objectUrls = new Map();
@@ -21,7 +24,7 @@ const readPhoto = async (name) => {
 };
 
 // Bytes, because Safari's private windows cannot store a Blob.
-export const keepPhoto = (shot, name) => set(name, shot, photos);
+export const keepPhoto = (shot, name) => setDurably(name, shot, photos);
 
 export const hashPhoto = async (name) =>
   bytesToHex(new Uint8Array(await crypto.subtle.digest('SHA-256', await readPhoto(name))));
@@ -40,12 +43,7 @@ export const removePhoto = (name) => {
   return del(name, photos);
 };
 
-export const freeBytes = async () => {
-  const { quota, usage } = await navigator.storage.estimate();
-  return quota - usage;
-};
-
-export const writeDocument = async (name, bytes) => {
+export const writeDocument = async (name, bytes, type = 'application/pdf') => {
   releaseUrl(name);
-  return urlOf(name, new Blob([bytes], { type: 'application/pdf' }));
+  return urlOf(name, new Blob([bytes], { type }));
 };

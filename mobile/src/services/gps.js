@@ -8,6 +8,9 @@ const REPLAY_MS = 2000;
 /** Android reports every second, and restarting its receiver would set back a cold search. */
 export const goesQuietAtRest = Platform.OS === 'ios';
 
+/** With approximate permission, Android closes its GPS to the app. An iPhone gives rough fixes. */
+export const givesRoughFixes = Platform.OS === 'ios';
+
 export const watchPosition = (onPosition, onError) => {
   Geolocation.setRNConfiguration({
     skipPermissionRequests: true,

@@ -1,4 +1,5 @@
 export const goesQuietAtRest = true;
+export const givesRoughFixes = true;
 
 export const watchPosition = (onPosition, onError) => {
   const options = { enableHighAccuracy: true, maximumAge: 0 };

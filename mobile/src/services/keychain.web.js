@@ -1,7 +1,8 @@
-import { createStore, del, get, set } from 'idb-keyval';
+import { createStore, del, get } from 'idb-keyval';
+import { setDurably } from './durable.web';
 
 const secrets = createStore('secrets', 'items');
 
 export const readSecret = async (name) => (await get(name, secrets)) ?? null;
-export const writeSecret = (name, value) => set(name, value, secrets);
+export const writeSecret = (name, value) => setDurably(name, value, secrets);
 export const removeSecret = (name) => del(name, secrets);

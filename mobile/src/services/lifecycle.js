@@ -9,3 +9,6 @@ const onAppState = (wanted) => (listener) => {
 
 export const onForeground = onAppState('active');
 export const onBackground = onAppState('background');
+
+export const isForeground = () => AppState.currentState === 'active';
+export const isBackground = () => AppState.currentState === 'background';

@@ -1,4 +1,5 @@
 import { Platform } from 'react-native';
+import { isLocationEnabled } from 'react-native-device-info';
 import {
   PERMISSIONS,
   RESULTS,
@@ -28,12 +29,22 @@ const isAllowed = (result) => result === RESULTS.GRANTED || result === RESULTS.L
 const isReduced = async (name) =>
   name === 'location' && Platform.OS === 'ios' && (await checkLocationAccuracy()) === 'reduced';
 
-const stateOf = async (name, results) => {
+const answerOf = async (name, results) => {
   const [full, coarse] = NEEDED[name].map((permission) => results[permission]);
   if (isAllowed(full)) return (await isReduced(name)) ? 'approximate' : 'granted';
   if (isAllowed(coarse)) return 'approximate';
   const wasRefused = Platform.OS === 'android' && asked.has(name);
   return full === RESULTS.DENIED && !wasRefused ? 'undetermined' : 'denied';
+};
+
+export const isPermitted = (state) => state === 'granted' || state === 'approximate';
+
+/** 'granted', 'denied' or 'undetermined', and for location also 'approximate' or 'off'. */
+const stateOf = async (name, results) => {
+  const answer = await answerOf(name, results);
+  // While Location Services are off, an iPhone reports a refusal whatever the user answered.
+  const maySayOff = name === 'location' && (Platform.OS === 'ios' || isPermitted(answer));
+  return maySayOff && !(await isLocationEnabled()) ? 'off' : answer;
 };
 
 export const checkPermission = async (name) => stateOf(name, await checkMultiple(NEEDED[name]));

@@ -19,7 +19,8 @@ export const newJpeg = () => {
 
 export const writeTemporaryJpeg = async () => {
   const path = `/app/tmp/${randomUUID()}.jpg`;
-  await phone.beforeWrite('capture', path);
-  phone.files.set(path, newJpeg());
+  const bytes = newJpeg();
+  await phone.beforeWrite('capture', path, bytes.length);
+  phone.files.set(path, bytes);
   return path;
 };

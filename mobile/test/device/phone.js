@@ -10,13 +10,22 @@
  * advance(ms)        true time passes; sleep(ms) is the same with the screen off
  * setWallClock(ms)   the user sets the clock; trueTime() is not moved by it
  * background(), foreground(), wake() (a background fetch), openLink(url)
+ *                    out of sight, the app's timers and GPS stop: see mayRunTimers
  * kill(), reboot()   the app's subscriptions end, and the test starts it again
- * diskFull, cameraBroken, bootIdHidden, contacts ([{ name, phone }]), pickerCancels
+ * fillDisk(bytesLeft) other apps take the rest; with diskFull = true, deleting does not help
+ * interruptCamera(), resumeCamera(), loseKeystore() (Android)
+ * hasTorch, cameraBroken, bootIdHidden, contacts ([{ name, phone }]), pickerCancels
  * intercept          async (operation, name) => {}, awaited before each storage, keychain and
  *                    file call: throw to fail it, or never settle to stop the app there
- * Records: notifications, shared, sms, buzzes, settingsOpened, files, databases, secrets
+ * Records: notifications, shared, sms, buzzes, settingsOpened, files, reserve, databases, secrets,
+ *          screenKeptOn, torchOn, focusTaps, crashes, service (Android's foreground service)
  */
 const realNow = Date.now;
+
+// What AppDelegate.swift asks for.
+const IOS_GRACE_MS = 25_000;
+
+const sum = (numbers) => numbers.reduce((total, number) => total + number, 0);
 
 const newState = () => ({
   permissions: {
@@ -39,7 +48,16 @@ const newState = () => ({
   bootId: crypto.randomUUID(),
   bootIdHidden: false,
   diskFull: false,
+  diskBytes: 8e9,
   cameraBroken: false,
+  cameraInterrupted: false,
+  hasTorch: true,
+  torchOn: false,
+  focusTaps: 0,
+  screenKeptOn: false,
+  service: null,
+  crashes: 0,
+  leftAt: -Infinity,
   pickerCancels: false,
   intercept: async () => {},
   contacts: [],
@@ -49,6 +67,7 @@ const newState = () => ({
   buzzes: 0,
   settingsOpened: 0,
   files: new Map(),
+  reserve: new Map(),
   folders: new Set(),
   databases: {},
   secrets: new Map(),
@@ -66,7 +85,18 @@ const createPhone = () => {
     states.forEach((state) => {
       phone.appState = state;
       emit('appState', state);
+      emit('timers');
     });
+  const usedBytes = () =>
+    sum(
+      [phone.files, phone.reserve, ...Object.values(phone.databases)]
+        .flatMap((kept) => [...kept.values()])
+        .map(({ length }) => length),
+    );
+  const setInterrupted = (cameraInterrupted) => () => {
+    phone.cameraInterrupted = cameraInterrupted;
+    emit('camera');
+  };
 
   return Object.assign(phone, {
     on: (event, listener) => {
@@ -96,12 +126,28 @@ const createPhone = () => {
       phone.sleptMs += ms;
       if (wasOpen) phone.foreground();
     },
-    kill: () => phone.subscriptions.clear(),
+    kill: () => {
+      phone.subscriptions.clear();
+      phone.service = null;
+    },
     reboot: () => {
       phone.kill();
       Object.assign(phone, { bootedAt: phone.trueTime(), sleptMs: 0, bootId: crypto.randomUUID() });
     },
-    background: () => enter('inactive', 'background'),
+    background: () => {
+      phone.leftAt = phone.trueTime();
+      enter('inactive', 'background');
+    },
+    mayRunTimers: (platform) =>
+      phone.appState !== 'background' ||
+      [...phone.subscriptions].some(({ event }) => event === 'task') ||
+      (platform === 'ios' && phone.trueTime() - phone.leftAt < IOS_GRACE_MS),
+    /** A headless task on Android, or a background fetch on iOS: timers run until it settles. */
+    runInBackground: async (task) => {
+      const end = phone.on('task', () => {});
+      emit('timers');
+      return task().finally(end);
+    },
     foreground: () => enter('active'),
     wake: () => Promise.all(emit('wake')),
     openLink: (url) => emit('url', { url }),
@@ -117,9 +163,16 @@ const createPhone = () => {
       if (phone.permissions[name] === 'undetermined') phone.permissions[name] = phone.promptAnswer;
       return phone.permissions[name];
     },
-    beforeWrite: async (operation, name) => {
+    interruptCamera: setInterrupted(true),
+    resumeCamera: setInterrupted(false),
+    loseKeystore: () => phone.secrets.forEach((secret) => Object.assign(secret, { isLost: true })),
+    freeBytes: () => (phone.diskFull ? 0 : Math.max(0, phone.diskBytes - usedBytes())),
+    fillDisk: (bytesLeft = 0) => {
+      phone.diskBytes = usedBytes() + bytesLeft;
+    },
+    beforeWrite: async (operation, name, bytes = 1) => {
       await phone.intercept(operation, name);
-      if (phone.diskFull) throw new Error('ENOSPC: no space left on device');
+      if (phone.freeBytes() < bytes) throw new Error('ENOSPC: no space left on device');
     },
   });
 };

@@ -1,4 +1,5 @@
 import { phone } from './phone';
+import { installTimers } from './timers';
 
 /** Puts the phone's clocks and its link under the globals that the app uses. */
 export const installRuntime = () => {
@@ -8,6 +9,7 @@ export const installRuntime = () => {
       Reflect.construct(target, parts.length ? parts : [phone.wallTime()], subclass),
   });
   performance.now = phone.awakeMs;
+  installTimers();
 
   const realFetch = globalThis.fetch;
   globalThis.fetch = async (...request) => {

@@ -7,6 +7,7 @@ let location;
 let clock;
 let fixes;
 let stop;
+let onNoFix;
 
 const pass = async (ms) => {
   phone.skippedMs += ms;
@@ -14,7 +15,7 @@ const pass = async (ms) => {
 };
 
 const watch = async () => {
-  stop = location.watchFixes((fix) => fixes.push(fix));
+  stop = location.watchFixes((fix) => fixes.push(fix), onNoFix);
   await pass(0);
 };
 
@@ -27,6 +28,7 @@ beforeEach(async () => {
   clock = require('../../src/services/clock');
   await clock.startClock();
   fixes = [];
+  onNoFix = jest.fn();
 });
 
 afterEach(() => stop?.());
@@ -98,8 +100,10 @@ test('fixes start when location is switched on later', async () => {
 test('the receiver rests in the background and after the last listener', async () => {
   const isWatching = () => [...phone.subscriptions].some(({ event }) => event === 'gps');
   await watch();
+  expect(onNoFix).not.toHaveBeenCalled();
   phone.background();
   expect(isWatching()).toBe(false);
+  expect(onNoFix).toHaveBeenCalled();
   phone.foreground();
   await pass(0);
   expect(isWatching()).toBe(true);
@@ -114,4 +118,34 @@ test.each(['granted', 'approximate', 'denied'])('the answer "%s" holds', async (
   expect(await location.locationPermission()).toBe('undetermined');
   expect(await location.requestLocationPermission()).toBe(answer);
   expect(await location.locationPermission()).toBe(answer);
+});
+
+test("the system's switch is told apart from a refusal", async () => {
+  phone.locationOn = false;
+  expect(await location.locationPermission()).toBe('off');
+  expect(await location.requestLocationPermission()).toBe('off');
+  phone.locationOn = true;
+  phone.permissions.location = 'denied';
+  expect(await location.locationPermission()).toBe('denied');
+});
+
+test('approximate permission gives a rough fix on an iPhone, and no wait on Android', async () => {
+  phone.permissions.location = 'approximate';
+  await watch();
+  const lateComer = jest.fn();
+  location.watchFixes(() => {}, lateComer)();
+  const hopeless = Platform.OS === 'android' ? 1 : 0;
+  expect([onNoFix, lateComer].map(({ mock }) => mock.calls.length)).toEqual([hopeless, hopeless]);
+  expect(fixes.map(({ accuracyM }) => accuracyM)).toEqual(hopeless ? [] : [3000]);
+
+  phone.permissions.location = 'granted';
+  await pass(10_000);
+  expect(fixes.at(-1)).toMatchObject(LOFT);
+});
+
+test('a watch that begins in a background wake-up is told at once that no fix will come', async () => {
+  phone.background();
+  await watch();
+  expect(onNoFix).toHaveBeenCalledTimes(1);
+  expect(fixes).toEqual([]);
 });

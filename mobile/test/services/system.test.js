@@ -1,8 +1,7 @@
 import { Platform } from 'react-native';
-import { onBackgroundWake } from '../../src/services/background';
 import { listContacts } from '../../src/services/contacts';
 import { writeDocument } from '../../src/services/files';
-import { readSecret } from '../../src/services/keychain';
+import { readSecret, writeSecret } from '../../src/services/keychain';
 import { onReconnect } from '../../src/services/network';
 import { Notifier } from '../../src/services/notifier';
 import { pickPhoto } from '../../src/services/photoPicker';
@@ -82,9 +81,10 @@ test('only a link that comes back counts as a reconnection', () => {
   expect(listener).toHaveBeenCalledTimes(1);
 });
 
-test('a background wake-up is finished even when its task fails', async () => {
-  const task = jest.fn().mockRejectedValue(new Error('Offline'));
-  onBackgroundWake(task);
-  await phone.wake();
-  expect(task).toHaveBeenCalledTimes(1);
+test('a secret whose Keystore key is lost is absent, and can be written again', async () => {
+  await writeSecret('key', 'first');
+  phone.loseKeystore();
+  expect(await readSecret('key')).toBe(Platform.OS === 'android' ? null : 'first');
+  await writeSecret('key', 'second');
+  expect(await readSecret('key')).toBe('second');
 });

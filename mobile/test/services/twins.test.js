@@ -30,6 +30,15 @@ describe.each(TWINS)('the $twin twin', ({ suffix, shotOf }) => {
     expect(await storage.getAllKeys()).toEqual([]);
   });
 
+  test('fillers are written, listed and removed', async () => {
+    const { writeFiller, listFillers, removeFiller } = load('space');
+    expect(await listFillers()).toEqual([]);
+    await writeFiller('one', 30);
+    await writeFiller('two', 30);
+    await removeFiller('one');
+    expect(await listFillers()).toEqual(['two']);
+  });
+
   test('each secret stands alone', async () => {
     const { readSecret, writeSecret, removeSecret } = load('keychain');
     await writeSecret('token', 'first');
@@ -60,4 +69,13 @@ describe.each(TWINS)('the $twin twin', ({ suffix, shotOf }) => {
     expect(await files.hasPhoto('two.jpg')).toBe(false);
     await expect(files.hashPhoto('two.jpg')).rejects.toThrow();
   });
+});
+
+test("a browser flushes the outbox's writes, and not the cache's", async () => {
+  const { storage, cacheStorage } = require('../../src/services/storage.web.js');
+  const begin = jest.spyOn(globalThis.IDBDatabase.prototype, 'transaction');
+  await storage.setItem('arrival', '{}');
+  await cacheStorage.setItem('clubs', '{}');
+  const writes = begin.mock.calls.filter(([, mode]) => mode === 'readwrite');
+  expect(writes.map(([, , options]) => options?.durability)).toEqual(['strict', undefined]);
 });

@@ -1,11 +1,13 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Text } from 'react-native';
 import { CameraView } from '../../src/services/camera';
 import { DateTimeInput } from '../../src/services/DateTimeInput';
 import { hashPhoto, keepPhoto } from '../../src/services/files';
 import { Glyph } from '../../src/services/Glyph';
+import { useKeepAwake } from '../../src/services/keepAwake';
 import { KeyboardScroll } from '../../src/services/KeyboardScroll';
+import { holdReserve } from '../../src/services/reserve';
 import { SelectInput } from '../../src/services/SelectInput';
 import { TileMap } from '../../src/services/TileMap';
 import { phone } from '../device';
@@ -16,8 +18,14 @@ jest.mock('../../src/services/config', () => ({ mapboxToken: 'pk.sample' }));
 beforeEach(phone.reset);
 
 describe('the camera', () => {
-  const openCamera = () => {
-    const camera = { ref: createRef(), onReady: jest.fn(), onError: jest.fn() };
+  const openCamera = (props) => {
+    const camera = {
+      ref: createRef(),
+      onReady: jest.fn(),
+      onInterrupted: jest.fn(),
+      onError: jest.fn(),
+      ...props,
+    };
     render(<CameraView {...camera} />);
     return camera;
   };
@@ -39,6 +47,51 @@ describe('the camera', () => {
     expect(await hashPhoto('first')).not.toBe(await hashPhoto('second'));
   });
 
+  test('says when it is interrupted, and when it is ready again', () => {
+    const { onReady, onInterrupted, onError } = openCamera();
+    act(phone.interruptCamera);
+    expect(onInterrupted).toHaveBeenCalledTimes(1);
+    act(phone.resumeCamera);
+    expect(onReady.mock.calls).toEqual([[{ hasTorch: true }], [{ hasTorch: true }]]);
+    expect(onError).not.toHaveBeenCalled();
+  });
+
+  test('lights the torch, again after a call or a spell in the background, and puts it out', () => {
+    const camera = openCamera({ torch: true });
+    const lit = [phone.torchOn];
+    for (const step of ['interruptCamera', 'resumeCamera', 'background', 'foreground']) {
+      act(phone[step]);
+      lit.push(phone.torchOn);
+    }
+    screen.rerender(<CameraView {...camera} torch={false} />);
+    expect([...lit, phone.torchOn]).toEqual([true, false, true, false, true, false]);
+  });
+
+  test('works without a torch', async () => {
+    phone.hasTorch = false;
+    const { ref, onReady, onError } = openCamera({ torch: true });
+    await ref.current.takePhoto(() => {});
+    expect(onReady).toHaveBeenCalledWith({ hasTorch: false });
+    expect(onError).not.toHaveBeenCalled();
+  });
+
+  test('focuses where it is tapped, and zooms', () => {
+    openCamera();
+    fireEvent(screen.getByTestId('camera'), 'touchEnd');
+    expect(phone.focusTaps).toBe(1);
+    expect(screen.UNSAFE_getByProps({ enableNativeZoomGesture: true })).toBeTruthy();
+  });
+
+  test('keeps the time of the first exposure when the disk is full', async () => {
+    const { ref } = openCamera();
+    await holdReserve();
+    phone.fillDisk();
+    const freeAtShutter = [];
+    await keepPhoto(await ref.current.takePhoto(() => freeAtShutter.push(phone.freeBytes())), 'a');
+    expect(freeAtShutter).toEqual([0]);
+    expect(phone.files.size).toBe(1);
+  });
+
   test('gives no time when it fails', async () => {
     phone.cameraBroken = true;
     const { ref, onError } = openCamera();
@@ -47,6 +100,16 @@ describe('the camera', () => {
     expect(onError).toHaveBeenCalled();
     expect(onShutter).not.toHaveBeenCalled();
   });
+});
+
+test('the screen stays on until the last that wants it has let go', () => {
+  const race = renderHook(useKeepAwake, { initialProps: false });
+  expect(phone.screenKeptOn).toBe(false);
+  race.rerender(true);
+  renderHook(() => useKeepAwake()).unmount();
+  expect(phone.screenKeptOn).toBe(true);
+  race.rerender(false);
+  expect(phone.screenKeptOn).toBe(false);
 });
 
 test('a picked time is a whole minute, whatever second the picker opened on', async () => {

@@ -9,7 +9,7 @@ export const createAsyncStorage = (database) => {
     },
     setItem: async (key, value) => {
       if (typeof value !== 'string') throw new TypeError(`The value of ${key} is not a string`);
-      await phone.beforeWrite(`${database}.setItem`, key);
+      await phone.beforeWrite(`${database}.setItem`, key, value.length);
       rows().set(key, value);
     },
     removeItem: async (key) => {

@@ -9,6 +9,10 @@ export const CachesDirectoryPath = '/app/caches';
 const isFolder = (path) =>
   [DocumentDirectoryPath, CachesDirectoryPath].includes(path) || phone.folders.has(path);
 
+// Kept apart, so that a test can count the photos in phone.files.
+const filesAt = (path) =>
+  path.startsWith(`${DocumentDirectoryPath}/reserve`) ? phone.reserve : phone.files;
+
 const need = (isThere, path) => {
   if (isThere) return;
   throw Object.assign(new Error(`ENOENT: no such file or directory, open '${path}'`), {
@@ -34,7 +38,7 @@ export const readFile = async (path) => {
 
 export const readdir = async (folder) => {
   need(isFolder(folder), folder);
-  return [...phone.files.keys()]
+  return [...filesAt(folder).keys()]
     .filter((path) => dirname(path) === folder)
     .map((path) => basename(path));
 };
@@ -53,14 +57,15 @@ export const moveFile = async (from, to) => {
 };
 
 export const writeFile = async (path, content, encoding) => {
-  await phone.beforeWrite('writeFile', path);
+  const bytes = Buffer.from(content, encoding);
+  await phone.beforeWrite('writeFile', path, bytes.length);
   need(isFolder(dirname(path)), path);
-  phone.files.set(path, Buffer.from(content, encoding));
+  filesAt(path).set(path, bytes);
 };
 
 export const unlink = async (path) => {
   await phone.intercept('unlink', path);
-  need(phone.files.delete(path), path);
+  need(filesAt(path).delete(path), path);
 };
 
-export const getFSInfo = async () => ({ totalSpace: 64e9, freeSpace: phone.diskFull ? 0 : 8e9 });
+export const getFSInfo = async () => ({ totalSpace: 64e9, freeSpace: phone.freeBytes() });

@@ -2,6 +2,7 @@ import { setInterval, clearInterval } from 'node:timers';
 import { Platform } from 'react-native';
 import { phone } from '../phone';
 
+const LOCATION_SERVICE = 8;
 const isAndroid = Platform.OS === 'android';
 const watches = new Map();
 let lastWatchId = 1000;
@@ -22,11 +23,14 @@ const refusal = () => {
   return { code: isAndroid ? 2 : 1, message: 'User denied access to location services.' };
 };
 
+// The app may use location only while it is in use, as it is under a service of that type.
+const isInUse = () => phone.appState !== 'background' || phone.service?.includes(LOCATION_SERVICE);
+
 const watchPosition = (onPosition, onError, { distanceFilter = 100 } = {}) => {
   const error = refusal();
   let isFiltered = false;
   const report = () => {
-    if (error || refusal() || !phone.fix || isFiltered) return;
+    if (error || refusal() || !phone.fix || isFiltered || !isInUse()) return;
     isFiltered = distanceFilter > 0;
     phone.lastKnownPosition = positionNow();
     onPosition(phone.lastKnownPosition);

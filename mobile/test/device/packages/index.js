@@ -8,6 +8,7 @@ export const MOCKS = {
   '@react-native-community/netinfo': () => require('./netInfo'),
   '@react-native-picker/picker': () => require('./picker'),
   '@rnmapbox/maps': () => require('./mapbox'),
+  '@sayem314/react-native-keep-awake': () => require('./keepAwake'),
   'react-native-background-fetch': () => require('./backgroundFetch'),
   'react-native-contacts': () => require('./contacts'),
   'react-native-device-info': () => require('./deviceInfo'),

@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import { phone } from '../phone';
 
 export const ACCESSIBLE = {
@@ -7,7 +8,12 @@ export const STORAGE_TYPE = { AES_GCM_NO_AUTH: 'KeystoreAESGCM_NoAuth' };
 
 export const getGenericPassword = async ({ service }) => {
   await phone.intercept('keychain.get', service);
-  return phone.secrets.get(service) ?? false;
+  const found = phone.secrets.get(service);
+  if (found?.isLost && Platform.OS === 'android') {
+    const error = new Error('Decryption failed: Authentication tag verification failed.');
+    throw Object.assign(error, { code: 'E_INTERNAL_ERROR' });
+  }
+  return found ?? false;
 };
 
 export const setGenericPassword = async (username, password, { service, storage }) => {

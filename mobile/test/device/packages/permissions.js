@@ -24,6 +24,7 @@ export const RESULTS = {
 const nameOf = (permission) => permission.match(/CAMERA|CONTACTS|LOCATION/)[0].toLowerCase();
 
 const resultOf = (permission, refused) => {
+  if (permission === PERMISSIONS.IOS.LOCATION_WHEN_IN_USE && !phone.locationOn) return refused;
   const state = phone.permissions[nameOf(permission)];
   if (state === 'undetermined') return RESULTS.DENIED;
   if (state === 'approximate' && permission.includes('FINE')) return RESULTS.DENIED;

@@ -8,6 +8,8 @@
     <uses-permission android:name="android.permission.READ_CONTACTS" />
     <uses-permission android:name="android.permission.POST_NOTIFICATIONS" />
     <uses-permission android:name="android.permission.VIBRATE" />
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE" />
+    <uses-permission android:name="android.permission.FOREGROUND_SERVICE_LOCATION" />
 
     <!-- The file libraries ask for these, but the app stays in its own folders. -->
     <uses-permission android:name="android.permission.READ_EXTERNAL_STORAGE" tools:node="remove" />
@@ -48,5 +50,12 @@
                 <data android:scheme="https" android:host="${serverHost}" android:pathPrefix="/invite/" />
             </intent-filter>
         </activity>
+
+        <!-- Keeps GPS and timers going while an arrival is signed and sent from a pocket. -->
+        <service
+            android:name="app.notifee.core.ForegroundService"
+            android:exported="false"
+            android:foregroundServiceType="location"
+            tools:replace="android:foregroundServiceType" />
     </application>
 </manifest>
