@@ -2,7 +2,7 @@ import { fireEvent } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { createGestureController } from 'react-native-gesture-handler/jest-utils';
 import { raceDay } from '../../../server/test/support/arrivals';
-import { MOST_ZOOM, panned, UNZOOMED, zoomed } from '../../src/features/review/zoom';
+import { MOST_ZOOM, panned, UNZOOMED, zoomed } from '../../src/components/zoom';
 import { act, press, screen, see, server } from '../support';
 import { openRaceScreenAs } from '../support/review';
 

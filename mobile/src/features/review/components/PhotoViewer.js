@@ -3,10 +3,10 @@ import { ActivityIndicator, Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Notice, Row, Stack, Text } from '../../../components';
+import { Zoomable } from '../../../components/Zoomable';
 import { RemoteImage } from '../../../services/RemoteImage';
 import { colors, space } from '../../../theme/theme';
 import { fullPhotoOf, thumbnailOf } from '../reviewSlice';
-import { Zoomable } from './Zoomable';
 
 /** The thumbnail stands in until the full photo covers it. */
 export const PhotoViewer = ({ card, onClose }) => {

@@ -6,9 +6,10 @@ import {
   usePinchGesture,
   useSimultaneousGestures,
 } from 'react-native-gesture-handler';
-import { Button, Row } from '../../../components';
-import { space } from '../../../theme/theme';
-import { MOST_ZOOM, panned, UNZOOMED, zoomed } from '../zoom';
+import { colors, radius, space } from '../theme/theme';
+import { IconButton } from './Button';
+import { Row } from './Layout';
+import { MOST_ZOOM, panned, UNZOOMED, zoomed } from './zoom';
 
 const STEP = 2;
 
@@ -34,7 +35,7 @@ export const Zoomable = ({ children }) => {
   const transform = [{ translateX: x }, { translateY: y }, { scale }];
 
   return (
-    <>
+    <View style={styles.frame}>
       <GestureDetector gesture={useSimultaneousGestures(pinch, drag)}>
         <View
           collapsable={false}
@@ -46,30 +47,32 @@ export const Zoomable = ({ children }) => {
           </View>
         </View>
       </GestureDetector>
-      <Row style={styles.buttons}>
-        <Button
-          kind="secondary"
+      <Row gap="none" style={styles.buttons}>
+        <IconButton
           icon="magnify-minus-outline"
-          title="Zoom out"
-          grow
+          label="Zoom out"
           disabled={scale === 1}
           onPress={() => zoomBy(1 / STEP)}
         />
-        <Button
-          kind="secondary"
+        <IconButton
           icon="magnify-plus-outline"
-          title="Zoom in"
-          grow
+          label="Zoom in"
           disabled={scale === MOST_ZOOM}
           onPress={() => zoomBy(STEP)}
         />
       </Row>
-    </>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
   frame: { flex: 1, overflow: 'hidden' },
   content: { flex: 1, pointerEvents: 'none' },
-  buttons: { padding: space.lg },
+  buttons: {
+    position: 'absolute',
+    right: space.sm,
+    bottom: space.sm,
+    borderRadius: radius.round,
+    backgroundColor: colors.scrim,
+  },
 });
