@@ -42,11 +42,12 @@ const checkPress = (press, { arrivals, diary, left }) => {
   });
 };
 
-const checkPhotosLeft = (phone, left) => {
-  const isKept = (name) => left.some(({ id }) => name.includes(id));
+const checkPhotosLeft = (phone) => {
+  const isKept = (name) =>
+    [...phone.storage.keys()].some((key) => key.endsWith(name.split('.')[1]));
   // A photo from a press that failed is swept up at its owner's next launch, not before.
   const isStray = (name) => !isKept(name) && phone.lastDiskTroubleAt === -Infinity;
-  return [...phone.photos.keys()].filter(isStray).map(() => 'A sent photo was left on its phone.');
+  return [...phone.photos.keys()].filter(isStray).map(() => 'A stray photo was left on its phone.');
 };
 
 const checkSeqs = ({ receipts }) => {
@@ -58,6 +59,6 @@ const checkSeqs = ({ receipts }) => {
 export const checkDelivery = (outcome) => [
   ...outcome.presses.flatMap((press) => checkPress(press, outcome)),
   ...outcome.left.flatMap((capture) => checkLeftBehind(capture, outcome.presses)),
-  ...outcome.phones.flatMap((phone) => checkPhotosLeft(phone, outcome.left)),
+  ...outcome.phones.flatMap(checkPhotosLeft),
   ...checkSeqs(outcome.diary),
 ];

@@ -72,10 +72,9 @@ export const linkOf = (world, phone, app) => (config) =>
     const reach = (payload) => {
       const type = isPhoto && { 'content-type': `multipart/form-data; boundary=${BOUNDARY}` };
       const headers = { ...config.headers.toJSON(), ...type };
-      return world.serve(
-        { method: config.method, url: `/api${config.url}`, headers, payload },
-        phone,
-      );
+      const query = config.params ? `?${new URLSearchParams(config.params)}` : '';
+      const url = `/api${config.url}${query}`;
+      return world.serve({ method: config.method, url, headers, payload }, phone);
     };
 
     const travel = async () => {

@@ -92,6 +92,8 @@ export const disksOf = ({ time, random }, phone, app) => {
       hashPhoto: (name) => operation(() => sha256(photos.get(name))),
       hasPhoto: (name) => operation(() => photos.has(name)),
       listPhotos: () => operation(() => [...photos.keys()]),
+      freeBytes: () => operation(() => (phone.diskFull ? 0 : 8e9)),
+      releaseReserve: () => operation(() => {}),
       photoUri: (name) => operation(() => name),
     },
   };

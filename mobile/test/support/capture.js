@@ -46,10 +46,14 @@ afterEach(() => {
 /** As the phone shows it, in whatever zone the tests run. */
 export const shown = (time) => new Date(at(time)).toTimeString().slice(0, 8);
 
-export const capturesOnPhone = () =>
+export const storedCaptures = () =>
   [...phone.databases.outbox]
     .filter(([key]) => key.startsWith('capture/'))
     .map(([, text]) => JSON.parse(text));
+
+/** Without the copies of what has been delivered. */
+export const capturesOnPhone = () =>
+  storedCaptures().filter(({ photoSent, records }) => !photoSent || records.some((it) => !it.sent));
 
 /** A race at 06:00 with a fancier whose birds are entered in every category. */
 export const enteredRace = async ({ rings = [RING], ...raceChanges } = {}) => {

@@ -1,6 +1,4 @@
-import { stampTime } from '@pigeon-race/rules';
-
-export const timeOf = ({ sync, reading }) => stampTime(sync, reading).ntpTime;
+import { timeOf } from './engine/capture';
 
 const unsentRow = (capture) => {
   if (capture.unreadable) return [{ id: capture.id, entryIds: [], ntpTime: Infinity, capture }];

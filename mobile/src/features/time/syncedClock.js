@@ -1,4 +1,4 @@
-import { betterSync, syncFromRoundTrip } from '@pigeon-race/rules';
+import { betterSync, stampTime, syncFromRoundTrip } from '@pigeon-race/rules';
 import { parseStored } from '../../utils/stored.js';
 import { oneAtATime } from '../../utils/turns.js';
 
@@ -9,8 +9,11 @@ const TIMES = ['serverTime', 'roundTripMs', 'wallTime', 'counterMs'];
 
 const isSync = (sync) => TIMES.every((name) => Number.isSafeInteger(sync?.[name]));
 
-/** Holds the phone's last good sync with the server, across restarts. Nothing here rejects. */
-export const createSyncedClock = ({ api, storage, readClock, signal, onSync }) => {
+/**
+ * Holds the phone's last good sync with the server, across restarts. `onTouch` is told whether the
+ * server answered each attempt. Nothing here rejects.
+ */
+export const createSyncedClock = ({ api, storage, readClock, signal, onSync, onTouch }) => {
   let held = null;
 
   const hold = (sync) => {
@@ -44,6 +47,7 @@ export const createSyncedClock = ({ api, storage, readClock, signal, onSync }) =
       if (fresh.roundTripMs < shortestMs) hold(betterSync(before, fresh));
       shortestMs = Math.min(shortestMs, fresh.roundTripMs);
     }
+    onTouch?.(shortestMs < Infinity);
     if (held === before) return;
     // On a full disk it still serves this run of the app.
     await storage
@@ -51,5 +55,5 @@ export const createSyncedClock = ({ api, storage, readClock, signal, onSync }) =
       .catch(() => {});
   });
 
-  return { ready, sync, heldSync: () => held };
+  return { ready, sync, heldSync: () => held, now: () => stampTime(held, readClock()).ntpTime };
 };

@@ -3,7 +3,7 @@ import { Icon, Row, Stack, Text } from '../../../components';
 import { colors, radius, space } from '../../../theme/theme';
 import { formatClockTime } from '../../../utils/times';
 import { capitalise } from '../../../utils/words';
-import { timeOf } from '../arrivalRows';
+import { timeOf } from '../engine/capture';
 
 const Banner = ({ icon, title, detail, fill }) => {
   const tone = fill ? 'onAccent' : 'text';

@@ -1,11 +1,7 @@
-import { parseStored } from '../../../utils/stored.js';
 import { takeTurns } from '../../../utils/turns.js';
-import { CAPTURE_VERSION, photoNameOf } from './capture.js';
+import { CAPTURE_VERSION, parseCapture, photoNameOf } from './capture.js';
 
-const firstSeq = ({ records }) => records[0]?.seq ?? 0;
-
-const isWhole = (capture, id) =>
-  capture?.id === id && Boolean(capture.reading) && capture.records?.length > 0;
+const firstSeq = (capture) => capture.firstSeq ?? 0;
 
 /** One user's captures. Each change is its own awaited write, and shows only once it is made. */
 export const createDisk = ({ userId, storage, files, signal }, onChange) => {
@@ -30,8 +26,7 @@ export const createDisk = ({ userId, storage, files, signal }, onChange) => {
 
   const read = async (id) => {
     const text = await storage.getItem(prefix + id).catch(() => null);
-    const capture = parseStored(text, CAPTURE_VERSION);
-    return isWhole(capture, id) ? capture : { id, userId, unreadable: true, records: [] };
+    return parseCapture(text, id) ?? { id, userId, unreadable: true, records: [] };
   };
 
   // A photo's name gives its user and its key, so an unreadable capture still keeps its photo.

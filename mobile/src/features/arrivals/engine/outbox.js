@@ -1,6 +1,7 @@
 import { MINUTE, SECOND } from '@pigeon-race/rules';
 import { oneAtATime } from '../../../utils/turns.js';
-import { hasPhotoToSend, isDelivered, recordsToSend } from './capture.js';
+import { hasPhotoToSend, isChanging, isWitnessed, recordsToSend } from './capture.js';
+import { reportChange, settleChange } from './sendChange.js';
 import { sendPhoto } from './sendPhoto.js';
 import { sendRecord } from './sendRecord.js';
 
@@ -16,19 +17,29 @@ const retryDelayMs = (failures, { retryAfterMs = 0 }, random) => {
   return Math.min(retryAfterMs, LONGEST_RETRY_AFTER_MS) + (backoffMs * (1 + random())) / 2;
 };
 
-/** Any other failure would meet the next one too. */
-const mayBeThisOnesFault = ({ status }) => status === 500 || status === 413;
+/** Any other failure would meet the next one too. One with no kind is the phone's own. */
+const mayBeThisOnesFault = ({ kind, status }) => !kind || status === 500 || status === 413;
 
-/** One that fails by its own fault does not hold up the rest. Rejects with the last failure. */
-const sendEach = async (jobs) => {
-  let failure = null;
-  for (const job of jobs) {
-    failure = await job().then(
-      () => failure,
-      (error) => (mayBeThisOnesFault(error) ? error : Promise.reject(error)),
+// All that goes before any photo, in order. Each gives a capture's jobs, as [name, run].
+const SMALL_SENDS = [
+  (context, capture) =>
+    isChanging(capture) ? [[capture.id, () => settleChange(context, capture)]] : [],
+  (context, capture) =>
+    recordsToSend(capture).map((it) => [it.arrivalId, () => sendRecord(context, capture, it)]),
+  (context, capture) =>
+    capture.changeTo && isWitnessed(capture)
+      ? [[capture.id, () => reportChange(context, capture)]]
+      : [],
+];
+
+/** Gives the jobs that failed by their own fault, by name. Those do not hold up the rest. */
+const sendEach = async (jobs, failed = new Map()) => {
+  for (const [name, run] of jobs) {
+    await run().catch((error) =>
+      mayBeThisOnesFault(error) ? failed.set(name, error) : Promise.reject(error),
     );
   }
-  if (failure) throw failure;
+  return failed;
 };
 
 /**
@@ -39,28 +50,36 @@ const sendEach = async (jobs) => {
 export const createOutbox = (context, { onProgress, onProblem }) => {
   const { disk, later, random, signal } = context;
   let upload = null;
+  let stuck = new Map();
   let failures = 0;
   let cancelRetry = null;
   let lastPass = null;
 
-  const recordJobs = () =>
-    disk
-      .list()
-      .flatMap((capture) =>
-        recordsToSend(capture).map((record) => () => sendRecord(context, capture, record)),
-      );
-
-  const sendRecords = oneAtATime(() => sendEach(recordJobs()));
-
-  const shouldGiveWay = () => signal.aborted || recordJobs().length > 0;
-
-  const clearDelivered = async () => {
-    for (const { id } of disk.list().filter(isDelivered)) await disk.remove(id);
+  const tryAgainLater = (failure) => {
+    cancelRetry?.();
+    failures += 1;
+    onProblem(failure);
+    // Without a token there is nothing to try, and signing in sends again.
+    if (failure.kind === 'signedOut' || signal.aborted) return;
+    cancelRetry = later(retryDelayMs(failures, failure, random), send);
   };
+
+  const jobsOf = (kind) => disk.list().flatMap((capture) => kind(context, capture));
+
+  const sendRecords = oneAtATime(async () => {
+    const failed = new Map();
+    for (const kind of SMALL_SENDS) await sendEach(jobsOf(kind), failed);
+    stuck = failed;
+    // Its next try does not wait for the photos to end.
+    if (stuck.size > 0) tryAgainLater([...stuck.values()][0]);
+  });
+
+  const shouldGiveWay = () =>
+    signal.aborted || SMALL_SENDS.flatMap(jobsOf).some(([name]) => !stuck.has(name));
 
   const photoJob = (captureId) => async () => {
     const capture = disk.find(captureId);
-    if (!capture || shouldGiveWay()) return;
+    if (!capture || !hasPhotoToSend(capture) || shouldGiveWay()) return;
     upload = new AbortController();
     const report = (share) => onProgress({ captureId, share });
     report(0);
@@ -72,40 +91,39 @@ export const createOutbox = (context, { onProgress, onProblem }) => {
       upload = null;
       onProgress(null);
     }
-    await clearDelivered();
   };
 
   const sendAll = async () => {
     await sendRecords();
     const photos = disk.list().filter(hasPhotoToSend);
-    await sendEach(photos.map(({ id }) => photoJob(id)));
-    await clearDelivered();
+    const [failure] = (await sendEach(photos.map(({ id }) => [id, photoJob(id)]))).values();
+    return failure;
   };
 
   const pass = oneAtATime(async () => {
     cancelRetry?.();
     if (signal.aborted) return;
     const failure = await sendAll().catch((error) => error);
-    failures = failure ? failures + 1 : 0;
-    onProblem(failure ?? null);
-    // Without a token there is nothing to try, and signing in sends again.
-    if (failure && failure.kind !== 'signedOut' && !signal.aborted) {
-      cancelRetry = later(retryDelayMs(failures, failure, random), send);
+    if (failure) tryAgainLater(failure);
+    else if (stuck.size === 0) {
+      failures = 0;
+      onProblem(null);
     }
   });
 
   /**
-   * Records go beside a photo in flight, which is dropped only if they are slow or fail. Dropping
-   * it frees little: a closed socket still sends its buffer, and the photo then starts again.
+   * Records go beside a photo in flight, which is dropped only if new ones are slow or fail.
+   * Dropping it frees little: a closed socket still sends its buffer, and the photo starts again.
    */
   const cutIn = (photo) => {
-    const drop = () => photo.abort();
+    const isNews = shouldGiveWay();
+    const drop = () => isNews && photo.abort();
     const cancelDrop = later(RECORD_PATIENCE_MS, drop);
     sendRecords().catch(drop).finally(cancelDrop);
   };
 
   const send = () => {
-    if (upload && !upload.signal.aborted && shouldGiveWay()) cutIn(upload);
+    if (upload && !upload.signal.aborted) cutIn(upload);
     lastPass = pass();
   };
 

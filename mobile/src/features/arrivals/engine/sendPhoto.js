@@ -5,7 +5,7 @@ const LOST = 'Its photo is no longer on this phone. Its time has reached the ser
 
 /** The server attaches the photo to every record that names it, so it is sent once. */
 export const sendPhoto = async (context, capture, options) => {
-  const { userId, disk, files, uploadPhoto, onReceipt } = context;
+  const { userId, clock, disk, files, registrar, uploadPhoto, onReceipt } = context;
   const name = photoNameOf(capture);
   const { arrivalId } = capture.records.find(({ sent }) => sent);
   const mark = (changes) => disk.note(capture.id, (held) => ({ ...held, ...changes }));
@@ -17,13 +17,14 @@ export const sendPhoto = async (context, capture, options) => {
     const [path, uri] = [`/arrivals/${arrivalId}/photo`, await files.photoUri(name)];
     const reply = await uploadPhoto('put', path, uri, { ...options, asUser: userId });
     onReceipt(acknowledged(reply, { id: arrivalId, photoKey: capture.photoSha256 }));
-    return await mark({ photoSent: true });
+    return await mark({ photoSent: true, acknowledgedAt: clock.now() });
   } catch (error) {
     if (error.kind !== 'refused') throw error;
     if (error.status !== 404) {
       return mark({ photoRefusal: `The server refused its photo: ${error.message}` });
     }
     // A server restored from a backup has forgotten the record, which this phone still holds.
+    registrar.forget();
     await disk.note(capture.id, (held) => withRecords(held, () => ({ sent: false })));
     throw error;
   }

@@ -1,5 +1,6 @@
 import { ApiError } from '../../../api/ApiError.js';
-import { withRecords } from './capture.js';
+import { isWitnessed, recordsToSend, withRecords } from './capture.js';
+import { unchanged } from './naming.js';
 
 /** Whatever stands between phone and server may answer too, so a reply must name what was sent. */
 export const acknowledged = (reply, expected) => {
@@ -11,31 +12,44 @@ export const acknowledged = (reply, expected) => {
 /** The server ties each session to its key, so a key is registered again in every new session. */
 export const createKeyRegistrar = ({ api, userId, sessionToken }) => {
   const registeredWith = new Map();
-  return async ({ id, publicKey }) => {
+  const register = async ({ id, publicKey }) => {
     const token = sessionToken();
     if (token && registeredWith.get(id) === token) return;
     acknowledged(await api.put(`/keys/${id}`, { publicKey }, { asUser: userId }), { id });
     registeredWith.set(id, token);
   };
+  return { register, forget: () => registeredWith.clear() };
 };
 
 /** Resolves once the record is acknowledged or parked, and rejects if it should be tried again. */
-export const sendRecord = async (context, capture, { arrivalId, entryId, record, signature }) => {
-  const { api, userId, disk, registerKey, onReceipt } = context;
-  const mark = (changes, photo) =>
-    disk.note(capture.id, (held) =>
-      withRecords({ ...held, ...photo }, (it) => it.arrivalId === arrivalId && changes),
-    );
+export const sendRecord = async (context, capture, { arrivalId, record, signature }) => {
+  const { api, userId, clock, disk, registrar, onReceipt } = context;
+  const marked = (held, changes) =>
+    withRecords(held, (it) => it.arrivalId === arrivalId && changes);
+  const isStillWanted = () =>
+    recordsToSend(disk.find(capture.id) ?? {}).some((it) => it.record === record);
 
   try {
-    await registerKey(capture.key);
+    await registrar.register(capture.key);
+    if (!isStillWanted()) return;
     const reply = await api.post('/arrivals', { record, signature }, { asUser: userId });
-    const arrival = acknowledged(reply, { id: arrivalId, entryId });
+    // Its entry is no test, since an admin may have credited it to another bird.
+    const arrival = acknowledged(reply, { id: arrivalId, raceId: capture.raceId });
     onReceipt(arrival);
     const hasPhoto = arrival.photoKey === capture.photoSha256;
-    await mark({ sent: true }, { photoSent: hasPhoto, ...(hasPhoto && { photoRefusal: null }) });
+    const photo = { photoSent: hasPhoto, ...(hasPhoto && { photoRefusal: null }) };
+    await disk.note(capture.id, (held) =>
+      marked({ ...held, ...photo, acknowledgedAt: clock.now() }, { sent: true }),
+    );
   } catch (error) {
     if (error.kind !== 'refused') throw error;
-    await mark({ refusal: `The server refused it: ${error.message}` });
+    const firstBird = capture.before?.records.some((it) => it.arrivalId === arrivalId);
+    if (error.status === 409 && firstBird && !isWitnessed(disk.find(capture.id) ?? capture)) {
+      // A send from before its bird was changed came late, and came first. The outbox starts over.
+      await disk.note(capture.id, unchanged);
+      throw error;
+    }
+    const refusal = `The server refused it: ${error.message}`;
+    await disk.note(capture.id, (held) => marked(held, { refusal }));
   }
 };

@@ -12,9 +12,12 @@ const signed = (capture, { key, sign }) =>
     return { record, signature: sign(record) };
   });
 
+const isUnfinished = (capture) => capture.awaitingFix || needsSigning(capture);
+
 /**
- * Gives `signAll`, which signs each capture as soon as it has a fix or the wait for one has ended,
- * and goes on by itself until none is left. It never rejects.
+ * `signAll` signs each named capture as soon as it has a fix or the wait for one has ended, and
+ * goes on by itself until none is left. `endWait` ends that wait now for those that `test` picks.
+ * Neither rejects.
  */
 export const createSigning = (context, { onSigned, onProblem }) => {
   const { disk, deviceKey, readClock, watchFixes, later, signal } = context;
@@ -50,6 +53,7 @@ export const createSigning = (context, { onSigned, onProblem }) => {
       await disk.update(id, (capture) => ({ ...capture, fix, awaitingFix: false }));
       fixes.delete(id);
     }
+    if (!needsSigning(disk.find(id) ?? {})) return;
     const signer = await deviceKey.open();
     await disk.update(id, (capture) => signed(capture, signer));
     onSigned();
@@ -59,14 +63,14 @@ export const createSigning = (context, { onSigned, onProblem }) => {
     cancelTimer?.();
     followGps();
     let problem = null;
-    for (const capture of disk.list().filter(needsSigning)) {
+    for (const capture of disk.list().filter(isUnfinished)) {
       await signIfReady(capture).catch((error) => {
         problem = error;
       });
     }
     followGps();
     onProblem(problem);
-    if (!signal.aborted && disk.list().some(needsSigning)) {
+    if (!signal.aborted && disk.list().some(isUnfinished)) {
       cancelTimer = later(problem ? AFTER_FAILURE_MS : LOOK_AGAIN_MS, signAll);
     }
   });
@@ -75,5 +79,11 @@ export const createSigning = (context, { onSigned, onProblem }) => {
     cancelTimer?.();
     followGps();
   });
-  return signAll;
+
+  const endWait = (test) => {
+    for (const { id } of awaitingFix().filter(test)) fixes.set(id, fixes.get(id) ?? null);
+    return signAll();
+  };
+
+  return { signAll, endWait };
 };
