@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import { DAY } from '#rules';
 import { addBird, at, birdBody, enrol, ok, openRace, refused, signUp } from './support/api.js';
-import { northOf, raceDay } from './support/arrivals.js';
+import { northOf, raceDay, reviewer } from './support/arrivals.js';
 import { sharedServer } from './support/sharedServer.js';
 
 const server = await sharedServer();
@@ -68,10 +68,10 @@ test("a bird's history gives each race, newest first, with its position and velo
   await day.place(entry, '08:20');
   const { items } = await ok(day.fancier.get(`/birds/${entry.birdId}/history`));
   assert.deepEqual(
-    items.map((it) => [it.raceName, it.distanceM, it.position, it.velocityMpm]),
+    items.map((it) => [it.raceName, it.raceStatus, it.distanceM, it.position, it.velocityMpm]),
     [
-      ['Later', 100_000, null, null],
-      ['Sample Race', 100_000, 2, 1250],
+      ['Later', 'open', 100_000, null, null],
+      ['Sample Race', 'live', 100_000, 2, 1250],
     ],
   );
 });
@@ -137,4 +137,89 @@ test('suggestions put similar distances first, then other results, then the rest
       [unraced.id, 'none', 0, null],
     ],
   );
+});
+
+test('suggestions count a flight once: 1600 in three categories and 1000 in one give 1300', async () => {
+  const day = await raceDay(server, { categories: ['A', 'B', 'C'].map((name) => ({ name })) });
+  const { admin, fancier, club, race } = day;
+  const [slow, next] = [await openRace(admin, club), await openRace(admin, club)];
+  const bird = await addBird(fancier);
+  const enter = async (into, category) =>
+    (await ok(enrol(fancier, into, [bird], category))).items[0];
+  const slowEntry = await enter(slow);
+  const entries = await Promise.all(race.categories.map((category) => enter(race, category)));
+  for (const entry of entries) await day.place(entry, '08:02:30');
+  await ok(reviewer(admin, slow).approve(await day.arrive(slowEntry, '08:40')));
+
+  const [{ resultCount, meanVelocityMpm }] = (
+    await ok(fancier.get(`/races/${next.id}/suggestions`))
+  ).items;
+  assert.deepEqual([resultCount, meanVelocityMpm], [2, 1300]);
+});
+
+test('a bird cannot be born after this year, wherever on Earth it has begun', async () => {
+  const user = await signUp(server);
+  server.set({ fixedTime: Date.parse('2027-12-31T09:59:59Z') });
+  const bird = await addBird(user, { birthYear: 2027 });
+  for (const birthYear of [2028, 2099]) {
+    for (const sending of [
+      user.post('/birds', birdBody({ birthYear })),
+      user.put(`/birds/${bird.id}`, { ...bird, birthYear }),
+    ]) {
+      assert.match((await refused(sending, 400)).fields.birthYear, /after 2027/);
+    }
+  }
+  server.set({ fixedTime: Date.parse('2027-12-31T10:00:00Z') });
+  await addBird(user, { birthYear: 2028 });
+});
+
+const rename = (user, bird, ring) => user.put(`/birds/${bird.id}`, birdBody({ ring }));
+
+const parentsOf = async (user, { id }) => {
+  const { sireRing, damRing } = await ok(user.get(`/birds/${id}`));
+  return [sireRing, damRing];
+};
+
+test("a parent's corrected ring keeps its young, in its own loft only", async () => {
+  const [user, other] = [await signUp(server), await signUp(server)];
+  const [sire, dam] = [
+    await addBird(user, { ring: 'SIRE-1' }),
+    await addBird(user, { ring: 'DAM-1' }),
+  ];
+  const young = await addBird(user, { sireRing: 'SIRE-1', damRing: 'DAM1' });
+  const halfSister = await addBird(user, { ring: 'HALF', sireRing: 'SIRE-1', damRing: 'AWAY' });
+  const stranger = await addBird(other, { sireRing: 'SIRE-1' });
+  await ok(rename(user, sire, 'SIRE-7'));
+  await ok(rename(user, dam, 'DAM-7'));
+  const { fields } = await refused(rename(user, sire, 'AWAY'), 409);
+  assert.equal(fields.ring, 'AWAY is the other parent of HALF.');
+
+  assert.deepEqual(await parentsOf(user, young), ['SIRE-7', 'DAM-7']);
+  assert.deepEqual(await parentsOf(user, halfSister), ['SIRE-7', 'AWAY']);
+  assert.deepEqual(await parentsOf(other, stranger), ['SIRE-1', null]);
+});
+
+test('a loft cannot gain a ring twice by its separators, and stored twins can be edited', async () => {
+  const user = await signUp(server);
+  const first = await addBird(user, { ring: 'GB-09-J-31666' });
+  const second = await addBird(user);
+  for (const sending of [
+    user.post('/birds', birdBody({ ring: 'GB09J31666' })),
+    rename(user, second, 'GB09J31666'),
+  ]) {
+    assert.equal(
+      (await refused(sending, 409)).fields.ring,
+      'GB-09-J-31666 is already in your loft.',
+    );
+  }
+
+  await server.context.db.write((trx) =>
+    trx.updateTable('birds').set({ ring: 'GB09J31666' }).where('id', '=', second.id).execute(),
+  );
+  const young = await addBird(user, { sireRing: first.ring });
+  await ok(rename(user, first, first.ring));
+  await ok(rename(user, second, 'GB09J31666'));
+  await refused(rename(user, second, first.ring), 409);
+  await ok(rename(user, second, 'GB-09-J-31667'));
+  assert.deepEqual(await parentsOf(user, young), [first.ring, null]);
 });

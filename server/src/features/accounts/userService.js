@@ -1,17 +1,28 @@
+import { lockRow } from '../../db/index.js';
+import { versioning } from '../edits.js';
 import { bumpRevisionsOfOwner } from '../races/revision.js';
 import { loftOf } from './loft.js';
 import { findUser, updateUser } from './queries.js';
 
+const { withVersion, refuseIfStale } = versioning('profile', ({ displayName, loftName, loft }) => [
+  displayName,
+  loftName,
+  loft?.lat,
+  loft?.lng,
+]);
+
 export const presentUser = (row) => {
   const { id, phone, email, displayName, loftName, createdAt } = row;
-  return { id, phone, email, displayName, loftName, loft: loftOf(row), createdAt };
+  return withVersion({ id, phone, email, displayName, loftName, loft: loftOf(row), createdAt });
 };
 
 export const getUser = async ({ db }, userId) => presentUser(await findUser(db, 'id', userId));
 
-export const saveProfile = ({ db }, userId, { displayName, loftName, loft }) =>
+export const saveProfile = ({ db }, userId, profile) =>
   db.write(async (trx) => {
-    const before = await findUser(trx, 'id', userId);
+    const { displayName, loftName, loft } = profile;
+    const before = await lockRow(trx, 'users', userId);
+    refuseIfStale(presentUser(before), profile);
     // Results and review cards show these names.
     if (before.displayName !== displayName || before.loftName !== loftName) {
       await bumpRevisionsOfOwner(trx, userId);

@@ -57,8 +57,13 @@ export const historyOf = (db, birdId) =>
   entriesInRaces(db)
     .innerJoin('categories', 'categories.id', 'entries.categoryId')
     .leftJoin('arrivals', isResultOfEntry)
-    .select(['entries.id as entryId', 'entries.raceId', 'races.name as raceName', 'races.startAt'])
-    .select(['categories.name as categoryName', 'distanceM', 'velocityMpm'])
+    .selectAll('races')
+    .select([
+      'entries.id as entryId',
+      'categories.name as categoryName',
+      'distanceM',
+      'velocityMpm',
+    ])
     .select(positionOf.as('position'))
     .where('birdId', '=', birdId)
     .orderBy('races.startAt', 'desc')

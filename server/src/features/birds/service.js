@@ -3,6 +3,7 @@ import {
   HOUR,
   LIMITS,
   loftHealth,
+  raceStatus,
   RECENT_DECISIONS,
   RECENT_RACING_MS,
   ringSearchKey,
@@ -11,6 +12,7 @@ import { lockRow } from '../../db/index.js';
 import { conflict, found, invalid } from '../../http/errors.js';
 import { countOf, pageOf } from '../../http/paging.js';
 import { createOnce, versioning } from '../edits.js';
+import { readRace } from '../races/queries.js';
 import * as birds from './queries.js';
 import { checkRingIsFree, keepYoung } from './rings.js';
 
@@ -92,7 +94,26 @@ export const deleteBird = ({ db, clock }, ownerId, birdId) =>
     await birds.updateBird(trx, birdId, { deletedAt: clock.now() });
   });
 
-export const birdHistory = ({ db }, birdId, query) => pageOf(birds.historyOf(db, birdId), query);
+const presentFlight = (
+  { entryId, categoryName, distanceM, velocityMpm, position, ...row },
+  now,
+) => {
+  const race = readRace(row);
+  const status = raceStatus(race, now);
+  return {
+    entryId,
+    raceId: race.id,
+    raceName: race.name,
+    raceStatus: status,
+    startAt: race.startAt,
+    categoryName,
+    distanceM,
+    ...(status === 'cancelled' ? { velocityMpm: null, position: null } : { velocityMpm, position }),
+  };
+};
+
+export const birdHistory = ({ db, clock }, birdId, query) =>
+  pageOf(birds.historyOf(db, birdId), query, (row) => presentFlight(row, clock.now()));
 
 export const getLoftHealth = ({ db, clock }, ownerId) =>
   db.snapshot(async (trx) => {

@@ -1,11 +1,17 @@
 import { isResultOfEntry } from '../birds/queries.js';
 
-export const resultsOfLoft = (db, userId) =>
+/** One row for each flight, however many categories it flew in. */
+export const flightsOfLoft = (db, userId) =>
   db
     .selectFrom('entries')
     .innerJoin('arrivals', isResultOfEntry)
-    .select(['birdId', 'distanceM', 'velocityMpm'])
+    .select('entries.birdId')
+    .select(({ fn }) => [
+      fn.min('distanceM').as('distanceM'),
+      fn.avg('velocityMpm').as('velocityMpm'),
+    ])
     .where('entries.userId', '=', userId)
     .where('velocityMpm', 'is not', null)
-    .orderBy('entries.id')
+    .groupBy(['entries.birdId', 'entries.raceId'])
+    .orderBy('entries.raceId')
     .execute();

@@ -5,7 +5,7 @@ import { findUser } from '../accounts/queries.js';
 import { birdsOf } from '../birds/queries.js';
 import { flightDistance } from '../entries/service.js';
 import { findRace } from '../races/queries.js';
-import { resultsOfLoft } from './queries.js';
+import { flightsOfLoft } from './queries.js';
 
 export const listSuggestions = async ({ db }, { raceId, userId }, query) => {
   const race = found(await findRace(db, raceId), 'race');
@@ -14,7 +14,7 @@ export const listSuggestions = async ({ db }, { raceId, userId }, query) => {
   const birds = new Map(
     loft.map(({ id, ring, colour }) => [id, { id, ring, colour, results: [] }]),
   );
-  for (const result of await resultsOfLoft(db, userId))
-    birds.get(result.birdId)?.results.push(result);
+  for (const flight of await flightsOfLoft(db, userId))
+    birds.get(flight.birdId)?.results.push(flight);
   return slicePage(suggestBirds([...birds.values()], distance), query);
 };
