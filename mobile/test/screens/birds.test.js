@@ -1,5 +1,6 @@
 import {
   addBird,
+  at,
   enrol,
   fill,
   ok,
@@ -12,6 +13,7 @@ import {
   server,
   signUp,
   createClub,
+  timeIs,
   waitFor,
 } from '../support';
 
@@ -71,4 +73,53 @@ test('a bird with an active entry cannot be deleted until it is withdrawn', asyn
   await ok(fancier.delete(`/entries/${items[0].id}`));
   await press('Yes, delete');
   await see('No birds yet');
+});
+
+test("saving and adding another keeps the year and the ring's prefix, and nothing else", async () => {
+  const { fancier } = await openLoft();
+  await press('Add a bird');
+  await fill({
+    'Ring number': 'tn ௨௪ 0117',
+    Colour: 'Blue',
+    'Year of birth': '२०२४',
+    "Sire's ring (optional)": 'SIRE-1',
+  });
+  await press('Save and add another');
+  await see('Saved TN-24-0117. Add the next bird.');
+  expect(screen.getByLabelText('Ring number')).toHaveDisplayValue('TN-24-');
+  expect(screen.getByLabelText('Colour')).toHaveDisplayValue('');
+
+  await fill({ 'Ring number': 'TN-24-0118', Colour: 'Mealy' });
+  await press('Save bird');
+  await see('2 birds');
+  expect((await ok(fancier.get('/birds'))).items).toMatchObject([
+    { ring: 'TN-24-0117', birthYear: 2024, sireRing: 'SIRE-1' },
+    { ring: 'TN-24-0118', birthYear: 2024, sireRing: null },
+  ]);
+});
+
+test('a future year and one bird as both parents are refused at their fields', async () => {
+  await openLoft();
+  await press('Add a bird');
+  await fill({ 'Ring number': 'TN-1', Colour: 'Blue', 'Year of birth': '2099' });
+  await press('Save bird');
+  await see('The year of birth cannot be after 2027.');
+  await fill({ "Sire's ring (optional)": 'HEN-1', "Dam's ring (optional)": 'hen 1' });
+  await press('Save bird');
+  await see("The dam's ring must differ from the sire's.");
+});
+
+test('a history says "No result" only once the race is over', async () => {
+  const { fancier, birds } = await openLoft({ ring: 'RACER-1' });
+  await ok(enrol(fancier, await openRace(fancier, await createClub(fancier)), birds));
+  for (const [time, words] of [
+    ['06:30', 'Entered, not flown yet'],
+    ['08:00', 'Race under way'],
+    ['19:00', 'No result'],
+  ]) {
+    await timeIs(at(time));
+    await press(/RACER-1/);
+    await see(words);
+    await press('Back');
+  }
 });

@@ -1,4 +1,6 @@
-import { fill, ok, phone, press, screen, see, server, startLine } from '../support';
+import { fireEvent } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { act, fill, ok, phone, press, screen, see, server, startLine } from '../support';
 import { openClubAs } from '../support/clubs';
 
 // The simulated phone's photos differ only in their metadata, which the server strips.
@@ -63,4 +65,21 @@ test('an edit keeps the photo unless another is chosen, and a delete asks only o
   await press('Yes, delete');
   await see('No champions yet');
   expect(await saved()).toEqual([]);
+});
+
+test('a photo that failed comes again on Retry, and on pulling to refresh', async () => {
+  await fillNewChampion();
+  await choosePhoto('Choose photo');
+  await press('Save champion');
+  const photo = () => screen.findByLabelText('Photo of Sample Champion');
+  const fail = async () => {
+    const image = await photo();
+    await act(async () => fireEvent(image, 'error'));
+    await see('The photo did not load.');
+  };
+  await fail();
+  await press('Retry the photo of Sample Champion');
+  await fail();
+  await act(async () => screen.UNSAFE_getAllByType(RefreshControl).at(-1).props.onRefresh());
+  expect(await photo()).toBeVisible();
 });

@@ -1,9 +1,12 @@
-import { birdFormSchema, SEXES, tidyRingAsTyped } from '@pigeon-race/rules';
+import { birdFormSchema, ringPrefix, SEXES, tidyRingAsTyped } from '@pigeon-race/rules';
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import {
+  Button,
   ConfirmButton,
   FormScreen,
   LeaveGuard,
+  Notice,
   SelectField,
   SubmitButton,
   TextField,
@@ -19,21 +22,35 @@ const RingField = (props) => (
   <TextField tidy={tidyRingAsTyped} autoCapitalize="characters" autoCorrect={false} {...props} />
 );
 
-export const BirdForm = ({ bird }) => {
+const nextAfter = ({ ring, birthYear }) => ({ ...NEW_BIRD, ring: ringPrefix(ring), birthYear });
+
+/** Edits `bird`, or adds one. `previous` was added just before it, and `onAnother` starts the next. */
+export const BirdForm = ({ bird, previous, onAnother }) => {
   const navigation = useNavigation();
+  const [another, setAnother] = useState(false);
   const form = useRecordForm({
     schema: birdFormSchema,
     record: bird,
-    blank: NEW_BIRD,
+    blank: previous ? nextAfter(previous) : NEW_BIRD,
     save: (body, birdId) => saveBird({ birdId, bird: body }),
-    onSaved: () => navigation.goBack(),
+    onSaved: (saved) => (another ? onAnother(saved) : navigation.goBack()),
+  });
+  const buttonFor = (isAnother) => ({
+    busy: form.saving && another === isAnother,
+    disabled: form.saving,
+    onPress: () => {
+      setAnother(isAnother);
+      form.submit();
+    },
   });
 
   return (
     <FormScreen title={bird ? 'Edit bird' : 'Add a bird'}>
+      <Notice tone="good" message={previous && `Saved ${previous.ring}. Add the next bird.`} />
       <RingField
         form={form}
         name="ring"
+        autoFocus={Boolean(previous)}
         label="Ring number"
         icon="ring"
         hint="As on the ring, like TN-24-0117."
@@ -55,7 +72,10 @@ export const BirdForm = ({ bird }) => {
       />
       <RingField form={form} name="sireRing" label="Sire's ring (optional)" icon="gender-male" />
       <RingField form={form} name="damRing" label="Dam's ring (optional)" icon="gender-female" />
-      <SubmitButton form={form} title="Save bird" />
+      <SubmitButton form={form} title="Save bird" {...buttonFor(false)} />
+      {!bird && (
+        <Button kind="secondary" icon="plus" title="Save and add another" {...buttonFor(true)} />
+      )}
       {bird && (
         <ConfirmButton
           title="Delete bird"

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useResource } from '../../../store/useResource';
 import { myBirds } from '../birdsSlice';
 import { BirdForm } from '../components/BirdForm';
@@ -6,6 +7,8 @@ import { MissingBird } from '../components/MissingBird';
 export const BirdFormScreen = ({ route }) => {
   const birdId = route.params?.birdId;
   const loft = useResource(myBirds, undefined, { enabled: Boolean(birdId) });
+  const [previous, setPrevious] = useState(null);
   const bird = loft.data?.items.find(({ id }) => id === birdId);
-  return birdId && !bird ? <MissingBird loft={loft} /> : <BirdForm bird={bird} />;
+  if (birdId && !bird) return <MissingBird loft={loft} />;
+  return <BirdForm key={previous?.id} bird={bird} previous={previous} onAnother={setPrevious} />;
 };

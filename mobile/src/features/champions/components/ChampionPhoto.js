@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { Image, StyleSheet } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Icon, Stack, Text } from '../../../components';
+import { Button, Icon, Stack, Text } from '../../../components';
 import { RemoteImage } from '../../../services/RemoteImage';
+import { selectRequest } from '../../../store/requestsSlice';
 import { colors, radius } from '../../../theme/theme';
-import { championPhotoSource } from '../championsSlice';
+import { championPhotoSource, clubChampions } from '../championsSlice';
 
 export const ChosenPhoto = ({ photo }) => (
   <Image
@@ -17,16 +18,22 @@ export const ChosenPhoto = ({ photo }) => (
   />
 );
 
-/** A photo that did not come is tried again whenever the screens load again. */
+/** A photo that did not come is tried again whenever its list is loaded again. */
 export const ChampionPhoto = ({ champion }) => {
-  const generation = useSelector((state) => state.requests.generation);
+  const load = useSelector((state) => selectRequest(state, clubChampions.keyOf(champion.clubId)));
   const [failedAt, setFailedAt] = useState(null);
-  return failedAt === generation ? (
+  return failedAt === load ? (
     <Stack gap="xs" style={[styles.photo, styles.missing]}>
       <Icon name="image-off-outline" size={36} />
       <Text variant="small" tone="muted">
         The photo did not load.
       </Text>
+      <Button
+        kind="plain"
+        title="Retry"
+        label={`Retry the photo of ${champion.fancierName}`}
+        onPress={() => setFailedAt(null)}
+      />
     </Stack>
   ) : (
     <RemoteImage
@@ -35,7 +42,7 @@ export const ChampionPhoto = ({ champion }) => {
       role="img"
       aria-label={`Photo of ${champion.fancierName}`}
       resizeMode="contain"
-      onError={() => setFailedAt(generation)}
+      onError={() => setFailedAt(load)}
       style={styles.photo}
     />
   );

@@ -1,10 +1,10 @@
 import { formatMetres } from '@pigeon-race/rules';
 import { memo } from 'react';
-import { ConfirmButton, ListCard } from '../../../components';
+import { ConfirmButton, ListCard, StatusPill } from '../../../components';
 import { withdrawEntry } from '../entriesSlice';
 
 export const EntryCard = memo(function EntryCard({ entry, race }) {
-  const { id, ring, categoryId, distanceM } = entry;
+  const { id, ring, categoryId, distanceM, basketed } = entry;
   // The entries can come a moment before the race that names a new category.
   const categoryName = race.categories.find((it) => it.id === categoryId)?.name ?? 'its category';
   return (
@@ -12,7 +12,8 @@ export const EntryCard = memo(function EntryCard({ entry, race }) {
       title={ring}
       subtitle={`${categoryName} · ${formatMetres(distanceM)}`}
       trailing={
-        race.enrolmentOpen && (
+        race.enrolmentOpen &&
+        !basketed && (
           <ConfirmButton
             kind="plain"
             title="Withdraw"
@@ -27,6 +28,8 @@ export const EntryCard = memo(function EntryCard({ entry, race }) {
           />
         )
       }
-    />
+    >
+      {basketed && <StatusPill icon="basket-check" tone="good" label="Basketed" />}
+    </ListCard>
   );
 });

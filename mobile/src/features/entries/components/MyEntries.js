@@ -8,18 +8,22 @@ import { EntryCard } from './EntryCard';
 
 const SHOWN = 5;
 
-const LOFT_MOVED =
-  'Your loft has moved since you enrolled, and entries keep the old position. To use the new one, withdraw the birds and enrol them again.';
+const LOFT_MOVED = 'Your loft has moved since you enrolled, and entries keep the old position.';
 
 const Entries = ({ race, items }) => {
   const navigation = useNavigation();
   const home = useSelector((state) => me.select(state)?.loft);
   if (items.length === 0) return <Text tone="muted">You have no birds in this race.</Text>;
 
-  const moved = race.enrolmentOpen && home && items.some(({ loft }) => distanceM(loft, home) > 0);
+  const elsewhere = home ? items.filter(({ loft }) => distanceM(loft, home) > 0) : [];
+  const withdrawable = race.enrolmentOpen && !elsewhere.some(({ basketed }) => basketed);
+  const remedy = withdrawable
+    ? 'withdraw the birds and enrol them again'
+    : 'ask an admin to correct it';
+  const moved = race.status === 'open' && elsewhere.length > 0;
   return (
     <>
-      <Notice tone="warning" message={moved && LOFT_MOVED} />
+      <Notice tone="warning" message={moved && `${LOFT_MOVED} To use the new one, ${remedy}.`} />
       {items.slice(0, SHOWN).map((entry) => (
         <EntryCard key={entry.id} entry={entry} race={race} />
       ))}
