@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { fireEvent } from '@testing-library/react-native';
 import { DeviceEventEmitter } from 'react-native';
 import {
@@ -16,48 +15,10 @@ import {
   screen,
   see,
   signInAs,
-  server,
-  startLine,
   waitFor,
 } from '../support';
+import { listed, onChatCalls, openChatAs, reopenChat, say, startChat } from '../support/chat';
 import { openClubAs, returnToApp, seeNo } from '../support/clubs';
-
-const say = async (text) => {
-  await fill({ Message: text });
-  await press('Send');
-  await waitFor(() => expect(screen.getByLabelText('Message')).toHaveDisplayValue(''));
-};
-
-const startChat = async () => {
-  const line = await startLine(server);
-  const path = `/races/${line.race.id}/messages`;
-  return {
-    ...line,
-    adminSays: (text) => ok(line.admin.post(path, { id: randomUUID(), text })),
-    heard: async () => (await ok(line.admin.get(path))).items.map(({ text }) => text),
-  };
-};
-
-const openChatAs = async (user) => {
-  await openClubAs(user, 'Chat');
-  await see('No messages yet');
-};
-
-const listed = () => screen.getByLabelText('Messages').props.data.map(({ number }) => number);
-
-const reopenChat = async () => {
-  await press(/Sample Club/);
-  await openTab('Chat');
-};
-
-/** Lets `meddle(request, pass)` stand between the app and the server for chat calls. */
-const onChatCalls = (meddle) => {
-  const realFetch = globalThis.fetch;
-  jest.spyOn(globalThis, 'fetch').mockImplementation((request, ...rest) => {
-    const pass = () => realFetch(request, ...rest);
-    return request.url?.includes('/messages') ? meddle(request, pass) : pass();
-  });
-};
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -182,7 +143,7 @@ test('a full disk keeps the text in the box', async () => {
   expect(screen.queryByText('Waiting to send')).toBeNull();
 });
 
-test('older messages load on scrolling, and a poll asks only for new ones', async () => {
+test('older messages load on scrolling, and a poll asks only from the newest held', async () => {
   const { fancier, adminSays } = await startChat();
   for (let number = 1; number <= 60; number += 1) await adminSays(`Message ${number}`);
   await openClubAs(fancier, 'Chat');
@@ -198,7 +159,7 @@ test('older messages load on scrolling, and a poll asks only for new ones', asyn
   });
   await adminSays('Message 61');
   await see('Message 61');
-  expect([...asked][0]).toBe('60');
+  expect([...asked][0]).toBe('59');
   expect(listed()).toEqual(Array.from({ length: 61 }, (_, index) => 61 - index));
 });
 

@@ -1,10 +1,12 @@
-import { LIMITS } from '@pigeon-race/rules';
+import { LIMITS, stampTime } from '@pigeon-race/rules';
 import { createEntityAdapter, createSlice } from '@reduxjs/toolkit';
 import { v4 as uuid } from 'uuid';
 import { api } from '../../api';
+import { readClock } from '../../services/clock';
 import { createRequest } from '../../store/createCommand';
 import { createResourceSlice } from '../../store/createResourceSlice';
 import { selectSession } from '../accounts/accountsSlice';
+import { selectSync } from '../time/timeSlice';
 import { readQueued, removeQueued, writeQueued } from './queueStorage';
 
 const readMessages = async (raceId, params) => {
@@ -24,16 +26,21 @@ const raceMessagesOf = async (raceId, { count, held }) => {
     const older = await readMessages(raceId, { before: held.items.at(-1).number });
     return pageOf({ ...older, items: [...held.items, ...older.items] });
   }
-  const after = held.items[0].number;
-  const newer = await readMessages(raceId, { after, limit: LIMITS.pageSize });
-  // After a long absence it starts again from the latest, so that there is never a gap.
-  if (newer.more) return pageOf(await readMessages(raceId));
-  return newer.items.length > 0 ? pageOf({ items: [...newer.items, ...held.items], more }) : held;
+  // The newest held is asked for again: after a restore the server may lack it, or reuse its number.
+  const [newest] = held.items;
+  const since = await readMessages(raceId, { after: newest.number - 1, limit: LIMITS.pageSize });
+  // Then, and after a long absence, it starts again from the latest, so that there is never a gap.
+  if (since.more || since.items.at(-1)?.id !== newest.id) return pageOf(await readMessages(raceId));
+  const newer = since.items.slice(0, -1);
+  return newer.length > 0 ? pageOf({ items: [...newer, ...held.items], more }) : held;
 };
 
-export const chatSlice = createResourceSlice('chat', { raceMessages: raceMessagesOf });
+export const chatSlice = createResourceSlice('chat', {
+  raceMessages: raceMessagesOf,
+  clubChats: (clubId) => api.get(`/clubs/${clubId}/chats`),
+});
 
-export const { raceMessages } = chatSlice.resources;
+export const { raceMessages, clubChats } = chatSlice.resources;
 
 const queue = createEntityAdapter({ sortComparer: (a, b) => a.place - b.place });
 
@@ -44,11 +51,10 @@ const queue = createEntityAdapter({ sortComparer: (a, b) => a.place - b.place })
 export const chatQueueSlice = createSlice({
   name: 'chatQueue',
   initialState: queue.getInitialState(),
-  reducers: { queueRead: queue.addMany, messageKept: queue.setOne, messageGone: queue.removeOne },
+  reducers: { queueRead: queue.addMany, messageKept: queue.setOne, messagesGone: queue.removeMany },
 });
 
-export const { queueRead, messageKept } = chatQueueSlice.actions;
-const { messageGone } = chatQueueSlice.actions;
+export const { queueRead, messageKept, messagesGone } = chatQueueSlice.actions;
 
 export const selectWritten = queue.getSelectors((state) => state.chatQueue).selectAll;
 
@@ -62,18 +68,20 @@ export const keepMessage = (message) => async (dispatch) => {
 /** Its place follows the last one's, not the clock, which the user can set back. */
 export const queueMessage = createRequest('chat/queue', async (message, { dispatch, getState }) => {
   const { userId } = selectSession(getState());
+  const writtenAt = Math.round(stampTime(selectSync(getState()), readClock()).ntpTime);
   try {
     const earlier = [...(await readQueued(userId)), ...selectWritten(getState())];
     const place = Math.max(0, ...earlier.map((other) => other.place)) + 1;
-    await dispatch(keepMessage({ id: uuid(), ...message, userId, place }));
+    await dispatch(keepMessage({ id: uuid(), writtenAt, ...message, userId, place }));
   } catch {
     throw new Error('The message could not be saved on this phone. Free some space and try again.');
   }
 });
 
-export const resendMessage = ({ id, raceId, text }) => queueMessage({ id, raceId, text });
+export const resendMessage = ({ id, raceId, text, writtenAt }) =>
+  queueMessage({ id, raceId, text, writtenAt });
 
 export const discardMessage = createRequest('chat/discard', async (message, { dispatch }) => {
   await removeQueued(message);
-  dispatch(messageGone(message.id));
+  dispatch(messagesGone([message.id]));
 });

@@ -10,9 +10,13 @@ export const chatWorker = (store, userId) => {
     selectWritten(store.getState()).find((held) => held.userId === userId && isWaiting(held));
 
   const send = async (message) => {
-    const { id, raceId, text } = message;
+    const { id, raceId, text, writtenAt } = message;
     try {
-      const sent = await api.post(`/races/${raceId}/messages`, { id, text }, { asUser: userId });
+      const sent = await api.post(
+        `/races/${raceId}/messages`,
+        { id, text, writtenAt },
+        { asUser: userId },
+      );
       await removeQueued(message);
       store.dispatch(messageKept({ ...message, ...sent }));
     } catch (error) {

@@ -8,14 +8,21 @@ import { isFlying, isPublished, statusAt } from './raceStatus';
 const mostTopical = (races, now) =>
   races.find((race) => isFlying({ status: statusAt(race, now) })) ??
   races.find(({ status }) => status === 'closed') ??
-  races.at(-1);
+  races.findLast(({ status }) => status === 'open') ??
+  races[0];
 
-/** `pickerProps` go to a RacePicker. `raceId` is undefined while the club has no published race. */
-export const useChosenRace = (clubId) => {
+/**
+ * `preferredId` if it is given, or else the race of the moment, which is then held so that it never
+ * changes under its reader. `pickerProps` go to a RacePicker. `raceId` is undefined while the club
+ * has no published race.
+ */
+export const useChosenRace = (clubId, preferredId) => {
   const races = useResource(clubRaces, clubId);
-  const [pickedId, setPickedId] = useState(null);
+  const [heldId, setHeldId] = useState();
   const published = races.data?.items.filter(isPublished) ?? [];
-  const picked = published.find(({ id }) => id === pickedId);
-  const raceId = useFromNow((now) => (picked ?? mostTopical(published, now))?.id);
-  return { races, raceId, pickerProps: { clubId, value: raceId, onChange: setPickedId } };
+  const withId = (raceId) => published.find(({ id }) => id === raceId);
+  const chosen = withId(preferredId) ?? withId(heldId);
+  const raceId = useFromNow((now) => (chosen ?? mostTopical(published, now))?.id);
+  if (raceId && !chosen) setHeldId(raceId);
+  return { races, raceId, pickerProps: { clubId, value: raceId, onChange: setHeldId } };
 };

@@ -9,8 +9,11 @@ import { queueMessage } from '../chatSlice';
 const COUNTED_FROM = LIMITS.messageChars - 100;
 const draftSchema = messageSchema.pick(['text']);
 
-export const Composer = ({ raceId }) => {
-  const [draft, setDraft] = useState('');
+/** Each race has its own draft, so that what was typed for one is never sent to another. */
+export const Composer = ({ raceId, onSent }) => {
+  const [drafts, setDrafts] = useState({});
+  const draft = drafts[raceId] ?? '';
+  const changeDraft = (change) => setDrafts((all) => ({ ...all, [raceId]: change(all[raceId]) }));
   const { run, busy, error } = useCommand(queueMessage);
   const { value, fields } = checkInput(draftSchema, { text: draft });
   const length = [...draft.trim()].length;
@@ -18,8 +21,10 @@ export const Composer = ({ raceId }) => {
 
   const send = async () => {
     const outcome = await run({ raceId, text: value.text });
+    if (outcome.error) return;
     // What was typed during the write is the start of the next message.
-    if (!outcome.error) setDraft((typed) => typed.replace(draft, ''));
+    changeDraft((typed) => typed.replace(draft, ''));
+    onSent();
   };
 
   return (
@@ -31,7 +36,7 @@ export const Composer = ({ raceId }) => {
         multiline
         inputStyle={styles.input}
         value={draft}
-        onChangeText={setDraft}
+        onChangeText={(typed) => changeDraft(() => typed)}
         hint={counter}
         error={counter && fields ? `${counter}. ${fields.text}` : error?.message}
         trailing={

@@ -1,3 +1,4 @@
+import { MINUTE } from '@pigeon-race/rules';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Notice, Row, StatusPill, Text } from '../../../components';
@@ -5,6 +6,13 @@ import { useCommand } from '../../../store/useCommand';
 import { colors, space } from '../../../theme/theme';
 import { formatDayAndTime } from '../../../utils/times';
 import { discardMessage, isWaiting, resendMessage } from '../chatSlice';
+
+const timesOf = ({ writtenAt, sentAt }) => {
+  const written = writtenAt ? [`Written ${formatDayAndTime(writtenAt)}`] : [];
+  if (!sentAt) return written;
+  const sent = formatDayAndTime(sentAt);
+  return writtenAt && sentAt - writtenAt > MINUTE ? [...written, `Sent ${sent}`] : [sent];
+};
 
 const Refusal = ({ message }) => {
   const resend = useCommand(resendMessage);
@@ -28,11 +36,11 @@ export const MessageBubble = memo(function MessageBubble({ message, mine }) {
         {mine ? 'You' : message.displayName}
       </Text>
       <Text selectable>{message.text}</Text>
-      {Boolean(message.sentAt) && (
-        <Text variant="caption" tone="muted">
-          {formatDayAndTime(message.sentAt)}
+      {timesOf(message).map((line) => (
+        <Text key={line} variant="caption" tone="muted">
+          {line}
         </Text>
-      )}
+      ))}
       {isWaiting(message) && <StatusPill label="Waiting to send" icon="clock-outline" />}
       {Boolean(message.refusal) && <Refusal message={message} />}
     </Card>

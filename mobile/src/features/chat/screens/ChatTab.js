@@ -1,12 +1,15 @@
 import { useEffect, useState } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import { EmptyState, Screen, Stack } from '../../../components';
 import { AboveKeyboard } from '../../../services/KeyboardScroll';
 import { space } from '../../../theme/theme';
 import { RacePicker } from '../../races/components/RacePicker';
 import { useChosenRace } from '../../races/useChosenRace';
+import { chatRaceChosen, selectChatRace } from '../chatRaceSlice';
 import { Composer } from '../components/Composer';
 import { MessageList } from '../components/MessageList';
+import { OtherChats } from '../components/OtherChats';
 
 const useKeyboardShown = () => {
   const [shown, setShown] = useState(false);
@@ -23,7 +26,10 @@ const useKeyboardShown = () => {
 export const ChatTab = ({ club }) => {
   // Above a small phone's keyboard there is room for the messages and the input, and no more.
   const cramped = useKeyboardShown();
-  const { races, raceId, pickerProps } = useChosenRace(club.id);
+  const dispatch = useDispatch();
+  const rememberedId = useSelector((state) => selectChatRace(state, club.id));
+  const { races, raceId, pickerProps } = useChosenRace(club.id, rememberedId);
+  const choose = (id) => dispatch(chatRaceChosen({ clubId: club.id, raceId: id }));
   if (!raceId) {
     return (
       <Screen resource={races}>
@@ -40,12 +46,13 @@ export const ChatTab = ({ club }) => {
   return (
     <AboveKeyboard>
       {!cramped && (
-        <Stack style={styles.picker}>
-          <RacePicker {...pickerProps} />
+        <Stack gap="sm" style={styles.picker}>
+          <RacePicker {...pickerProps} onChange={choose} />
+          <OtherChats clubId={club.id} races={races.data.items} raceId={raceId} onOpen={choose} />
         </Stack>
       )}
       <MessageList key={raceId} raceId={raceId} cramped={cramped} />
-      <Composer raceId={raceId} />
+      <Composer raceId={raceId} onSent={() => choose(raceId)} />
     </AboveKeyboard>
   );
 };
