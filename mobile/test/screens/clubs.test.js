@@ -3,6 +3,7 @@ import {
   fill,
   ok,
   openAppAs,
+  openTab,
   phone,
   press,
   screen,
@@ -22,6 +23,7 @@ describe('finding a club', () => {
     await openAppAs(await signUp(server));
     await press('Find a club');
     await see('Sample Club');
+    await see(/they can work out where your loft is/);
     await fill({ 'Search by club name': 'மதுரை' });
     await see('No club has that name');
 
@@ -72,7 +74,11 @@ describe('members', () => {
     const { admin, club } = await startLine(server);
     const newcomer = await signUp(server, { displayName: 'Sample Newcomer' });
     await ok(newcomer.post(`/clubs/${club.id}/membership`));
-    await openClubAs(admin, 'Members');
+    await openAppAs(admin);
+    await seeOnCard(/Sample Club/, '1 join request');
+    await press(/Sample Club/);
+    await openTab('Members, 1');
+    await see(/This e-mail is unverified/);
     await press('Reject Sample Newcomer');
     await press('Yes, reject');
     await seeNo('Sample Newcomer');
@@ -89,7 +95,7 @@ describe('members', () => {
       const newcomer = await signUp(server, { displayName });
       await ok(newcomer.post(`/clubs/${club.id}/membership`));
     }
-    await openClubAs(admin, 'Members');
+    await openClubAs(admin, 'Members, 2');
     await press('Approve Sample Friend');
     await screen.findByRole('button', { name: 'Approve Sample Stranger', disabled: true });
     await press('Approve Sample Stranger');
@@ -101,6 +107,7 @@ describe('members', () => {
     await openClubAs(admin, 'Members');
     await press(/Sample Admin \(you\)/);
     await press('Make ordinary member');
+    await press('Yes, step down');
     await see(/A club needs at least one admin/);
     await press('Cancel');
 
@@ -109,6 +116,9 @@ describe('members', () => {
     await seeOnCard('Sample Fancier', 'Admin');
     await press(/Sample Admin \(you\)/);
     await press('Make ordinary member');
+    await see('Step down as admin?');
+    expect(await rolesIn(admin, club)).toEqual(['admin', 'admin']);
+    await press('Yes, step down');
     await screen.findByRole('tab', { name: 'Races', selected: true });
     expect(screen.queryByRole('tab', { name: 'Members' })).toBeNull();
     expect(await rolesIn(fancier, club)).toEqual(['admin', 'member']);
@@ -142,5 +152,40 @@ describe('members', () => {
     await returnToApp();
     await see(/An admin removed you/);
     expect(screen.queryByText('Sample Race')).toBeNull();
+
+    await press('Back');
+    await seeOnCard(/Chennai/, 'Removed');
+    await press('Hide Sample Club');
+    await see('Welcome to your loft');
+  });
+});
+
+describe('a club of my own', () => {
+  const openAbout = async () => {
+    const admin = await signUp(server);
+    const club = await createClub(admin);
+    await openClubAs(admin);
+    await press('About this club');
+    return { admin, path: `/clubs/${club.id}` };
+  };
+
+  test('is renamed without undoing a change made elsewhere', async () => {
+    const { admin, path } = await openAbout();
+    await press('Rename club');
+    await fill({ 'Club name': 'Sample Flyers' });
+    await ok(admin.put(path, { name: 'Sample Club', region: 'Salem' }));
+    await press('Save club');
+    await see(/changed elsewhere/);
+    await press('Save club');
+    await see('Sample Flyers');
+    expect(await ok(admin.get(path))).toMatchObject({ name: 'Sample Flyers', region: 'Salem' });
+  });
+
+  test('is deleted by its only member', async () => {
+    const { admin, path } = await openAbout();
+    await press('Delete club');
+    await press('Yes, delete');
+    await see('Welcome to your loft');
+    expect((await admin.get(path)).status).toBe(404);
   });
 });

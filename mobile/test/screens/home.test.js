@@ -98,6 +98,22 @@ test("a club's last result reads offline though it was never opened", async () =
   await see('1250.000');
 });
 
+test('points for the year read offline though never opened, and say when provisional', async () => {
+  const day = await setUpRace();
+  const [first, second] = [await day.enter(), await day.enter()];
+  await day.place(first, '08:20');
+  await day.arrive(second, '08:30');
+  await timeIs(at('19:00'));
+  await openAppAs(day.fancier);
+  await restartOfflineOnceCached(['standings', 'points']);
+
+  await press(/Sample Club/);
+  await openTab('Leaderboard');
+  await openTab('Points for the year');
+  await see('10');
+  await see(/^Provisional/);
+});
+
 test('offline, a race that has started reads as live, and is the one that chat opens on', async () => {
   const { admin, fancier, club } = await startLine(server, { endAt: at('08:00') });
   await openRace(admin, club, { name: 'Second Race', startAt: at('10:00') });

@@ -14,6 +14,7 @@ import {
   screen,
   see,
   server,
+  signInAs,
   signUp,
   startLine,
   timeIs,
@@ -23,7 +24,7 @@ import { openClubAs, seeNo } from '../support/clubs';
 const invited = async () => {
   const { admin, club, fancier } = await startLine(server);
   const { token } = await ok(admin.post(`/clubs/${club.id}/invites`, { phone: '98400 12345' }));
-  return { fancier, token, link: `pigeonrace://invite/${token}` };
+  return { admin, fancier, token, link: `pigeonrace://invite/${token}` };
 };
 
 const openLink = (link) => act(async () => phone.openLink(link));
@@ -36,6 +37,7 @@ const startFrom = async (link) => {
 
 const joinAndSeeRaces = async () => {
   await see('You are invited to Sample Club');
+  await see(/they can work out where your loft is/);
   await press('Join club');
   await screen.findByRole('tab', { name: 'Races' });
   await see('Sample Race');
@@ -79,6 +81,17 @@ describe('inviting', () => {
     await press('Make invite');
     await press('Send by SMS');
     expect(phone.sms).toMatchObject([{ phone: '+919840012345' }]);
+  });
+
+  test('an unused invite is listed, and can be cancelled', async () => {
+    const { admin, token } = await invited();
+    await openClubAs(admin, 'Members');
+    await press('Unused invites');
+    await see(/^Made by Sample Admin/);
+    await press('Cancel the invite to +919840012345');
+    await press('Yes, cancel it');
+    await see('No unused invites');
+    expect((await admin.post('/invites/check', { token })).status).toBe(409);
   });
 });
 
@@ -158,6 +171,17 @@ describe('the link', () => {
     await ok((await signUp(server)).post('/invites/acceptance', { token }));
     await openLink(link);
     await see(/This invite has been used/);
+  });
+
+  test('is refused before sign-up if it is spent, and does not come back', async () => {
+    const { fancier, token, link } = await invited();
+    await ok((await signUp(server)).post('/invites/acceptance', { token }));
+    await startFrom(link);
+    await see(/This invite has been used/);
+    await press('Go on without it');
+    await signInAs(fancier);
+    await see('Sample Race');
+    expect(screen.queryByText(/already in/)).toBeNull();
   });
 
   test('tells a member that they are in already', async () => {

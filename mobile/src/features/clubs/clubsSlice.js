@@ -3,17 +3,23 @@ import { getPages } from '../../api/pages';
 import { createCommand } from '../../store/createCommand';
 import { createResourceSlice } from '../../store/createResourceSlice';
 
-export const clubsSlice = createResourceSlice('clubs', { myClubs: () => getPages('/me/clubs') });
+export const clubsSlice = createResourceSlice('clubs', {
+  // With those that rejected or removed me, so that none of them just vanishes.
+  myClubs: () => getPages('/me/clubs', { params: { state: 'all' } }),
+});
 
 /** What is of no use without a connection, and so is never cached. */
 export const clubLookupsSlice = createResourceSlice('clubLookups', {
   clubSearch: (search, paging) => getPages('/clubs', { ...paging, params: { search } }),
   otherClub: (clubId) => api.get(`/clubs/${clubId}`),
+  clubInvites: (clubId, paging) => getPages(`/clubs/${clubId}/invites`, paging),
+  inviteCheck: (token) => api.post('/invites/check', { token }),
   invitingClub: (token) => api.post('/invites/preview', { token }),
 });
 
 export const { myClubs } = clubsSlice.resources;
-export const { clubSearch, otherClub, invitingClub } = clubLookupsSlice.resources;
+export const { clubSearch, otherClub, clubInvites, inviteCheck, invitingClub } =
+  clubLookupsSlice.resources;
 
 /** Changes the cached list at once, so that no screen shows the old membership in between. */
 const replaceMyClub = (clubId, replacements) => (dispatch, getState) => {
@@ -32,13 +38,20 @@ export const createJoining = (type, post) =>
     return club;
   });
 
-export const createClub = createJoining('clubs/create', (club) => api.post('/clubs', club));
+export const saveClub = createJoining('clubs/save', ({ clubId, club }) =>
+  clubId ? api.put(`/clubs/${clubId}`, club) : api.post('/clubs', club),
+);
 
 export const askToJoin = createJoining('clubs/askToJoin', (clubId) =>
   api.post(`/clubs/${clubId}/membership`),
 );
 
-export const leaveClub = createCommand('clubs/leave', async (clubId, { dispatch }) => {
-  await api.delete(`/clubs/${clubId}/membership`);
-  dispatch(replaceMyClub(clubId, []));
-});
+const createParting = (type, pathOf) =>
+  createCommand(type, async (clubId, { dispatch }) => {
+    await api.delete(pathOf(clubId));
+    dispatch(replaceMyClub(clubId, []));
+  });
+
+export const leaveClub = createParting('clubs/leave', (clubId) => `/clubs/${clubId}/membership`);
+
+export const deleteClub = createParting('clubs/delete', (clubId) => `/clubs/${clubId}`);

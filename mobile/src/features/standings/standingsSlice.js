@@ -1,6 +1,8 @@
 import { getPages } from '../../api/pages';
 import { createResourceSlice } from '../../store/createResourceSlice';
 
+export const thisYear = () => new Date().getFullYear();
+
 const startOfYear = (year) => new Date(year, 0, 1).getTime();
 
 export const standingsSlice = createResourceSlice('standings', {

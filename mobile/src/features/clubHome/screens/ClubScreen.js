@@ -40,7 +40,7 @@ export const ClubScreen = ({ navigation, route }) => {
     <Tabs.Navigator
       key={clubId}
       backBehavior="none"
-      tabBar={(props) => <TabBar {...props} />}
+      tabBar={(props) => <TabBar {...props} badges={{ Members: club.requestCount }} />}
       screenOptions={{ headerShown: false }}
       screenLayout={({ children }) => (
         <ScreenFrame title={club.name} subtitle={describeClub(club)} action={about}>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Card, ListCard } from '../../../components';
+import { Card, ListCard, StatusPill } from '../../../components';
+import { countOf } from '../../../utils/words';
 import { describeClub } from '../membership';
 import { MembershipPill } from './MembershipPill';
 
@@ -17,6 +18,13 @@ export const ClubCard = ({ club, children }) => {
         style={styles.bare}
       >
         <MembershipPill membership={club.membership} />
+        {club.requestCount > 0 && (
+          <StatusPill
+            label={countOf(club.requestCount, 'join request')}
+            icon="account-clock-outline"
+            tone="warning"
+          />
+        )}
       </ListCard>
       {children}
     </Card>

@@ -1,15 +1,15 @@
 import { formatCount } from '@pigeon-race/rules';
 import { useNavigation } from '@react-navigation/native';
-import { Card, ConfirmButton, Fact, Screen, Text } from '../../../components';
-import { leaveClub } from '../clubsSlice';
+import { Button, Card, ConfirmButton, Fact, Screen, Text } from '../../../components';
+import { deleteClub, leaveClub } from '../clubsSlice';
+import { isAdminOf, whyOutOf } from '../membership';
+import { DistanceNote } from './DistanceNote';
 import { JoinButton } from './JoinButton';
 import { MembershipPill } from './MembershipPill';
 
 const STANDING = {
   none: 'Races, results, champions and chat are for members.',
   pending: 'An admin of the club will approve or reject your request. You will be told which.',
-  rejected: 'The club did not accept your request. You can ask again.',
-  removed: 'An admin removed you from this club. Your past results stay.',
 };
 
 const WAYS_OUT = {
@@ -30,9 +30,24 @@ const WAYS_OUT = {
   },
 };
 
+// The last admin cannot leave, so for an only member this is the way out.
+const DELETION = {
+  title: 'Delete club',
+  icon: 'delete-outline',
+  command: deleteClub,
+  question: {
+    title: 'Delete this club?',
+    message:
+      'Its races, chat and champions go with it, for good. A club that has raced cannot be deleted.',
+    confirmTitle: 'Yes, delete',
+  },
+};
+
 const Details = ({ club }) => {
   const navigation = useNavigation();
   const status = club.membership?.status ?? 'none';
+  const standing = STANDING[status] ?? whyOutOf(club);
+  const wayOut = isAdminOf(club) && club.memberCount === 1 ? DELETION : WAYS_OUT[status];
   return (
     <>
       <Card>
@@ -41,12 +56,21 @@ const Details = ({ club }) => {
         <Fact label="Region" value={club.region} />
         <Fact label="Members" value={formatCount(club.memberCount)} />
       </Card>
-      {STANDING[status] && <Text tone="muted">{STANDING[status]}</Text>}
+      {standing && <Text tone="muted">{standing}</Text>}
+      <DistanceNote />
       <JoinButton club={club} />
-      {WAYS_OUT[status] && (
+      {isAdminOf(club) && (
+        <Button
+          kind="secondary"
+          icon="pencil-outline"
+          title="Rename club"
+          onPress={() => navigation.navigate('ClubForm', { clubId: club.id })}
+        />
+      )}
+      {wayOut && (
         <ConfirmButton
-          {...WAYS_OUT[status]}
           command={leaveClub}
+          {...wayOut}
           argument={club.id}
           onDone={() => navigation.popTo('Main')}
         />

@@ -39,6 +39,9 @@ const JoinRequest = ({ member, who, layoutKey }) => {
         </Text>
         <MembershipPill membership={member} />
       </Stack>
+      <Text variant="small" tone="muted">
+        {`This ${member.phone ? 'number' : 'e-mail'} is unverified: anyone could have typed it. Check with the fancier before you approve.`}
+      </Text>
       <Notice message={approval.error?.message} />
       <Row wrap>
         <ConfirmButton
@@ -66,26 +69,39 @@ const JoinRequest = ({ member, who, layoutKey }) => {
   );
 };
 
+const STEPPING_DOWN = {
+  title: 'Step down as admin?',
+  message:
+    'You can then no longer run races or manage members, and your unused invites stop working. Only another admin can undo this.',
+  confirmTitle: 'Yes, step down',
+};
+
+const removalOf = (member) => ({
+  title: `Remove ${nameOf(member)}?`,
+  message:
+    'They will be told, and their birds are withdrawn from open races. No invite made until now lets them back in. Their past results stay.',
+  confirmTitle: 'Yes, remove',
+});
+
 // One dialog whose contents change, since iOS can hang when two are dismissed together.
 const MemberDialog = ({ member, who, isMe, onClose }) => {
-  const [removing, setRemoving] = useState(false);
+  const [asking, setAsking] = useState(false);
   const change = useCommand(setRole);
   const removal = useCommand(removeMember);
   const { role, ...roleButton } = ROLE_CHANGES[member.role];
   const closeIfDone = ({ error }) => error || onClose();
+  const [command, { confirmTitle, ...question }] = isMe
+    ? [change, STEPPING_DOWN]
+    : [removal, removalOf(member)];
 
-  return removing ? (
-    <Dialog
-      title={`Remove ${nameOf(member)}?`}
-      message="They will no longer see the club, and their birds are withdrawn from open races. Their past results stay."
-      onClose={onClose}
-    >
-      <Notice message={removal.error?.message} />
+  return asking ? (
+    <Dialog {...question} onClose={onClose}>
+      <Notice message={command.error?.message} />
       <Button
         kind="danger"
-        title="Yes, remove"
-        busy={removal.busy}
-        onPress={() => removal.run(who).then(closeIfDone)}
+        title={confirmTitle}
+        busy={command.busy}
+        onPress={() => command.run({ ...who, role }).then(closeIfDone)}
       />
     </Dialog>
   ) : (
@@ -99,14 +115,14 @@ const MemberDialog = ({ member, who, isMe, onClose }) => {
         {...roleButton}
         kind="secondary"
         busy={change.busy}
-        onPress={() => change.run({ ...who, role }).then(closeIfDone)}
+        onPress={() => (isMe ? setAsking(true) : change.run({ ...who, role }).then(closeIfDone))}
       />
       {!isMe && (
         <Button
           kind="danger"
           title="Remove from club"
           icon="account-remove"
-          onPress={() => setRemoving(true)}
+          onPress={() => setAsking(true)}
         />
       )}
     </Dialog>

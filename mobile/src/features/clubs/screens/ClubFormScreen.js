@@ -1,26 +1,34 @@
 import { clubSchema } from '@pigeon-race/rules';
+import { useNavigation } from '@react-navigation/native';
 import {
   FormScreen,
   LeaveGuard,
   SubmitButton,
   Text,
   TextField,
-  useSchemaForm,
+  useRecordForm,
 } from '../../../components';
-import { createClub } from '../clubsSlice';
+import { saveClub } from '../clubsSlice';
+import { AsAdmin } from '../components/AsAdmin';
 import { enterClub } from '../enterClub';
 
-export const ClubFormScreen = ({ navigation }) => {
-  const form = useSchemaForm({
+const NEW_CLUB = { name: '', region: '' };
+
+const ClubForm = ({ club }) => {
+  const navigation = useNavigation();
+  const form = useRecordForm({
     schema: clubSchema,
-    defaultValues: { name: '', region: '' },
-    save: createClub,
-    onSaved: (club) => enterClub(navigation, club),
+    record: club,
+    blank: NEW_CLUB,
+    save: (body, clubId) => saveClub({ clubId, club: body }),
+    onSaved: (saved) => (club ? navigation.goBack() : enterClub(navigation, saved)),
   });
 
   return (
-    <FormScreen title="Create a club">
-      <Text tone="muted">You will be its admin. Anyone can find it and ask to join.</Text>
+    <FormScreen title={club ? 'Rename club' : 'Create a club'}>
+      {!club && (
+        <Text tone="muted">You will be its admin. Anyone can find it and ask to join.</Text>
+      )}
       <TextField
         form={form}
         name="name"
@@ -36,8 +44,11 @@ export const ClubFormScreen = ({ navigation }) => {
         hint="The town or district where it flies."
         autoCapitalize="words"
       />
-      <SubmitButton form={form} title="Create club" />
+      <SubmitButton form={form} title={club ? 'Save club' : 'Create club'} />
       <LeaveGuard form={form} />
     </FormScreen>
   );
 };
+
+export const ClubFormScreen = ({ route }) =>
+  route.params?.clubId ? <AsAdmin clubId={route.params.clubId} Body={ClubForm} /> : <ClubForm />;

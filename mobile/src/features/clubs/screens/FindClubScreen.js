@@ -1,20 +1,13 @@
-import { LIMITS } from '@pigeon-race/rules';
-import { useEffect, useState } from 'react';
 import { ListScreen, SearchInput } from '../../../components';
 import { useResource } from '../../../store/useResource';
+import { useServerSearch } from '../../../utils/useServerSearch';
 import { clubSearch } from '../clubsSlice';
 import { ClubCard } from '../components/ClubCard';
+import { DistanceNote } from '../components/DistanceNote';
 import { JoinButton } from '../components/JoinButton';
 
-const TYPING_PAUSE_MS = 250;
-
 export const FindClubScreen = ({ navigation }) => {
-  const [typed, setTyped] = useState('');
-  const [search, setSearch] = useState('');
-  useEffect(() => {
-    const timer = setTimeout(() => setSearch(typed.trim()), TYPING_PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [typed]);
+  const { search, searchProps } = useServerSearch();
   const clubs = useResource(clubSearch, search);
   const create = () => navigation.navigate('ClubForm');
 
@@ -24,12 +17,10 @@ export const FindClubScreen = ({ navigation }) => {
       action={{ icon: 'plus-circle', label: 'Create a club', onPress: create }}
       resource={clubs}
       top={
-        <SearchInput
-          label="Search by club name"
-          maxLength={LIMITS.nameChars}
-          value={typed}
-          onChangeText={setTyped}
-        />
+        <>
+          <SearchInput label="Search by club name" {...searchProps} />
+          <DistanceNote />
+        </>
       }
       renderItem={(club) => (
         <ClubCard club={club}>

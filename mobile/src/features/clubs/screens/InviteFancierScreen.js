@@ -2,12 +2,10 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { FormScreen, SegmentTabs, Stack } from '../../../components';
 import { space } from '../../../theme/theme';
-import { ClubDetails } from '../components/ClubDetails';
+import { AsAdmin } from '../components/AsAdmin';
 import { ContactList } from '../components/ContactList';
 import { InviteDialog } from '../components/InviteDialog';
 import { NumberForm } from '../components/NumberForm';
-import { isAdminOf } from '../membership';
-import { useClub } from '../useClub';
 import { useContacts } from '../useContacts';
 
 const WAYS = [
@@ -46,14 +44,8 @@ const InviteFancier = ({ club }) => {
   );
 };
 
-export const InviteFancierScreen = ({ route }) => {
-  const resource = useClub(route.params.clubId);
-  const club = resource.data;
-  return club && isAdminOf(club) ? (
-    <InviteFancier club={club} />
-  ) : (
-    <ClubDetails resource={resource} />
-  );
-};
+export const InviteFancierScreen = ({ route }) => (
+  <AsAdmin clubId={route.params.clubId} Body={InviteFancier} />
+);
 
 const styles = StyleSheet.create({ ways: { paddingBottom: space.md } });

@@ -3,7 +3,9 @@ import { Button, EmptyState, Notice, Screen } from '../../../components';
 import { useCommand } from '../../../store/useCommand';
 import { useResource } from '../../../store/useResource';
 import { invitingClub } from '../clubsSlice';
+import { DistanceNote } from '../components/DistanceNote';
 import { OpenInAppButton } from '../components/OpenInAppButton';
+import { SpentInvite } from '../components/SpentInvite';
 import { enterClub } from '../enterClub';
 import { dropHeldInvite, useHoldInvite } from '../heldInvite';
 import { acceptInvite } from '../inviteCommands';
@@ -30,16 +32,7 @@ export const InviteScreen = ({ navigation, route }) => {
   };
 
   if (spent) {
-    return (
-      <Screen title="Invite">
-        <EmptyState
-          icon="link-off"
-          title="This link does not work"
-          message={invite.error.message}
-          action={{ title: 'Go to Home', onPress: goHome }}
-        />
-      </Screen>
-    );
+    return <SpentInvite error={invite.error} action={{ title: 'Go to Home', onPress: goHome }} />;
   }
   return (
     <Screen title="Invite" resource={invite}>
@@ -49,6 +42,7 @@ export const InviteScreen = ({ navigation, route }) => {
           title={`You are ${isMemberOf(club) ? 'already in' : 'invited to'} ${club.name}`}
           message={describeClub(club)}
         >
+          {!isMemberOf(club) && <DistanceNote centered />}
           <Notice message={acceptance.error?.message} />
           <Button
             title={isMemberOf(club) ? 'Open club' : 'Join club'}

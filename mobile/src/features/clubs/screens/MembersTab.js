@@ -17,12 +17,19 @@ export const MembersTab = ({ club }) => {
     <ListScreen
       resource={members}
       top={
-        <Button
-          kind="secondary"
-          icon="account-plus-outline"
-          title="Invite a fancier"
-          onPress={() => navigation.navigate('InviteFancier', { clubId: club.id })}
-        />
+        <>
+          <Button
+            kind="secondary"
+            icon="account-plus-outline"
+            title="Invite a fancier"
+            onPress={() => navigation.navigate('InviteFancier', { clubId: club.id })}
+          />
+          <Button
+            kind="plain"
+            title="Unused invites"
+            onPress={() => navigation.navigate('Invites', { clubId: club.id })}
+          />
+        </>
       }
       keyOf={({ userId }) => userId}
       renderItem={(member) => (

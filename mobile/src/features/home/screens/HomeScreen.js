@@ -6,6 +6,7 @@ import { OutboxSummary } from '../../arrivals/components/OutboxSummary';
 import { myBirds } from '../../birds/birdsSlice';
 import { LoftHealthCard } from '../../birds/components/LoftHealthCard';
 import { ClubCard } from '../../clubs/components/ClubCard';
+import { WhyOut } from '../../clubs/components/WhyOut';
 import { useResumeInvite } from '../../clubs/heldInvite';
 import { isMemberOf } from '../../clubs/membership';
 import { useMyClubs } from '../../clubs/useClub';
@@ -68,6 +69,7 @@ export const HomeScreen = ({ navigation }) => {
           {clubs.data.items.map((club) => (
             <ClubCard key={club.id} club={club}>
               {isMemberOf(club) && <NextRace race={club.nextRace} />}
+              <WhyOut club={club} />
             </ClubCard>
           ))}
           {findClub}

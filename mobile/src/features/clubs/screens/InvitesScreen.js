@@ -1,0 +1,43 @@
+import { ConfirmButton, ListCard, ListScreen } from '../../../components';
+import { useResource } from '../../../store/useResource';
+import { formatDayAndTime } from '../../../utils/times';
+import { clubInvites } from '../clubsSlice';
+import { AsAdmin } from '../components/AsAdmin';
+import { cancelInvite } from '../inviteCommands';
+
+const InviteCard = ({ clubId, invite: { id, phone, byName, expiresAt } }) => (
+  <ListCard
+    title={phone}
+    subtitle={`${byName ? `Made by ${byName}. ` : ''}Works until ${formatDayAndTime(expiresAt)}.`}
+    trailing={
+      <ConfirmButton
+        title="Cancel"
+        label={`Cancel the invite to ${phone}`}
+        command={cancelInvite}
+        argument={{ clubId, inviteId: id }}
+        question={{
+          title: `Cancel the invite to ${phone}?`,
+          message: 'Its link will stop working. You can make a new one.',
+          confirmTitle: 'Yes, cancel it',
+          closeTitle: 'Keep it',
+        }}
+      />
+    }
+  />
+);
+
+const Invites = ({ club }) => (
+  <ListScreen
+    title="Unused invites"
+    subtitle={club.name}
+    resource={useResource(clubInvites, club.id)}
+    renderItem={(invite) => <InviteCard clubId={club.id} invite={invite} />}
+    empty={{
+      icon: 'email-outline',
+      title: 'No unused invites',
+      message: 'An invite is listed here until it is used or cancelled, or its 7 days run out.',
+    }}
+  />
+);
+
+export const InvitesScreen = ({ route }) => <AsAdmin clubId={route.params.clubId} Body={Invites} />;
