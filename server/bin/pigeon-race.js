@@ -4,9 +4,14 @@ import { program } from 'commander';
 
 const manifest = createRequire(import.meta.url)('../../package.json');
 
+// What it writes holds contact details and the positions of homes.
+process.umask(0o077);
+
 // Loaded on use, so that --help is instant and the server holds no other command in memory.
-const run = (file, name) => async (argument) =>
-  (await import(`../src/commands/${file}.js`))[name](argument);
+const run =
+  (file, name) =>
+  async (...given) =>
+    (await import(`../src/commands/${file}.js`))[name](...given);
 
 const SETTINGS = `
 Settings, from the environment:
@@ -19,6 +24,8 @@ Settings, from the environment:
   DEFAULT_REGION  country of phone numbers typed without + (IN)
   TRUST_PROXY     addresses of reverse proxies (none)
   RATE_LIMIT      reads, and writes, for each account in a minute (6000)
+  DAILY_PHOTO_MB  photos that each account may send in a day (500)
+  DISK_RESERVE_MB space that photos leave free (1024, or a quarter of a small disk)
   LOG_LEVEL       silent, error, warn, info or debug (info)`;
 
 program
@@ -51,5 +58,12 @@ program
   .argument('<login>', "the user's phone number or e-mail")
   .description('give a user a new password and sign them out everywhere')
   .action(run('operator', 'resetUserPassword'));
+
+program
+  .command('remove-club')
+  .argument('[club-id]', 'the club; leave it out to list them, most photos first')
+  .option('--yes', 'go ahead; without it, the club is only described')
+  .description('delete a club with its races and photos')
+  .action(run('removeClub', 'removeClub'));
 
 await program.parseAsync().catch((error) => program.error(`pigeon-race: ${error.message}`));

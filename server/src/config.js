@@ -54,6 +54,8 @@ export const readConfig = (env) => {
     defaultRegion: setting('DEFAULT_REGION', 'IN', region, 'a two-letter country code, like IN'),
     trustProxy: setting('TRUST_PROXY', null, proxies, 'proxy addresses or ranges, like 127.0.0.1'),
     logLevel: setting('LOG_LEVEL', 'info', logLevel, `one of: ${LOG_LEVELS.join(', ')}`),
+    dailyPhotoMb: setting('DAILY_PHOTO_MB', '500', whole(10, 1e9), 'a whole number, 10 or more'),
+    reserveMb: setting('DISK_RESERVE_MB', null, whole(0, 1e9), 'a whole number'),
     requestsPerMinute: setting('RATE_LIMIT', '6000', whole(60, 1e9), 'a whole number, 60 or more'),
   };
 };

@@ -5,6 +5,7 @@ import { startClock } from './features/time/clock.js';
 import { clockMemoryIn } from './features/time/memory.js';
 import { createLogger } from './logger.js';
 import { openPhotoStore } from './photos/store.js';
+import { makePrivate } from './privateFiles.js';
 
 /** Rethrows a failure as the fault of a setting. */
 export const blame = (setting) => (error) => {
@@ -26,7 +27,9 @@ export const openContext = async (config, { mustExist = false, serving = false }
   const db = await (config.databaseUrl
     ? openDatabase({ url: config.databaseUrl }).catch(blame('DATABASE_URL'))
     : openSqliteIn(config.dataDir, mustExist).catch(blame('DATA_DIR')));
-  const photos = await openPhotoStore(config.photoDir).catch(blame('PHOTO_DIR'));
+  const photos = await openPhotoStore(config.photoDir, config).catch(blame('PHOTO_DIR'));
+  const sqliteFiles = ['', '-wal', '-shm'].map((end) => join(config.dataDir, SQLITE_FILE + end));
+  await makePrivate([...sqliteFiles, ...photos.folders], logger);
   const clock = await startClock({
     ntpServer: config.ntpServer,
     logger,

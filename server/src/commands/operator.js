@@ -7,11 +7,13 @@ import { backUp } from '../features/backup/service.js';
 import { publishedRaces } from '../features/races/queries.js';
 
 /** These run beside the server, on its settings. None of them needs the true time. */
-const onStoredData = (work) => async (argument) => {
-  const config = readConfig({ ...process.env, NTP_HOST: 'off' });
-  const context = await openContext(config, { mustExist: true });
-  await work(context, argument).finally(context.close);
-};
+export const onStoredData =
+  (work) =>
+  async (...given) => {
+    const config = readConfig({ ...process.env, NTP_HOST: 'off' });
+    const context = await openContext(config, { mustExist: true });
+    await work(context, ...given).finally(context.close);
+  };
 
 const listRaces = async ({ db }) => {
   const races = await publishedRaces(db);

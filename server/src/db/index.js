@@ -9,7 +9,8 @@ export { SQLITE_FILE } from './sqlite.js';
  * A migrated Kysely instance: PostgreSQL if there is a `url`, else SQLite in `file`.
  *
  * `db.write(async (trx) => ...)` is the one way to write, and settles once the commit is on disk.
- * With `{ urgent: true }` it goes ahead of the other writes that wait.
+ * With `{ urgent: true }` it goes ahead of the other writes that wait, and with `{ patient: true }`
+ * it has no time limits.
  * `db.snapshot(async (trx) => ...)` makes several reads of one moment.
  * Inside either, use only `trx` and wait for nothing but the database.
  * `db.copyInto(folder)` writes a copy of one moment, and gives its path.

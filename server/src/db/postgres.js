@@ -4,8 +4,14 @@ import { promisify } from 'node:util';
 import { Kysely, PostgresDialect, sql } from 'kysely';
 import pg from 'pg';
 
-const DEADLOCK = '40P01';
-const DEADLOCK_ATTEMPTS = 3;
+// A deadlock, and a lock that was not had in time.
+const WORTH_RETRYING = ['40P01', '55P03'];
+const RETRIES = 5;
+
+// A process that freezes in a write loses its locks. Until then, those who wait for them give their
+// connections back now and then, so that other races go on.
+const TIME_LIMITS = sql`select set_config('lock_timeout', '2s', true),
+  set_config('idle_in_transaction_session_timeout', '5s', true)`;
 
 // Times, counts and sums come as text by default. All of ours are far below 2^53.
 const types = new pg.TypeOverrides();
@@ -39,18 +45,22 @@ export const openPostgres = (url) => {
   pool.on('error', leaveToPool).on('connect', (client) => client.on('error', leaveToPool));
   const db = new Kysely({ dialect: new PostgresDialect({ pool }) });
 
-  const write = async (work, attemptsLeft = DEADLOCK_ATTEMPTS) => {
-    try {
-      return await db.transaction().execute(work);
-    } catch (error) {
-      if (error.code !== DEADLOCK || attemptsLeft === 0) throw error;
-      return write(work, attemptsLeft - 1);
+  const write = async (work, { patient = false } = {}) => {
+    for (let retriesLeft = RETRIES; ; retriesLeft -= 1) {
+      try {
+        return await db.transaction().execute(async (trx) => {
+          if (!patient) await TIME_LIMITS.execute(trx);
+          return work(trx);
+        });
+      } catch (error) {
+        if (!WORTH_RETRYING.includes(error.code) || retriesLeft === 0) throw error;
+      }
     }
   };
 
   return Object.assign(db, {
     engine: 'postgres',
-    write: (work) => write(work),
+    write,
     snapshot: (work) => db.transaction().setIsolationLevel('repeatable read').execute(work),
     copyInto: (folder) => dump(db, url, join(folder, 'pigeon-race.pgdump')),
   });

@@ -82,6 +82,7 @@ export const memberOfChampion = champion(unlessMember);
 export const adminOfChampion = champion(unlessAdmin);
 export const ownerOfBird = bird(unlessOwner);
 export const ownerOfEntry = entry(unlessOwner);
+export const adminOfEntry = entry(unlessAdmin);
 export const ownerOfArrival = arrival(unlessOwner);
 export const adminOfArrival = arrival(unlessAdmin);
 export const ownerOrAdminOfArrival = arrival((scope) => unlessAdmin(scope) && unlessOwner(scope));

@@ -26,15 +26,14 @@ const retryAfter = (retryAfterS, refusal) => Object.assign(refusal, { retryAfter
 
 export const tooMany = (message, waitS) => retryAfter(waitS, new Refusal(429, 'too-many', message));
 
-export const unavailable = () =>
-  retryAfter(
-    5,
-    new Refusal(503, 'unavailable', 'The server cannot do this just now. Try again shortly.'),
-  );
+export const unavailable = (
+  message = 'The server cannot do this just now. Try again shortly.',
+  waitS = 5,
+) => retryAfter(waitS, new Refusal(503, 'unavailable', message));
 
 // A full or failing disk, a busy SQLite file, or PostgreSQL being out of reach, full or restarting.
 const PASSING_CODE =
-  /^(ENOSPC|EDQUOT|EIO|EMFILE|EPIPE|ETIMEDOUT|ECONN\w+|SQLITE_(FULL|BUSY|IOERR)\w*|(08|40|53|55|57|58)\w{3})$/;
+  /^(ENOSPC|EDQUOT|EIO|EMFILE|EPIPE|ETIMEDOUT|ECONN\w+|SQLITE_(FULL|BUSY|IOERR)\w*|25P03|(08|40|53|55|57|58)\w{3})$/;
 // pg gives these no code.
 const PASSING_MESSAGE = /^(Connection terminated|timeout exceeded when|Client has encountered)/;
 
@@ -58,7 +57,8 @@ const refusalFor = (error) => {
 
 export const sendError = (error, request, reply) => {
   const { status, code, message, extra, retryAfterS } = refusalFor(error);
-  if (status >= 500) request.log.error({ req: request, err: error }, 'Request failed');
+  if (status >= 500 && !(error instanceof Refusal))
+    request.log.error({ req: request, err: error }, 'Request failed');
   if (retryAfterS) reply.header('retry-after', retryAfterS);
   reply
     .code(status)

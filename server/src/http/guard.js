@@ -2,6 +2,8 @@ import { isId } from '#rules';
 import { notePing } from '../features/keys/service.js';
 import { hashToken } from '../tokens.js';
 import { notFound, signedOut } from './errors.js';
+import { laneOf } from './lanes.js';
+import { createPacing } from './pacing.js';
 import { createRateLimits } from './rates.js';
 
 const BEARER = /^Bearer +(\S+)$/i;
@@ -12,6 +14,7 @@ const BEARER = /^Bearer +(\S+)$/i;
  */
 export const guardRoutes = async (api, context) => {
   const { limitAccount, limitAddress } = await createRateLimits(api, context.requestsPerMinute);
+  const pacingFor = createPacing(api, context);
 
   const admit = (access) => async (request) => {
     const token = BEARER.exec(request.headers.authorization)?.[1];
@@ -32,14 +35,17 @@ export const guardRoutes = async (api, context) => {
     if (malformed) throw notFound(malformed.replace(/Id$/, ''));
   };
 
-  const guardsFor = ({ access, method }) => {
-    if (!access.isPublic) return [admit(access)];
-    return method === 'POST' ? [limitAddress] : [];
+  const hooksFor = (route) => {
+    if (route.access.isPublic) return route.method === 'POST' ? { onRequest: limitAddress } : {};
+    const pacing = pacingFor(laneOf(route));
+    return { ...pacing, onRequest: [admit(route.access), pacing.onRequest] };
   };
 
   ['user', 'sessionId', 'scope'].forEach((name) => api.decorateRequest(name, null));
   api.addHook('onRoute', (route) => {
     if (!route.access) throw new Error(`${route.method} ${route.url} does not declare its access.`);
-    route.onRequest = guardsFor(route).concat(route.onRequest ?? []);
+    for (const [name, hooks] of Object.entries(hooksFor(route))) {
+      route[name] = [hooks, route[name] ?? []].flat();
+    }
   });
 };

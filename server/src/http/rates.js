@@ -6,6 +6,9 @@ const CALLERS_TRACKED = 50_000;
 // A whole village may sign in from one address.
 const SIGN_INS_SHARE = 0.1;
 
+/** An IPv6 host can have a whole /64, which counts as one address. */
+export const addressOf = ({ ip }) => rateLimit.normalizeIP(ip ?? '');
+
 /** Gives { limitAccount, limitAddress }, which throw a 429 once the caller's minute is used up. */
 export const createRateLimits = async (app, requestsPerMinute) => {
   await app.register(rateLimit, { global: false });

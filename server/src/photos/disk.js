@@ -35,7 +35,7 @@ export const writeDurably = async (path, chunks, onChunk) => {
   closed.catch(() => {});
   try {
     for await (const chunk of chunks) {
-      onChunk(chunk);
+      await onChunk(chunk);
       if (!file.write(chunk)) await Promise.race([once(file, 'drain'), closed]);
     }
   } finally {

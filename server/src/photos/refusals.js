@@ -1,5 +1,5 @@
 import { formatCount, LIMITS } from '#rules';
-import { Refusal } from '../http/errors.js';
+import { Refusal, unavailable } from '../http/errors.js';
 
 const ofPhoto = (status, code, message) =>
   new Refusal(status, code, message, { fields: { photo: message } });
@@ -17,6 +17,9 @@ export const tooManyPixels = (pixels, most, what) =>
     'too-large',
     `${what} has ${formatCount(pixels)} pixels; the limit is ${most / 1e6} megapixels.`,
   );
+
+export const diskAtReserve = () =>
+  unavailable('The server has no room for photos just now. Arrival times are still taken.', 60);
 
 /** Whether the same bytes would always be refused. */
 export const isFaultOfPhoto = ({ status }) => status === 413 || status === 415;

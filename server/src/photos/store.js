@@ -14,6 +14,7 @@ import {
   SIGNATURE_BYTES,
 } from './image.js';
 import { tooManyPixels } from './refusals.js';
+import { createReserve } from './reserve.js';
 import { createThumbnails } from './thumbnails.js';
 
 const DISPLAY_PIXELS = 1600;
@@ -34,12 +35,14 @@ const readImage = async (path) => {
 };
 
 /** Each photo is a file in `originals`, named by its SHA-256, which is also its key. */
-export const openPhotoStore = async (folder) => {
+export const openPhotoStore = async (folder, { reserveMb } = {}) => {
   const folders = ['originals', 'thumbnails', 'incoming'].map((name) => join(folder, name));
   const [originals, thumbnails, incoming] = folders;
   await Promise.all(folders.map((path) => mkdir(path, { recursive: true, mode: 0o700 })));
   await Promise.all([syncToDisk(folder), syncToDisk(dirname(folder)), sweep(incoming)]);
   const syncOriginals = sharedSync(originals);
+  const reserve = createReserve(folder, reserveMb);
+  const thumbnailOf = (key) => join(thumbnails, `${key}.jpg`);
   const pathOf = (key) => join(originals, key);
 
   const spool = async (chunks, use) => {
@@ -49,8 +52,10 @@ export const openPhotoStore = async (folder) => {
     try {
       await writeDurably(path, chunks, (chunk) => {
         hash.update(chunk);
-        if (start.length >= SIGNATURE_BYTES) return;
-        start = Buffer.concat([start, chunk.subarray(0, SIGNATURE_BYTES)]);
+        if (start.length < SIGNATURE_BYTES) {
+          start = Buffer.concat([start, chunk.subarray(0, SIGNATURE_BYTES)]);
+        }
+        return reserve.take(chunk.length);
       });
       return await use({ path, start, key: hash.digest('hex') });
     } catch (error) {
@@ -67,14 +72,15 @@ export const openPhotoStore = async (folder) => {
 
   const small = createThumbnails({
     originalOf: pathOf,
-    // Those with no ending are from a release that also made them of damaged photos.
-    thumbnailOf: (key) => join(thumbnails, `${key}.jpg`),
+    thumbnailOf,
     write: (target, bytes) => spool([bytes], ({ path }) => rename(path, target)),
   });
 
   return {
+    folders,
     originals,
     pathOf,
+    reserve,
 
     /**
      * Keeps the bytes as they came, and gives the key once they are safe. `checkKey` may throw, and
@@ -104,6 +110,12 @@ export const openPhotoStore = async (folder) => {
     readThumbnail: async (key) => {
       const body = await small.read(key);
       return body ? { type: 'image/jpeg', size: body.length, body } : readImage(pathOf(key));
+    },
+
+    remove: (key) => {
+      // The first release's thumbnails have no ending. They are not read: some are of damaged photos.
+      const paths = [pathOf(key), thumbnailOf(key), join(thumbnails, key)];
+      return Promise.all(paths.map((path) => rm(path, { force: true })));
     },
 
     /** False only if the bytes that were sent cannot be wholly decoded. It never rejects. */

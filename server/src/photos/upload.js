@@ -1,22 +1,26 @@
 import { LIMITS } from '#rules';
 import { invalid } from '../http/errors.js';
-import { brokenOff, tooManyBytes } from './refusals.js';
+import { brokenOff, isFaultOfPhoto, tooManyBytes } from './refusals.js';
 
 const FORM_OVERHEAD_BYTES = 16 * 1024;
 const FORM_LIMITS = { fileSize: LIMITS.photoBytes + 1, files: 1, fields: 5, fieldSize: 1024 };
 
-const withinLimits = async function* (file) {
-  let size = 0;
+const unbroken = async function* (file) {
   try {
-    for await (const chunk of file) {
-      size += chunk.length;
-      if (size > LIMITS.photoBytes) break;
-      yield chunk;
-    }
+    yield* file;
   } catch {
     throw brokenOff();
   }
-  if (size > LIMITS.photoBytes) throw tooManyBytes();
+};
+
+const withinLimits = async function* (file, allowance) {
+  let size = 0;
+  for await (const chunk of unbroken(file)) {
+    size += chunk.length;
+    if (size > LIMITS.photoBytes) throw tooManyBytes();
+    allowance.spend(chunk.length);
+    yield chunk;
+  }
 };
 
 const photoPart = async (request) => {
@@ -27,13 +31,18 @@ const photoPart = async (request) => {
   if (part?.fieldname !== 'photo') {
     throw invalid('Send the photo as the part "photo" of a multipart form.', 'photo');
   }
-  return withinLimits(part.file);
+  return part.file;
 };
 
 /** Calls `use` with the chunks of the request's photo, which throw a refusal once one is due. */
 export const withPhotoPart = async (request, use) => {
+  const allowance = request.server.openAllowance(request.user.id, 'photo');
   try {
-    return await use(await photoPart(request));
+    return await use(withinLimits(await photoPart(request), allowance));
+  } catch (error) {
+    // A poor link, or a full disk, must not use up an honest loft's day.
+    if (!isFaultOfPhoto(error)) allowance.refund();
+    throw error;
   } finally {
     // A phone reads the reply only after it has sent everything, so the rest must not block it.
     request.raw.unpipe().resume();

@@ -18,7 +18,12 @@ const SWITCHES_OFF = {
 };
 
 // Tests sign up thousands of fanciers, and make a season's calls within a minute.
-const HURRIED = { passwordCost: { N: 16, r: 1, p: 1 }, requestsPerMinute: 1e9 };
+const HURRIED = {
+  passwordCost: { N: 16, r: 1, p: 1 },
+  passwordsFromOneCaller: Infinity,
+  requestsPerMinute: 1e9,
+  dailyPhotoMb: 1e9,
+};
 
 /**
  * The real server on a throwaway database and a loopback port. `set(switches)` changes any of
@@ -39,7 +44,7 @@ export const startStandIn = async ({ port = 0, ...overrides } = {}) => {
     ...config,
     ...HURRIED,
     db: await openDatabase({ url: database.url }),
-    photos: await openPhotoStore(config.photoDir),
+    photos: await openPhotoStore(config.photoDir, { reserveMb: 0, ...overrides }),
     logger: createLogger(process.env.LOG_LEVEL ?? 'silent'),
     clock: {
       now: () => switches.fixedTime ?? Date.now() + switches.clockOffsetMs,

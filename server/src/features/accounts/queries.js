@@ -23,6 +23,38 @@ export const deleteSession = (trx, sessionId) =>
 export const deleteOtherSessions = (trx, userId, keptId) =>
   trx.deleteFrom('sessions').where('userId', '=', userId).where('id', '!=', keptId).execute();
 
+const keepNewest = (trx, { table, key, age }, userId, count) => {
+  const own = trx.selectFrom(table).select(key).where('userId', '=', userId);
+  return trx
+    .deleteFrom(table)
+    .where('userId', '=', userId)
+    .where(key, 'not in', own.orderBy(age, 'desc').limit(count))
+    .execute();
+};
+
+export const keepNewestSessions = (trx, userId, count) =>
+  keepNewest(trx, { table: 'sessions', key: 'id', age: 'createdAt' }, userId, count);
+
+export const keepAddress = async (trx, address, most) => {
+  const addresses = { table: 'knownAddresses', key: 'addressHash', age: 'seenAt' };
+  await trx
+    .insertInto('knownAddresses')
+    .values(address)
+    .onConflict((clash) =>
+      clash.columns(['userId', 'addressHash']).doUpdateSet({ seenAt: address.seenAt }),
+    )
+    .execute();
+  await keepNewest(trx, addresses, address.userId, most);
+};
+
+export const findAddress = (db, userId, addressHash) =>
+  db
+    .selectFrom('knownAddresses')
+    .select('seenAt')
+    .where('userId', '=', userId)
+    .where('addressHash', '=', addressHash)
+    .executeTakeFirst();
+
 /** Gives { failures, lastAt }. Guesses past `most` are refused, so they do not move `lastAt`. */
 export const countGuess = (trx, login, now, most) =>
   trx

@@ -1,6 +1,7 @@
 import { copyFile, mkdir, readdir, rename, rm } from 'node:fs/promises';
 import { basename, dirname, join, resolve } from 'node:path';
 import { syncToDisk } from '../../photos/disk.js';
+import { makePrivate } from '../../privateFiles.js';
 import { inBatches } from '../inBatches.js';
 
 /**
@@ -8,7 +9,7 @@ import { inBatches } from '../inBatches.js';
  * it and never changes, so the photos copied afterwards include all that the copy names. It gets
  * its final name last, so an interrupted backup cannot pass for a whole one.
  */
-export const backUp = async ({ db, photos }, target) => {
+export const backUp = async ({ db, photos, logger }, target) => {
   const folder = resolve(target);
   await mkdir(folder, { recursive: true, mode: 0o700 });
   if ((await readdir(folder)).length > 0) {
@@ -17,6 +18,7 @@ export const backUp = async ({ db, photos }, target) => {
   const unfinished = join(folder, 'unfinished');
   await mkdir(unfinished, { mode: 0o700 });
   const copy = await db.copyInto(unfinished);
+  await makePrivate([folder, copy], logger);
 
   const originals = join(folder, 'photos', basename(photos.originals));
   await mkdir(originals, { recursive: true, mode: 0o700 });

@@ -16,4 +16,11 @@ export const insertKey = insertIfNew('keys', ['id', 'userId', 'publicKey', 'crea
 
 export const bindSession = insertIfNew('keySessions', ['keyId', 'sessionId']);
 
+export const countSessionsOfKey = preparedRow((db, { keyId }) =>
+  db
+    .selectFrom('keySessions')
+    .select(({ fn }) => fn.countAll().as('count'))
+    .where('keyId', '=', keyId),
+);
+
 export const insertPing = insertIfNew('contacts', ['sessionId', 'at']);

@@ -3,11 +3,14 @@ import { MINUTE } from '#rules';
 import { conflict, invalid } from '../../http/errors.js';
 import { importPublicKey, signatureVerifies } from '../../signing/verify.js';
 import { perDatabase } from '../perDatabase.js';
-import { bindSession, findKey, insertPing, insertKey } from './queries.js';
+import { bindSession, countSessionsOfKey, findKey, insertPing, insertKey } from './queries.js';
 
 // A registered key never changes, and importing one costs more than checking a signature.
 const importedKeys = perDatabase(() => new LRUCache({ max: 5000 }));
 const lastPings = perDatabase(() => new LRUCache({ max: 50_000 }));
+
+// Each record's flags read the pings of every session that its key has been used in.
+const MOST_SESSIONS_OF_KEY = 500;
 
 const checkOnCurve = (publicKey) => {
   try {
@@ -19,15 +22,19 @@ const checkOnCurve = (publicKey) => {
 
 export const registerKey = async ({ db, clock }, { userId, sessionId }, id, publicKey) => {
   checkOnCurve(publicKey);
-  return db.write(async (trx) => {
-    await insertKey(trx, { id, userId, publicKey, createdAt: clock.now() });
-    const stored = await findKey(trx, { id });
-    if (stored.userId !== userId || stored.publicKey !== publicKey) {
-      throw conflict('This id already belongs to another key.');
-    }
-    await bindSession(trx, { keyId: id, sessionId });
-    return { id };
-  });
+  return db.write(
+    async (trx) => {
+      await insertKey(trx, { id, userId, publicKey, createdAt: clock.now() });
+      const stored = await findKey(trx, { id });
+      if (stored.userId !== userId || stored.publicKey !== publicKey) {
+        throw conflict('This id already belongs to another key.');
+      }
+      const { count } = await countSessionsOfKey(trx, { keyId: id });
+      if (count < MOST_SESSIONS_OF_KEY) await bindSession(trx, { keyId: id, sessionId });
+      return { id };
+    },
+    { urgent: true },
+  );
 };
 
 const loadKey = async (db, id) => {
@@ -52,6 +59,6 @@ export const notePing = async ({ db, clock, logger }, sessionId) => {
   if (Math.abs(at - pings.get(sessionId)) < MINUTE) return;
   pings.set(sessionId, at);
   await db
-    .write((trx) => insertPing(trx, { sessionId, at }))
+    .write((trx) => insertPing(trx, { sessionId, at }), { urgent: true })
     .catch((error) => logger.error({ err: error }, 'Could not store a session ping'));
 };
