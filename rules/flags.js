@@ -1,96 +1,111 @@
 import { stampTime, SYNC_LIFETIME_MS } from './clock.js';
 import { distanceM } from './distance.js';
-import { formatCount, formatDuration, formatMetres, formatVelocity } from './format.js';
 import { flightOf } from './scoring.js';
-import { HOUR, MINUTE, SECOND } from './time.js';
+import { MINUTE, SECOND } from './time.js';
 
 /** A value exactly on a limit passes. */
 export const FLAG_LIMITS = {
   fromLoftM: 200,
+  shortOfLoftM: 50,
+  loftMovedM: 50,
   accuracyM: 100,
   fixAgeMs: 30 * SECOND,
   fixWaitMs: 30 * SECOND,
   offsetMs: 120 * SECOND,
   witnessMs: 10 * SECOND,
   aheadMs: 5 * SECOND,
-  uploadMs: 2 * HOUR,
+  reportWithinMin: 120,
   contactMs: 10 * MINUTE,
   velocityMpm: 2500,
 };
 
-// Each check gives the flag's detail, or a falsy value. Every member sees these in the results,
-// so they hold distances and spans of time, never a position. They are stored, and the audit
-// compares them, so new wording needs a migration.
+// A flag is { code, ...values }, and flagWords.js words it. Each check gives the values, or a falsy
+// value. Every member sees these in the results, so they never hold a position or a seal.
 const raise = (checks) => (facts) =>
-  Object.entries(checks).flatMap(([name, check]) => {
-    const detail = check(facts);
-    return detail ? [{ name, detail }] : [];
+  Object.entries(checks).flatMap(([code, check]) => {
+    const values = check(facts);
+    return values ? [{ code, ...values }] : [];
   });
 
-const overLimit = (value, limit, format, words) =>
-  value > limit && `${format(value)} ${words}; limit ${format(limit)}`;
+const overLimit = (value, limit, slack = 0) => value > limit + slack && { value, limit };
 
-/** Takes { course, distanceM, ntpTime }. These follow the race when its times are corrected. */
+const timeInside = (spans, time) => {
+  const span = spans.find(({ from, to }) => from < time && time < to);
+  return span && { intoMs: time - span.from };
+};
+
+/** Takes { course, distanceM, ntpTime }. */
 export const raceFlags = raise({
   'outside race window': ({ course: { startAt, endAt }, ntpTime }) =>
-    (ntpTime < startAt && `${formatDuration(startAt - ntpTime)} before the start`) ||
-    (ntpTime > endAt && `${formatDuration(ntpTime - endAt)} after the end`),
-  'during pause': ({ course, ntpTime }) => {
-    const pause = course.pauses.find(({ from, to }) => from < ntpTime && ntpTime < to);
-    return pause && `${formatDuration(ntpTime - pause.from)} into a pause`;
-  },
-  'implausible speed': ({ course, ...arrival }) => {
-    const { velocityMpm } = flightOf(course, arrival);
-    const limit = FLAG_LIMITS.velocityMpm;
-    return (
-      velocityMpm > limit &&
-      `${formatVelocity(velocityMpm)} m/min; limit ${formatCount(limit)} m/min`
-    );
-  },
+    (ntpTime < startAt && { beforeMs: startAt - ntpTime }) ||
+    (ntpTime > endAt && { afterMs: ntpTime - endAt }),
+  'during pause': ({ course, ntpTime }) => timeInside(course.pauses, ntpTime),
+  'in the dark': ({ course, ntpTime }) => timeInside(course.nights ?? [], ntpTime),
+  'implausible speed': ({ course, distanceM, ntpTime }) =>
+    overLimit(flightOf(course, { distanceM, ntpTime }).velocityMpm, FLAG_LIMITS.velocityMpm),
 });
 
-/** Takes { fix, loft }. The camera screen shows these as warnings before the shutter. */
+/** Takes { fix, loft, liberation }. The camera screen shows these as warnings before the shutter. */
 export const placeFlags = raise({
-  'far from loft': ({ fix, loft }) =>
-    fix && overLimit(distanceM(fix, loft), FLAG_LIMITS.fromLoftM, formatMetres, 'from the loft'),
-  'poor accuracy': ({ fix }) =>
-    fix && overLimit(fix.accuracyM, FLAG_LIMITS.accuracyM, formatMetres, 'accuracy'),
+  'far from loft': ({ fix, loft }) => fix && overLimit(distanceM(fix, loft), FLAG_LIMITS.fromLoftM),
+  'short of the loft': ({ fix, loft, liberation }) =>
+    fix &&
+    liberation &&
+    distanceM(fix, loft) <= FLAG_LIMITS.fromLoftM &&
+    overLimit(
+      distanceM(liberation, loft) - distanceM(liberation, fix),
+      Math.floor(FLAG_LIMITS.shortOfLoftM + fix.accuracyM),
+    ),
+  'poor accuracy': ({ fix }) => fix && overLimit(Math.ceil(fix.accuracyM), FLAG_LIMITS.accuracyM),
   'no GPS fix': ({ fix }) =>
-    (!fix || fix.ageMs > FLAG_LIMITS.fixAgeMs || -fix.ageMs > FLAG_LIMITS.fixWaitMs) &&
-    `No fix within ${formatDuration(FLAG_LIMITS.fixWaitMs)} of the shutter`,
-  'mock location': ({ fix }) => fix?.mocked && 'The phone marked its position as simulated',
+    (!fix || fix.ageMs > FLAG_LIMITS.fixAgeMs || -fix.ageMs > FLAG_LIMITS.fixWaitMs) && {
+      limit: FLAG_LIMITS.fixWaitMs,
+    },
+  'mock location': ({ fix }) => fix?.mocked && {},
 });
 
-const clockFlags = raise({
-  'clock offset': ({ record }) =>
-    overLimit(Math.abs(record.offsetMs), FLAG_LIMITS.offsetMs, formatDuration, 'off true time'),
-  'unsynced clock': ({ stamp }) =>
-    !stamp.synced &&
-    `No sync in ${formatDuration(SYNC_LIFETIME_MS)}; the phone's own time was used`,
-  'clock unverified': ({ stamp, delayMs }) =>
-    !stamp.unbroken &&
-    overLimit(
-      Math.abs(delayMs),
-      FLAG_LIMITS.witnessMs,
-      formatDuration,
-      'from shutter to server, on a clock that could have been changed',
-    ),
-  'impossible time': ({ record, stamp, delayMs }) =>
-    overLimit(-delayMs, FLAG_LIMITS.aheadMs, formatDuration, 'after the server received it') ||
-    (record.ntpTime !== stamp.ntpTime &&
-      `${formatDuration(record.ntpTime - stamp.ntpTime)} from what its clock readings give`) ||
-    (record.offsetMs !== stamp.offsetMs &&
-      `Its offset is ${formatDuration(record.offsetMs - stamp.offsetMs)} from what its readings give`),
-  'late upload': ({ receivedAt, delayMs, firstContactAt }) =>
-    firstContactAt !== null &&
-    receivedAt - firstContactAt > FLAG_LIMITS.contactMs &&
-    overLimit(
-      delayMs,
-      FLAG_LIMITS.uploadMs,
-      formatDuration,
-      `to upload, though the phone was online ${formatDuration(receivedAt - firstContactAt)} earlier`,
-    ),
+/**
+ * How far the server's own clock may have been out for a record. A step is { at, byMs, since }: the
+ * old clock was last confirmed at `since`. It touches a record whose phone synced on the old clock,
+ * unless the server already had that record by then.
+ */
+const serverDoubtMs = (steps, syncedAt, receivedAt) =>
+  steps
+    .filter(({ at, byMs }) => syncedAt < at + Math.max(0, -byMs))
+    .filter(({ at, since }) => receivedAt >= Math.min(since, at))
+    .reduce((total, { byMs }) => total + Math.abs(byMs), 0);
+
+const raiseClockFlags = raise({
+  'server clock changed': ({ doubtMs }) => doubtMs > 0 && { byMs: doubtMs },
+  'clock offset': ({ record, doubtMs }) =>
+    overLimit(Math.abs(record.offsetMs), FLAG_LIMITS.offsetMs, doubtMs),
+  'unsynced clock': ({ stamp }) => !stamp.synced && { limit: SYNC_LIFETIME_MS },
+  'clock unverified': ({ stamp, delayMs, doubtMs }) =>
+    !stamp.unbroken && overLimit(Math.abs(delayMs), FLAG_LIMITS.witnessMs, doubtMs),
+  'impossible time': ({ record, stamp, delayMs, doubtMs }) =>
+    overLimit(-delayMs, FLAG_LIMITS.aheadMs, doubtMs) ||
+    (record.ntpTime !== stamp.ntpTime && { timeOffMs: Math.abs(record.ntpTime - stamp.ntpTime) }) ||
+    (record.offsetMs !== stamp.offsetMs && {
+      offsetOffMs: Math.abs(record.offsetMs - stamp.offsetMs),
+    }),
+  'late upload': ({ receivedAt, delayMs, doubtMs, firstContactAt, reportWithinMin }) => {
+    const onlineMs = receivedAt - (firstContactAt ?? receivedAt);
+    const late = overLimit(delayMs, reportWithinMin * MINUTE, doubtMs);
+    return late && onlineMs > FLAG_LIMITS.contactMs && { ...late, onlineMs };
+  },
 });
+
+/**
+ * Takes { record, receivedAt, firstContactAt, reportWithinMin, clockSteps }. `firstContactAt` is
+ * that device's first signed-in call after the record's time, or null.
+ */
+export const clockFlags = (facts) => {
+  const { record, receivedAt, clockSteps } = facts;
+  const stamp = stampTime(record.sync, record.reading);
+  const syncedAt = stamp.synced ? record.sync.serverTime : receivedAt;
+  const doubtMs = serverDoubtMs(clockSteps, syncedAt, receivedAt);
+  return raiseClockFlags({ ...facts, stamp, doubtMs, delayMs: receivedAt - record.ntpTime });
+};
 
 /**
  * `earlier` holds the { ntpTime, seq, photoSha256 } of the records already received from the same
@@ -104,41 +119,36 @@ const sequenceClash = (record, earlier) => {
       (other.photoSha256 !== record.photoSha256 || other.seq <= record.seq));
   const before = inOrder.filter(comesFirst).pop();
   const after = inOrder.find((other) => !comesFirst(other));
-  if (before?.seq >= record.seq)
-    return `Number ${record.seq} was clocked after number ${before.seq}`;
-  return after?.seq <= record.seq && `Number ${record.seq} was clocked before number ${after.seq}`;
+  if (before?.seq >= record.seq) return { seq: record.seq, after: before.seq };
+  return after?.seq <= record.seq && { seq: record.seq, before: after.seq };
 };
 
-const originFlags = raise({
-  'bad signature': ({ signatureValid }) =>
-    !signatureValid && 'Does not verify against a key registered to this fancier',
+/** The flags that are settled for good when the server receives a record. */
+export const receiptFlags = raise({
+  'bad signature': ({ signatureValid }) => !signatureValid && {},
   'out of sequence': ({ record, earlierFromKey }) => sequenceClash(record, earlierFromKey),
-  'second arrival': ({ earlierAttempts }) =>
-    earlierAttempts > 0 && `Attempt ${earlierAttempts + 1} for this entry`,
-  'reused photo': ({ photoReused }) =>
-    photoReused && 'The same photo was sent for another bird or race',
+  'reused photo': ({ photoReused }) => photoReused && {},
   'browser capture': ({ record, trustBrowsers }) =>
-    record.platform === 'web' &&
-    !trustBrowsers &&
-    'Taken in a browser, where place and time are easy to fake',
+    record.platform === 'web' && !trustBrowsers && {},
 });
 
-/**
- * The flags that are settled when the server receives a record. `firstContactAt` is that device's
- * first signed-in call after the record's time, or null.
- */
-export const receiptFlags = (facts) => {
-  const { record, loft, receivedAt, firstContactAt } = facts;
-  const stamp = stampTime(record.sync, record.reading);
-  const delayMs = receivedAt - record.ntpTime;
-  return [
-    ...originFlags(facts),
-    ...placeFlags({ fix: record.fix, loft }),
-    ...clockFlags({ record, stamp, receivedAt, delayMs, firstContactAt }),
-  ];
-};
+/** Which bird it was, and who says so. */
+export const claimFlags = raise({
+  'second arrival': ({ earlierAttempts }) =>
+    earlierAttempts > 0 && { attempt: earlierAttempts + 1 },
+  'entered by hand': ({ witness }) => witness && { witness },
+  'other bird named': ({ namedRing }) => namedRing && { ring: namedRing },
+  'wrong bird reported': ({ claimedRing }) => claimedRing && { ring: claimedRing },
+});
 
-export const PHOTO_MISSING_FLAG = {
-  name: 'photo missing',
-  detail: 'Approved before an admin saw its photo',
-};
+/** Takes { startAt, userId, hasBasketing, basketedAt, basketedBy, ringEnteredTwice, loftMovedM }. */
+export const basketingFlags = raise({
+  'not basketed': ({ hasBasketing, basketedAt }) => hasBasketing && basketedAt === null && {},
+  'basketed late': ({ basketedAt, startAt }) =>
+    basketedAt > startAt && { afterMs: basketedAt - startAt },
+  'own basketing': ({ basketedBy, userId }) => basketedBy === userId && {},
+  'ring entered twice': ({ ringEnteredTwice }) => ringEnteredTwice && {},
+  'loft moved': ({ loftMovedM }) => overLimit(loftMovedM, FLAG_LIMITS.loftMovedM),
+});
+
+export const PHOTO_MISSING_FLAG = { code: 'photo missing' };

@@ -4,6 +4,7 @@ export const LIMITS = {
   photoPixels: 50_000_000,
   jsonBytes: 256 * 1024,
   recordChars: 4096,
+  racesAhead: 200,
   categories: 20,
   ladderPlaces: 1000,
   pauses: 100,

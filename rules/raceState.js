@@ -1,21 +1,28 @@
 import { pausedMsBetween } from './scoring.js';
 import { HOUR, MINUTE } from './time.js';
 
-const STALE_CACHE_GRACE_MS = 48 * HOUR;
+/** How long after a race's end a phone still offers to clock a bird. */
+export const LATE_CLOCKING_MS = 48 * HOUR;
 
 const hasOpenPause = (race) => race.pauses.some(({ to }) => to === null);
 
 /** What a correction replaces. */
-export const timesOf = ({ startAt, endAt, pauses }) => ({ startAt, endAt, pauses });
+export const timesOf = ({ startAt, endAt, pauses, nights = [] }) => ({
+  startAt,
+  endAt,
+  pauses,
+  nights,
+});
 
 export const flyingEndsAt = (race) => Math.min(race.endAt, race.closedAt ?? Infinity);
 
 export const categoryStartAt = (race, category) => race.startAt + category.startOffsetMin * MINUTE;
 
-/** Only publishing, pauses and a manual close are stored; the rest follows from the clock. */
+/** Only what an admin does is stored; the rest follows from the clock. */
 export const raceStatus = (race, now) => {
   if (race.publishedAt === null) return 'draft';
-  if (race.closedAt !== null || now > race.endAt) return 'closed';
+  if (race.cancelledAt) return 'cancelled';
+  if (race.closedAt !== null || race.finalAt || now > race.endAt) return 'closed';
   if (hasOpenPause(race)) return 'paused';
   return now < race.startAt ? 'open' : 'live';
 };
@@ -35,15 +42,20 @@ export const courseOf = (race, category) => ({
   startAt: categoryStartAt(race, category),
   endAt: flyingEndsAt(race),
   pauses: boundedPauses(race),
+  nights: race.nights ?? [],
   pointsLadder: category.pointsLadder,
 });
 
+/** What a reopening would undo, or null. */
+export const reopenable = ({ finalAt, cancelledAt, closedAt }) =>
+  (finalAt && 'final') || (cancelledAt && 'cancelled') || (closedAt && 'closed');
+
 /**
- * `race.status` is what the server last said. The end may have moved since, so the phone's own
- * idea of it does not stop a bird from being clocked.
+ * `race.status` is what the server last said. The end may have moved since, so having closed does
+ * not stop a bird from being clocked. Nor does the time, on a phone whose clock is in doubt.
  */
-export const canClock = (race, now) =>
+export const canClock = (race, now, { clockInDoubt = false } = {}) =>
   race.status !== 'draft' &&
-  race.status !== 'closed' &&
-  now >= race.startAt &&
-  now <= race.endAt + STALE_CACHE_GRACE_MS;
+  race.status !== 'cancelled' &&
+  !race.finalAt &&
+  (clockInDoubt || (now >= race.startAt && now <= race.endAt + LATE_CLOCKING_MS));

@@ -11,11 +11,17 @@ const velocityOf = (distanceM, flightMs) =>
   Math.floor((2 * distanceM * MINUTE * 1000 + flightMs) / (2 * flightMs)) / 1000;
 
 /** The working behind a velocity. A flight time of zero or less has none. */
-export const flightOf = ({ startAt, pauses }, { distanceM, ntpTime }) => {
-  const pausedMs = pausedMsBetween(pauses, startAt, ntpTime);
-  const flightMs = ntpTime - startAt - pausedMs;
+export const flightOf = ({ startAt, pauses, nights = [] }, { distanceM, ntpTime }) => {
+  const nightMs = pausedMsBetween(nights, startAt, ntpTime);
+  // Time inside both a pause and a night is deducted once, as night.
+  const pausedMs = nights.reduce(
+    (total, { from, to }) =>
+      total - pausedMsBetween(pauses, Math.max(from, startAt), Math.min(to, ntpTime)),
+    pausedMsBetween(pauses, startAt, ntpTime),
+  );
+  const flightMs = ntpTime - startAt - pausedMs - nightMs;
   const velocityMpm = flightMs > 0 ? velocityOf(distanceM, flightMs) : null;
-  return { distanceM, startAt, ntpTime, pausedMs, flightMs, velocityMpm };
+  return { distanceM, startAt, ntpTime, pausedMs, nightMs, flightMs, velocityMpm };
 };
 
 /** Negative when `a` is the better flight, and zero for a dead heat. */
@@ -27,6 +33,20 @@ export const inRankOrder = (a, b) =>
 
 export const pointsFor = ({ pointsLadder }, position) => pointsLadder[position - 1] ?? 0;
 
+/**
+ * Positions and points for flights that are in rank order. A page of a result says how many
+ * flights it `skipped`, and the position of its `first`, which may be in a dead heat with them.
+ */
+export const placeInOrder = (course, flights, { skipped = 0, first = 1 } = {}) => {
+  let position = first;
+  return flights.map((flight, index) => {
+    if (index > 0 && compareFlights(flights[index - 1], flight) !== 0)
+      position = skipped + index + 1;
+    const points = pointsFor(course, position);
+    return { id: flight.id, velocityMpm: flight.velocityMpm, position, points };
+  });
+};
+
 export const rankCategory = (course, arrivals) => {
   const flights = arrivals
     .map((arrival) => ({
@@ -34,14 +54,6 @@ export const rankCategory = (course, arrivals) => {
       ntpTime: arrival.ntpTime,
       velocityMpm: flightOf(course, arrival).velocityMpm,
     }))
-    .filter(({ velocityMpm }) => velocityMpm !== null)
-    .sort(inRankOrder);
-
-  let position = 0;
-  return flights.map((flight, index) => {
-    const deadHeat = index > 0 && compareFlights(flights[index - 1], flight) === 0;
-    if (!deadHeat) position = index + 1;
-    const points = pointsFor(course, position);
-    return { id: flight.id, velocityMpm: flight.velocityMpm, position, points };
-  });
+    .filter(({ velocityMpm }) => velocityMpm !== null);
+  return placeInOrder(course, flights.sort(inRankOrder));
 };

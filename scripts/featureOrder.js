@@ -4,7 +4,8 @@ import { readdirSync } from 'node:fs';
 const ORDERS = {
   'server/src/features': `
     audit backup standings suggestions champions chat invites
-    review results corrections basketing members
+    corrections
+    review results basketing members
     arrivals
     entries
     birds clubs

@@ -1,3 +1,4 @@
+import { FLAG_LIMITS } from '../flags.js';
 import { formatCount } from '../format.js';
 import { LIMITS } from '../limits.js';
 import { categoryStartAt } from '../raceState.js';
@@ -69,40 +70,56 @@ const categorySchema = shape({
   maxTotal: wholeNumber('total limit', 1, MOST_ENTRIES),
 });
 
-const repeatsName = ({ name }, other, otherIsAbove) =>
-  otherIsAbove && Boolean(name) && name === other.name;
-
-export const raceSchema = shape({
-  name: text('race name'),
-  liberation: position('liberation point'),
-  ...flyingTimes,
-  categories: list('categories', categorySchema, LIMITS.categories)
-    .min(1, 'Add a category.')
-    .test(noClash('name', 'Another category has this name.', repeatsName)),
-});
+const repeats = (field) => (item, other, otherIsAbove) =>
+  otherIsAbove &&
+  [item[field], other[field]].every((value) => typeof value === 'string') &&
+  item[field].toLowerCase() === other[field].toLowerCase();
 
 const beginsInside = ({ from }, other) =>
   [from, other.from, other.to ?? 0].every(Number.isFinite) &&
   other.from <= from &&
   from < (other.to ?? Infinity);
 
-const pauseSchema = shape({
-  from: time('start of the pause'),
-  to: time('end of the pause')
-    .notRequired()
-    .default(null)
-    .test('after-from', 'A pause must end after it begins.', (to, { parent }) =>
-      isLater(to, parent.from),
+/** A list of { from, to } that do not overlap. */
+const spans = (label, most, loosenEnd = (end) => end) => {
+  const span = shape({
+    from: time(`start of the ${label}`),
+    to: loosenEnd(time(`end of the ${label}`)).test(
+      'after-from',
+      `A ${label} must end after it begins.`,
+      (to, { parent }) => isLater(to, parent.from),
     ),
+  });
+  return list(`${label}s`, span, most).test(
+    noClash('from', `This ${label} begins inside another.`, beginsInside),
+  );
+};
+
+// Left out, they stay as they are.
+const nights = spans('night', LIMITS.nights).optional();
+
+export const raceSchema = shape({
+  name: text('race name'),
+  liberation: position('liberation point'),
+  ...flyingTimes,
+  nights,
+  reportWithinMin: wholeNumber('time to report', 10, FLAG_LIMITS.reportWithinMin).notRequired(),
+  categories: list('categories', categorySchema, LIMITS.categories)
+    .min(1, 'Add a category.')
+    .test(noClash('name', 'Another category has this name.', repeats('name')))
+    .test(noClash('colour', 'Another category has this colour.', repeats('colour'))),
 });
+
+/** Rarely meant, so the form asks before saving one. */
+export const isRisingLadder = (ladder) =>
+  ladder.some((points, place) => points > ladder[place - 1]);
 
 export const reasonSchema = shape({ reason: text('reason', LIMITS.reasonChars) });
 
 export const timesSchema = reasonSchema.shape({
   ...flyingTimes,
-  pauses: list('pauses', pauseSchema, LIMITS.pauses).test(
-    noClash('from', 'This pause begins inside another.', beginsInside),
-  ),
+  pauses: spans('pause', LIMITS.pauses, (end) => end.notRequired().default(null)),
+  nights,
 });
 
 export const enrolmentSchema = shape({

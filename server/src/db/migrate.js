@@ -1,13 +1,14 @@
 import { sql } from 'kysely';
 import { firstRelease } from './migrations/001-first-release.js';
-import { clubUpkeep } from './migrations/005-clubs.js';
+import { correctionsAndBasketing } from './migrations/002-corrections-and-basketing.js';
 import { signIns } from './migrations/003-sign-ins.js';
+import { clubUpkeep } from './migrations/005-clubs.js';
 
 /**
  * The format's version is the number of these that have run. Add to the end, and edit none.
  * Each gives its steps: SQL, or `async (trx) => {}`.
  */
-const MIGRATIONS = [firstRelease, signIns, clubUpkeep];
+const MIGRATIONS = [firstRelease, correctionsAndBasketing, signIns, clubUpkeep];
 
 /** One transaction, so that a crash leaves nothing half made and a second process waits. */
 export const migrate = (db) =>

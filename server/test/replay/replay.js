@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { program } from 'commander';
 import { parse } from 'csv-parse/sync';
 import { formatCount, HOUR } from '#rules';
-import { groupBy } from '../../src/features/audit/compare.js';
+import { groupBy } from '../../src/features/groupBy.js';
 import { auditRace } from '../../src/features/audit/service.js';
 import { inBatches } from '../../src/features/inBatches.js';
 import { addBird, createClub, enrol, joinClub, ok, openRace, signUp } from '../support/api.js';

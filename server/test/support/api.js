@@ -84,9 +84,9 @@ export const birdBody = (bird) => ({
 
 export const addBird = (owner, bird) => ok(owner.post('/birds', birdBody(bird)));
 
-export const categoryBody = (category) => ({
+export const categoryBody = (category, place = 0) => ({
   name: 'Old birds',
-  colour: '#FFCC00',
+  colour: `#FFCC${String(place).padStart(2, '0')}`,
   startOffsetMin: 0,
   pointsLadder: [10, 5, 2],
   maxPerMember: 5000,

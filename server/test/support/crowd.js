@@ -5,8 +5,9 @@ import { openContext } from '../../src/context.js';
 import { createClub } from '../../src/features/clubs/service.js';
 import { inBatches } from '../../src/features/inBatches.js';
 import { registerKey } from '../../src/features/keys/service.js';
-import { raceChanged } from '../../src/features/corrections/raceChanged.js';
-import { insertRace, replaceCategories } from '../../src/features/races/queries.js';
+import { raceFacts } from '../../src/features/raceLog/facts.js';
+import { appendLog } from '../../src/features/raceLog/queries.js';
+import { findRace, insertRace, replaceCategories } from '../../src/features/races/queries.js';
 import { createDevice } from '../../src/signing/device.js';
 import { hashToken, newToken } from '../../src/tokens.js';
 import { birdBody, categoryBody, LIBERATION } from './api.js';
@@ -73,7 +74,8 @@ export const seedLiveRace = async ({ db, clock }, club, birds) => {
   await db.write(async (trx) => {
     await insertRace(trx, { ...race, liberation: LIBERATION });
     await replaceCategories(trx, race.id, [category]);
-    await raceChanged(trx, race.id, { action: 'published', userId: club.admin.id, at: now });
+    const line = { raceId: race.id, action: 'published', userId: club.admin.id, at: now };
+    await appendLog(trx, { ...line, facts: raceFacts(await findRace(trx, race.id)) });
   });
 
   const entries = Array.from({ length: birds }, (_, index) => ({

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
-import { flagsOf } from './judging.js';
+import { flagsOf, hasPhoto } from './judging.js';
 
-/** What no later action may change about an arrival. */
+/** What only a logged correction may change about an arrival. */
 export const fixedFacts = (arrival) => ({
   signedSha256: createHash('sha256').update(arrival.record).update(arrival.signature).digest('hex'),
   categoryId: arrival.categoryId,
@@ -13,6 +13,6 @@ export const fixedFacts = (arrival) => ({
 /** What the admin had before them at a decision. */
 export const decisionFacts = (arrival) => ({
   ...fixedFacts(arrival),
-  flags: flagsOf(arrival).map(({ name }) => ({ name })),
-  photoHeld: arrival.photoAt !== null,
+  flags: flagsOf(arrival).map(({ code }) => ({ name: code })),
+  photoHeld: hasPhoto(arrival),
 });

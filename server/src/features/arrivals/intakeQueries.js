@@ -1,14 +1,14 @@
 import { sql } from 'kysely';
 import { prepared, preparedRow } from '../../db/index.js';
+import { withEntryFacts } from './judgingQueries.js';
 
 /** The entry, and everything stored so far that bears on a new record's flags. */
 export const findReceiptFacts = preparedRow((db, record) => {
   const { entryId, userId, keyId, sessionId, photoSha256, ntpTime } = record;
   const firstContactOf = (session) =>
     sql`(select min(at) from contacts where contacts."sessionId" = ${session} and at > ${ntpTime})`;
-  return db
-    .selectFrom('entries')
-    .selectAll()
+  return withEntryFacts(db.selectFrom('entries'))
+    .select(['entries.userId', 'entries.raceId', 'categoryId'])
     .select([
       sql`(select count(*) from arrivals where "entryId" = entries.id)`.as('earlierAttempts'),
       sql`(select min("receivedAt") from photos
@@ -24,11 +24,14 @@ export const findReceiptFacts = preparedRow((db, record) => {
     .where('id', '=', entryId);
 });
 
+/** The bird that the fancier named, whichever it has been credited to since. */
+export const birdNamed = sql`coalesce("namedBirdId", entries."birdId")`;
+
 export const usesOfPhoto = prepared((db, { photoSha256 }) =>
   db
     .selectFrom('arrivals')
     .innerJoin('entries', 'entries.id', 'arrivals.entryId')
-    .select(['arrivals.raceId', 'birdId', 'ntpTime', 'receivedAt', 'receiptNumber'])
+    .select(['arrivals.raceId', birdNamed.as('birdId'), 'ntpTime', 'receivedAt', 'receiptNumber'])
     .where('photoSha256', '=', photoSha256),
 );
 
@@ -48,7 +51,7 @@ export const neighboursInSequence = prepared((db, { userId, raceId, keyId, ntpTi
 
 const COLUMNS = `id raceId categoryId entryId userId keyId ntpTime seq photoSha256 receivedAt
   receiptNumber firstContactAt photoAt status receiptFlags raceFlags velocityMpm revision
-  signature record`.split(/\s+/);
+  signature record rulesVersion witness photoDamaged`.split(/\s+/);
 
 /** Gives nothing if the id is taken. */
 export const insertArrival = preparedRow((db, arrival) =>

@@ -1,6 +1,5 @@
-import { courseOf, decodeRecord, receiptFlags, RecordError } from '#rules';
+import { decodeRecord, LIMITS, receiptFlags, RecordError } from '#rules';
 import { conflict, forbidden, invalid, notFound } from '../../http/errors.js';
-import { loftOf } from '../accounts/loft.js';
 import { isSignedBy } from '../keys/service.js';
 import { findRace } from '../races/queries.js';
 import { bumpRevision } from '../races/revision.js';
@@ -10,7 +9,7 @@ import {
   neighboursInSequence,
   usesOfPhoto,
 } from './intakeQueries.js';
-import { categoryOf, isOtherUse, judgeAgainst, undecidedStatus } from './judging.js';
+import { isOtherUse, judge, RULES_VERSION, undecidedStatus } from './judging.js';
 import { findPlacedArrival } from './queries.js';
 import { arrivalView } from './view.js';
 
@@ -38,23 +37,58 @@ const alreadyStored = async (trx, id, text) => {
   return arrivalView(await findRace(trx, stored.raceId), stored, stored.position);
 };
 
-const judgeNew = async (trx, record, race, entry, receipt) => {
-  const photoUses = await usesOfPhoto(trx, record);
-  const flags = receiptFlags({
+const UNTOUCHED = {
+  ...{ rulesVersion: RULES_VERSION, photoDamaged: 0, rejectReason: null, reversalReason: null },
+  ...{ witness: null, namedRing: null, claimedRing: null },
+};
+
+/** Judges and stores an arrival that comes with its entry's facts. Gives nothing if its id is taken. */
+export const storeArrival = async (trx, race, facts, record) => {
+  if (facts.earlierAttempts >= LIMITS.attemptsPerEntry) {
+    throw conflict(
+      `This bird has been clocked ${LIMITS.attemptsPerEntry} times in this category, which is the most. Ask an admin.`,
+    );
+  }
+  const arrival = { ...UNTOUCHED, ...facts, revision: race.revision, receiptNumber: race.revision };
+  Object.assign(arrival, judge(race, arrival, record));
+  arrival.status = undecidedStatus(arrival);
+  return (await insertArrival(trx, arrival)) && arrival;
+};
+
+const flagsAtReceipt = async (trx, record, { birdId }, receipt) =>
+  receiptFlags({
     ...receipt,
     record,
-    loft: loftOf(entry),
-    firstContactAt: entry.firstContactAt,
-    earlierAttempts: entry.earlierAttempts,
     earlierFromKey: await neighboursInSequence(trx, record),
-    photoReused: photoUses.some((use) => isOtherUse(use, { ...record, birdId: entry.birdId })),
+    photoReused: (await usesOfPhoto(trx, record)).some((use) =>
+      isOtherUse(use, { ...record, birdId }),
+    ),
   });
-  const course = courseOf(race, categoryOf(race, entry));
-  const judged = {
+
+export const storeRecord = async (trx, { record, signed, sessionId, receivedAt, ...origin }) => {
+  const id = record.arrivalId;
+  const known = await alreadyStored(trx, id, signed.record);
+  if (known) return known;
+
+  await bumpRevision(trx, record.raceId);
+  const entry = await findReceiptFacts(trx, { ...record, sessionId });
+  checkEntry(entry, record);
+  const race = await findRace(trx, record.raceId);
+  const flags = await flagsAtReceipt(trx, record, entry, origin);
+  const receipt = {
+    id,
+    receivedAt,
+    photoAt: entry.photoHeldAt,
     receiptFlags: JSON.stringify(flags),
-    ...judgeAgainst(course, { distanceM: entry.distanceM, ntpTime: record.ntpTime }),
   };
-  return { ...judged, status: undecidedStatus(judged) };
+  const arrival = await storeArrival(
+    trx,
+    race,
+    { ...entry, ...record, ...signed, ...receipt },
+    record,
+  );
+  // Another server process may have taken the same send while this one waited for the race.
+  return arrival ? arrivalView(race, arrival, null) : alreadyStored(trx, id, signed.record);
 };
 
 /** Membership and the race's state play no part: no honest arrival is turned away. */
@@ -64,31 +98,6 @@ export const receiveArrival = async (context, { userId, sessionId }, signed) => 
   const record = readRecord(signed.record);
   if (record.userId !== userId) throw forbidden('This record was made by another fancier.');
   const signatureValid = await isSignedBy(db, record, signed);
-  const id = record.arrivalId;
-
-  return db.write(async (trx) => {
-    const known = await alreadyStored(trx, id, signed.record);
-    if (known) return known;
-
-    const revision = await bumpRevision(trx, record.raceId);
-    const entry = await findReceiptFacts(trx, { ...record, sessionId });
-    checkEntry(entry, record);
-    const race = await findRace(trx, record.raceId);
-    const receipt = { receivedAt, signatureValid, trustBrowsers };
-    const arrival = {
-      ...entry,
-      ...record,
-      ...signed,
-      ...(await judgeNew(trx, record, race, entry, receipt)),
-      id,
-      receivedAt,
-      revision,
-      receiptNumber: revision,
-      photoAt: entry.photoHeldAt,
-      rejectReason: null,
-    };
-    // Another server process may have taken the same send while this one waited for the race.
-    if (!(await insertArrival(trx, arrival))) return alreadyStored(trx, id, signed.record);
-    return arrivalView(race, arrival, null);
-  });
+  const input = { record, signed, sessionId, receivedAt, signatureValid, trustBrowsers };
+  return db.write((trx) => storeRecord(trx, input), { urgent: true });
 };

@@ -1,44 +1,97 @@
-import { courseOf, flightOf, PHOTO_MISSING_FLAG, raceFlags } from '#rules';
+import {
+  basketingFlags,
+  claimFlags,
+  clockFlags,
+  courseOf,
+  decodeRecord,
+  flightOf,
+  inFlagOrder,
+  PHOTO_MISSING_FLAG,
+  placeFlags,
+  raceFlags,
+  wordFlag,
+} from '#rules';
+import { loftOf } from '../accounts/loft.js';
 
 // A stored arrival keeps three kinds of flag apart: "receiptFlags" never change, "raceFlags"
-// follow the race's times, and "photoMissing" follows the review.
+// follow every fact that can be corrected, and "photoMissing" follows the review.
+
+export const RULES_VERSION = 2;
+
+// No arrival is held to a rule that came after it.
+const SINCE_VERSION_2 = [
+  ...['not basketed', 'basketed late', 'own basketing', 'ring entered twice'],
+  ...['loft moved', 'short of the loft', 'server clock changed'],
+];
 
 export const categoryOf = (race, { categoryId }) =>
   race.categories.find(({ id }) => id === categoryId);
 
-export const coursesOf = (race) =>
-  new Map(race.categories.map((category) => [category.id, courseOf(race, category)]));
+export const flagsOf = (arrival) =>
+  [
+    ...JSON.parse(arrival.raceFlags),
+    ...JSON.parse(arrival.receiptFlags),
+    ...(arrival.photoMissing ? [PHOTO_MISSING_FLAG] : []),
+  ].sort(inFlagOrder);
 
-export const flagsOf = (arrival) => [
-  ...JSON.parse(arrival.raceFlags),
-  ...JSON.parse(arrival.receiptFlags),
-  ...(arrival.photoMissing ? [PHOTO_MISSING_FLAG] : []),
-];
+export const shownFlagsOf = (arrival) => flagsOf(arrival).map(wordFlag);
 
 export const isDecided = ({ status }) => status === 'approved' || status === 'rejected';
+
+export const isByHand = ({ witness }) => witness !== null;
+
+/** A photo that cannot be decoded counts as missing. */
+export const hasPhoto = ({ photoAt, photoDamaged }) => photoAt !== null && !photoDamaged;
+
+export const lacksPhoto = (arrival) => !hasPhoto(arrival) && !isByHand(arrival);
 
 export const undecidedStatus = (arrival) =>
   flagsOf({ ...arrival, photoMissing: 0 }).length > 0 ? 'flagged' : 'uploaded';
 
-/** The stored columns that follow from the race's times. */
-export const judgeAgainst = (course, { distanceM, ntpTime }) => ({
-  velocityMpm: flightOf(course, { distanceM, ntpTime }).velocityMpm,
-  raceFlags: JSON.stringify(raceFlags({ course, distanceM, ntpTime })),
-});
+const recordFlags = (race, arrival, record) => {
+  const { liberation, reportWithinMin, clockSteps } = race;
+  const { receivedAt, firstContactAt } = arrival;
+  return [
+    ...placeFlags({ fix: record.fix, loft: loftOf(arrival), liberation }),
+    ...clockFlags({ record, receivedAt, firstContactAt, reportWithinMin, clockSteps }),
+  ];
+};
+
+/** The stored columns that follow from the facts. `arrival` comes with those of `withEntryFacts`. */
+export const judge = (
+  race,
+  arrival,
+  record = !isByHand(arrival) && decodeRecord(arrival.record),
+) => {
+  const course = courseOf(race, categoryOf(race, arrival));
+  const { distanceM, ntpTime } = arrival;
+  const flags = [
+    ...claimFlags(arrival),
+    ...raceFlags({ course, distanceM, ntpTime }),
+    ...basketingFlags({ ...arrival, startAt: race.startAt }),
+    ...(record ? recordFlags(race, arrival, record) : []),
+  ].filter(({ code }) => arrival.rulesVersion >= 2 || !SINCE_VERSION_2.includes(code));
+  return {
+    // With none, a race that was called off is out of every result, history and suggestion.
+    velocityMpm: race.cancelledAt ? null : flightOf(course, arrival).velocityMpm,
+    raceFlags: JSON.stringify(flags.sort(inFlagOrder)),
+  };
+};
 
 export const hasFlagBeyond = (flags, seenFlags) =>
-  flags.some(({ name }) => !seenFlags.some((seen) => seen.name === name));
+  flags.some(({ code }) => !seenFlags.some((seen) => seen.code === code));
 
-/** The arrival as it stands on a changed course, or null if that changes nothing for it. */
-export const rejudged = (course, arrival) => {
-  const judged = { ...arrival, ...judgeAgainst(course, arrival) };
-  if (judged.velocityMpm === arrival.velocityMpm && judged.raceFlags === arrival.raceFlags) {
+/** The arrival as it stands on changed facts, or null if they change nothing for it. */
+export const rejudged = (race, arrival) => {
+  const judgement = judge(race, arrival);
+  if (judgement.velocityMpm === arrival.velocityMpm && judgement.raceFlags === arrival.raceFlags)
     return null;
-  }
+  const judged = { ...arrival, ...judgement };
   if (!isDecided(arrival)) return { ...judged, status: undecidedStatus(judged) };
+  const lostItsFlight = judged.velocityMpm === null && !race.cancelledAt;
   const needsAnotherLook =
     arrival.status === 'approved' &&
-    (judged.velocityMpm === null || hasFlagBeyond(flagsOf(judged), flagsOf(arrival)));
+    (lostItsFlight || hasFlagBeyond(flagsOf(judged), flagsOf(arrival)));
   return needsAnotherLook ? { ...judged, needsConfirmation: 1 } : judged;
 };
 

@@ -2,8 +2,6 @@ import { sql } from 'kysely';
 import { prepared, preparedRow } from '../../db/index.js';
 import { positionOf } from '../ranking/queries.js';
 
-const ROWS_PER_UPDATE = 500;
-
 const withEntries = (db) =>
   db.selectFrom('arrivals').innerJoin('entries', 'entries.id', 'arrivals.entryId');
 
@@ -11,14 +9,23 @@ const withEntries = (db) =>
 export const selectArrivals = (db) =>
   withEntries(db)
     .selectAll('arrivals')
-    .select(['entries.ring', 'entries.distanceM', 'entries.loftLat', 'entries.loftLng']);
+    .select([
+      'entries.birdId',
+      'entries.ring',
+      'entries.distanceM',
+      'entries.loftLat',
+      'entries.loftLng',
+    ]);
 
 export const findArrival = preparedRow((db, { id }) =>
   selectArrivals(db).where('arrivals.id', '=', id),
 );
 
 export const findPhotoOf = preparedRow((db, { id }) =>
-  db.selectFrom('arrivals').select(['userId', 'photoSha256', 'photoAt']).where('id', '=', id),
+  db
+    .selectFrom('arrivals')
+    .select(['userId', 'raceId', 'photoSha256', 'photoAt'])
+    .where('id', '=', id),
 );
 
 const selectPlaced = (db) => selectArrivals(db).select(positionOf.as('position'));
@@ -46,28 +53,38 @@ export const inOrderOf = async (ids, query) => {
 
 export const findPlacedArrivals = (db, ids) => inOrderOf(ids, selectPlaced(db));
 
-export const arrivalsToRejudge = (db, raceId) =>
-  withEntries(db)
-    .select(['arrivals.id', 'arrivals.categoryId', 'distanceM', 'ntpTime', 'velocityMpm', 'status'])
-    .select(['raceFlags', 'receiptFlags', 'photoMissing', 'needsConfirmation'])
+/** Every arrival of the shutter press, or hand entry, that this one belongs to: one a category. */
+export const arrivalsOfPress = prepared((db, { userId, raceId, keyId, ntpTime, photoSha256 }) =>
+  selectArrivals(db)
+    .where('arrivals.userId', '=', userId)
     .where('arrivals.raceId', '=', raceId)
-    .execute();
+    .where('keyId', '=', keyId)
+    .where('ntpTime', '=', ntpTime)
+    .where('photoSha256', '=', photoSha256)
+    .orderBy('receiptNumber'),
+);
 
-const judgementRow = ({ id, velocityMpm, raceFlags, status, needsConfirmation }) =>
-  sql`(${id}, cast(${velocityMpm} as double precision), ${raceFlags}, ${status},
-    cast(${needsConfirmation} as integer))`;
+export const findApprovedOf = preparedRow((db, { entryId }) =>
+  db
+    .selectFrom('arrivals')
+    .select('id')
+    .where('entryId', '=', entryId)
+    .where('status', '=', 'approved'),
+);
 
-export const saveJudgements = async (trx, arrivals, revision) => {
-  for (let from = 0; from < arrivals.length; from += ROWS_PER_UPDATE) {
-    const rows = arrivals.slice(from, from + ROWS_PER_UPDATE).map(judgementRow);
-    await sql`
-      update arrivals
-      set "velocityMpm" = column2, "raceFlags" = column3, status = column4,
-        "needsConfirmation" = column5, revision = ${revision}
-      from (values ${sql.join(rows)}) as judged
-      where id = column1`.execute(trx);
-  }
-};
+export const updateArrivals = (trx, ids, changes) =>
+  trx.updateTable('arrivals').set(changes).where('id', 'in', ids).execute();
+
+/** Undecided, or approved and changed since. */
+export const isWaiting = sql`(arrivals.status in ('uploaded', 'flagged') or "needsConfirmation" = 1)`;
+
+export const countWaiting = preparedRow((db, { raceId }) =>
+  db
+    .selectFrom('arrivals')
+    .select(({ fn }) => fn.countAll().as('waiting'))
+    .where('raceId', '=', raceId)
+    .where(isWaiting),
+);
 
 export const notePhoto = prepared((db, { userId, sha256, at }) =>
   db
@@ -76,12 +93,10 @@ export const notePhoto = prepared((db, { userId, sha256, at }) =>
     .onConflict((conflict) => conflict.doNothing()),
 );
 
-// "|| ''" steers SQLite to the index of photos, which finds a row or two, not a whole loft's.
-const awaitsPhoto = ({ userId, sha256 }) =>
-  sql`"photoSha256" = ${sha256} and "userId" || '' = ${userId} and "photoAt" is null`;
+const namesPhoto = ({ userId, sha256 }) => sql`"photoSha256" = ${sha256} and "userId" = ${userId}`;
 
 export const racesAwaitingPhoto = prepared((db, photo) =>
-  db.selectFrom('arrivals').select('raceId').where(awaitsPhoto(photo)),
+  db.selectFrom('arrivals').select('raceId').where(namesPhoto(photo)).where('photoAt', 'is', null),
 );
 
 export const attachPhoto = prepared((db, photo) =>
@@ -92,6 +107,33 @@ export const attachPhoto = prepared((db, photo) =>
       revision: photo.revision,
       needsConfirmation: sql`case when status = 'approved' then 1 else 0 end`,
     })
-    .where(awaitsPhoto(photo))
-    .where(sql`"raceId" || ''`, '=', photo.raceId),
+    .where(namesPhoto(photo))
+    .where('raceId', '=', photo.raceId)
+    .where('photoAt', 'is', null),
 );
+
+export const markPhotoDamaged = prepared((db, photo) =>
+  db
+    .updateTable('arrivals')
+    .set({ photoDamaged: 1, revision: photo.revision })
+    .where(namesPhoto(photo))
+    .where('raceId', '=', photo.raceId)
+    .where('photoDamaged', '=', 0),
+);
+
+export const saveDecision = prepared((db, arrival) => {
+  const { id, status, photoMissing, decidedAt, decidedBy, rejectReason, revision } = arrival;
+  return db
+    .updateTable('arrivals')
+    .set({ status, photoMissing, decidedAt, decidedBy, rejectReason, revision })
+    .set({ reversalReason: arrival.reversalReason, needsConfirmation: 0 })
+    .where('id', '=', id);
+});
+
+export const copyArrival = async (trx, id, changes) => {
+  const row = await trx.selectFrom('arrivals').selectAll().where('id', '=', id).executeTakeFirst();
+  await trx
+    .insertInto('arrivals')
+    .values({ ...row, ...changes })
+    .execute();
+};

@@ -3,7 +3,9 @@ import { ownerOfArrival, ownerOrAdminOfArrival, signedIn } from '../../http/acce
 import { pageQuery } from '../../http/paging.js';
 import { sendPhoto, withPhotoPart } from '../../photos/upload.js';
 import { receiveArrival } from './intakeService.js';
-import { listMyArrivals, readPhoto, receivePhoto } from './service.js';
+import { keepJudging } from './judgingService.js';
+import { readPhoto, receivePhoto } from './photoService.js';
+import { listMyArrivals } from './service.js';
 
 // A signature that is merely wrong is flagged, so only its kind and size are checked here.
 const signedRecordSchema = field.shape({
@@ -17,6 +19,9 @@ const signedRecordSchema = field.shape({
 const photoQuery = field.shape({ size: field.choice('size', ['small', 'full']).default('full') });
 
 export const arrivalRoutes = async (app, context) => {
+  const stopJudging = keepJudging(context);
+  app.addHook('onClose', async () => stopJudging());
+
   app.post(
     '/arrivals',
     { access: signedIn, schema: { body: signedRecordSchema } },

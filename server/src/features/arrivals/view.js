@@ -1,5 +1,5 @@
 import { courseOf, flightOf, pointsFor } from '#rules';
-import { categoryOf, flagsOf } from './judging.js';
+import { categoryOf, hasPhoto, isByHand, shownFlagsOf } from './judging.js';
 
 /** An arrival as its owner sees it. */
 export const arrivalView = (race, arrival, position) => {
@@ -11,13 +11,22 @@ export const arrivalView = (race, arrival, position) => {
     entryId: arrival.entryId,
     categoryId: category.id,
     categoryName: category.name,
+    birdId: arrival.birdId,
     ring: arrival.ring,
     ntpTime: arrival.ntpTime,
     receivedAt: arrival.receivedAt,
     status: arrival.status,
-    flags: flagsOf(arrival),
-    photoKey: arrival.photoAt === null ? null : arrival.photoSha256,
+    flags: shownFlagsOf(arrival),
+    photoKey: hasPhoto(arrival) ? arrival.photoSha256 : null,
+    photoDamaged: arrival.photoDamaged === 1,
     rejectReason: arrival.rejectReason,
+    reversal: arrival.reversalReason && { reason: arrival.reversalReason },
+    byHand: isByHand(arrival) ? { witness: arrival.witness } : null,
+    claimedBird: arrival.claimedRing && {
+      birdId: arrival.claimedBirdId,
+      ring: arrival.claimedRing,
+    },
+    afterFinal: race.finalAt !== null && arrival.receiptNumber > race.finalRevision,
     flight: flightOf(courseOf(race, category), arrival),
     position,
     points: position === null ? null : pointsFor(category, position),

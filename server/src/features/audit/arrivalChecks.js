@@ -1,96 +1,120 @@
-import { distanceM, receiptFlags } from '#rules';
+import { distanceM } from '#rules';
 import { loftOf } from '../accounts/loft.js';
+import { fixedFacts } from '../arrivals/facts.js';
 import {
   flagsOf,
   hasFlagBeyond,
-  isOtherUse,
-  judgeAgainst,
+  hasPhoto,
+  isByHand,
+  judge,
   undecidedStatus,
 } from '../arrivals/judging.js';
-import { fixedFacts } from '../arrivals/facts.js';
 import { differences } from './compare.js';
 
 const STATUS_AFTER = { approved: 'approved', confirmed: 'approved', rejected: 'rejected' };
+const UNMOVED = { namedBirdId: null, namedRing: null, claimedBirdId: null, claimedRing: null };
 
-/** The status that an arrival's last line in the log gives it, or undefined while it waits. */
+/** The status that an arrival's last decision in the log gives it, or undefined while it waits. */
 export const loggedStatus = (line) => STATUS_AFTER[line?.action];
 
-const hasFlag = (arrival, flag) => flagsOf(arrival).some(({ name }) => name === flag);
-
-const againstRecord = (arrival, record) => {
-  const { arrivalId: id, userId, raceId, entryId, keyId, ntpTime, seq, photoSha256 } = record;
-  const columns = { id, userId, raceId, entryId, keyId, ntpTime, seq, photoSha256 };
-  const entry = { entryUserId: userId, entryRaceId: raceId };
-  return differences(arrival, { ...columns, ...entry }, 'the signed record says');
+/** Whose time it is: by its signed record or its hand entry, and then by any credit. */
+const againstOrigin = (arrival, record, { handEntry, move }) => {
+  const { lineId, copyOf, ...moved } = move ?? {};
+  const { arrivalId, userId, raceId, entryId, keyId, ntpTime, seq, photoSha256 } = record || {};
+  const origin = record
+    ? {
+        id: copyOf ? arrival.id : arrivalId,
+        userId,
+        raceId,
+        entryId,
+        keyId,
+        ntpTime,
+        seq,
+        photoSha256,
+        witness: null,
+      }
+    : {
+        userId: handEntry.ownerId,
+        entryId: handEntry.facts.entryId,
+        ntpTime: handEntry.facts.ntpTime,
+        witness: handEntry.facts.witness,
+      };
+  const unmoved = Object.fromEntries(Object.entries(origin).filter(([name]) => !(name in moved)));
+  const entry = { entryUserId: origin.userId, entryRaceId: arrival.raceId };
+  return [
+    ...differences(
+      arrival,
+      { ...unmoved, ...entry },
+      record ? 'the signed record says' : 'its hand entry says',
+    ),
+    ...differences(arrival, { ...UNMOVED, ...moved }, 'the log says'),
+  ];
 };
 
-/** Two races have no common order of receipt, so a close call between them may go either way. */
-const wasPhotoReused = (arrival, photoUses) => {
-  const others = photoUses.filter((use) => isOtherUse(use, arrival));
-  if (hasFlag(arrival, 'reused photo')) return others.length > 0;
-  return others.some((use) =>
-    use.raceId === arrival.raceId
-      ? use.receiptNumber < arrival.receiptNumber
-      : use.receivedAt < arrival.receivedAt,
+const againstRules = (arrival, record, { facts, earlierAttempts, receiptFlags }) => {
+  const flown = {
+    distanceM: distanceM(facts.liberation, loftOf(arrival)),
+    categoryId: arrival.entryCategoryId,
+  };
+  const { velocityMpm, raceFlags } = judge(
+    facts,
+    { ...arrival, ...flown, earlierAttempts },
+    record,
   );
-};
-
-const againstRules = (arrival, record, { facts, course, photoUses, ...receipt }) => {
-  const loft = loftOf(arrival);
-  const flown = { distanceM: distanceM(facts.liberation, loft), ntpTime: record.ntpTime };
-  const judged = judgeAgainst(course, flown);
-  const { receivedAt, firstContactAt } = arrival;
-  const photoReused = wasPhotoReused(arrival, photoUses);
-  const flags = receiptFlags({ ...receipt, record, loft, receivedAt, firstContactAt, photoReused });
-  return differences(
-    { ...arrival, flags: flagsOf({ ...arrival, photoMissing: 0 }) },
-    {
-      categoryId: arrival.entryCategoryId,
-      distanceM: flown.distanceM,
-      velocityMpm: judged.velocityMpm,
-      flags: [...JSON.parse(judged.raceFlags), ...flags],
-    },
-    'the rules give',
-  );
+  const flags = flagsOf({ raceFlags, receiptFlags: JSON.stringify(receiptFlags) });
+  const stored = { ...arrival, flags: flagsOf({ ...arrival, photoMissing: 0 }) };
+  return differences(stored, { ...flown, velocityMpm, flags }, 'the rules give');
 };
 
 const decisionIn = (arrival, line) => {
   const status = loggedStatus(line);
   const approved = status === 'approved';
+  const seenFlags = line?.facts.flags.map(({ name }) => ({ code: name }));
   const hasNews =
     approved &&
-    (hasFlagBeyond(flagsOf(arrival), line.facts.flags) ||
-      (arrival.photoAt !== null && !line.facts.photoHeld));
+    (hasFlagBeyond(flagsOf(arrival), seenFlags) || (hasPhoto(arrival) && !line.facts.photoHeld));
   return {
     status: status ?? undecidedStatus(arrival),
     decidedBy: status ? line.userId : null,
     decidedAt: status ? line.at : null,
     rejectReason: status === 'rejected' ? line.reason : null,
-    photoMissing: Number(approved && !line.facts.photoHeld),
+    photoMissing: Number(approved && !line.facts.photoHeld && !isByHand(arrival)),
     // A flag that came and went again leaves it set, so only its absence can be wrong.
     ...(hasNews && { needsConfirmation: 1 }),
   };
 };
 
-const againstLog = (arrival, line) => {
-  const stored = { ...arrival, ...fixedFacts(arrival), photoHeld: arrival.photoAt !== null };
-  const seen = line && {
-    ...Object.fromEntries(Object.keys(fixedFacts(arrival)).map((name) => [name, line.facts[name]])),
-    ring: line.ring,
-    ...(line.facts.photoHeld && { photoHeld: true }),
+/** What a line fixed about the arrival still holds, but for what a later correction explains. */
+const againstLine = (arrival, line, { move, loftLine }) => {
+  const { signedSha256, receivedAt, firstContactAt, categoryId, photoHeld } = line.facts;
+  const sameBird = !(move?.lineId > line.id);
+  const sameLoft = sameBird && !(loftLine?.id > line.id);
+  const stored = {
+    ...arrival,
+    ...fixedFacts(arrival),
+    distanceM: distanceM(line.liberation, loftOf(arrival)),
+    photoHeld: arrival.photoAt !== null,
   };
-  return differences(stored, { ...decisionIn(arrival, line), ...seen }, 'the log says');
+  const seen = {
+    ...{ signedSha256, receivedAt, firstContactAt },
+    ...(sameBird && { categoryId, ring: line.ring }),
+    ...(sameLoft && { distanceM: line.facts.distanceM }),
+    ...(photoHeld && { photoHeld }),
+  };
+  return differences(stored, seen, 'the log says');
 };
 
-/** `verifies` is whether its signature verifies today; `line` is its last line in the log. */
-export const checkArrival = (arrival, record, { verifies, line, ...surroundings }) => {
-  const keyCameLate =
-    hasFlag(arrival, 'bad signature') && arrival.keyCreatedAt >= arrival.receivedAt;
-  const signatureValid = verifies && !keyCameLate;
+/** `decision`, `handEntry`, `move` and `loftLine` are what the log holds on it, if anything. */
+export const checkArrival = (arrival, record, surroundings) => {
+  const { decision, handEntry, loftLine } = surroundings;
+  if (!record && !handEntry) return ['it has no signed record, and the log has no hand entry'];
+  const line = decision ?? handEntry;
+  const isWhereCorrected = !loftLine || distanceM(loftOf(arrival), loftLine.facts.loft) === 0;
   return [
-    ...(verifies || hasFlag(arrival, 'bad signature') ? [] : ['its signature does not verify']),
-    ...againstRecord(arrival, record),
-    ...againstRules(arrival, record, { ...surroundings, signatureValid }),
-    ...againstLog(arrival, line),
+    ...againstOrigin(arrival, record, surroundings),
+    ...againstRules(arrival, record, surroundings),
+    ...differences(arrival, decisionIn(arrival, decision), 'the log says'),
+    ...(line ? againstLine(arrival, line, surroundings) : []),
+    ...(isWhereCorrected ? [] : ['its loft is not where the log says that it was corrected to']),
   ];
 };

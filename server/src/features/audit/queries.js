@@ -1,11 +1,13 @@
+import { birdNamed } from '../arrivals/intakeQueries.js';
+import { withEntryFacts } from '../arrivals/judgingQueries.js';
+import { isSealed } from '../basketing/queries.js';
+
 /** Each arrival with its entry and key, in order of receipt. Either may have been deleted. */
 export const arrivalsToAudit = (db, raceId) =>
-  db
-    .selectFrom('arrivals')
-    .leftJoin('entries', 'entries.id', 'arrivals.entryId')
+  withEntryFacts(db.selectFrom('arrivals').leftJoin('entries', 'entries.id', 'arrivals.entryId'))
     .leftJoin('keys', 'keys.id', 'arrivals.keyId')
     .selectAll('arrivals')
-    .select(['ring', 'birdId', 'distanceM', 'loftLat', 'loftLng', 'publicKey'])
+    .select(['publicKey', birdNamed.as('birdNamed')])
     .select(['entries.userId as entryUserId', 'entries.raceId as entryRaceId'])
     .select(['entries.categoryId as entryCategoryId'])
     .select(['keys.userId as keyUserId', 'keys.createdAt as keyCreatedAt'])
@@ -18,18 +20,36 @@ export const usesOfRacePhotos = (db, raceId) =>
   db
     .selectFrom('arrivals')
     .innerJoin('entries', 'entries.id', 'arrivals.entryId')
-    .select(['arrivals.raceId', 'photoSha256', 'birdId', 'ntpTime', 'receivedAt', 'receiptNumber'])
+    .select([
+      'arrivals.raceId',
+      'photoSha256',
+      birdNamed.as('birdId'),
+      'ntpTime',
+      'receivedAt',
+      'receiptNumber',
+    ])
     .where(
       'photoSha256',
       'in',
-      db.selectFrom('arrivals').select('photoSha256').where('raceId', '=', raceId),
+      db
+        .selectFrom('arrivals')
+        .select('photoSha256')
+        .where('raceId', '=', raceId)
+        .where('witness', 'is', null),
     )
     .execute();
 
 export const wholeLog = (db, raceId) =>
   db
     .selectFrom('log')
-    .select(['arrivalId', 'userId', 'action', 'at', 'ring', 'reason', 'facts'])
+    .select(['id', 'arrivalId', 'userId', 'ownerId', 'action', 'at', 'ring', 'reason', 'facts'])
     .where('raceId', '=', raceId)
     .orderBy('id')
+    .execute();
+
+export const basketingsOf = (db, raceId) =>
+  db
+    .selectFrom('basketings')
+    .select(['birdId', 'basketedAt', 'basketedBy', isSealed.as('sealed')])
+    .where('raceId', '=', raceId)
     .execute();

@@ -1,88 +1,93 @@
-import { compareFlights, decodeRecord, distanceM, rankCategory, RecordError } from '#rules';
-import { notFound } from '../../http/errors.js';
+import {
+  courseOf,
+  decodeRecord,
+  distanceM,
+  inRankOrder,
+  placeInOrder,
+  rankCategory,
+  RecordError,
+} from '#rules';
 import { sha256OfFile, unlessMissing } from '../../photos/disk.js';
-import { importPublicKey, signatureVerifies } from '../../signing/verify.js';
 import { loftOf } from '../accounts/loft.js';
-import { coursesOf } from '../arrivals/judging.js';
+import { categoryOf, isByHand } from '../arrivals/judging.js';
+import { readJudged } from '../arrivals/judgingService.js';
+import { groupBy } from '../groupBy.js';
 import { inBatches } from '../inBatches.js';
 import { raceFacts } from '../raceLog/facts.js';
-import { findRace } from '../races/queries.js';
-import { positionIn } from '../ranking/flightList.js';
 import { checkArrival, loggedStatus } from './arrivalChecks.js';
-import { differences, groupBy } from './compare.js';
-import { arrivalsToAudit, usesOfRacePhotos, wholeLog } from './queries.js';
+import { differences } from './compare.js';
+import { readHistory } from './history.js';
+import { arrivalsToAudit, basketingsOf, usesOfRacePhotos, wholeLog } from './queries.js';
+import { replayReceipts } from './receiptChecks.js';
 
 const MOST_POSITIONS_NAMED = 10;
+const NOT_BASKETED = { basketedAt: null, basketedBy: null, sealed: 0 };
 
 const nameOf = ({ ring, id }) => `Arrival ${id} (${ring ?? 'no entry'})`;
 
 const readEvidence = (db, raceId) =>
-  db.snapshot(async (trx) => {
-    const race = await findRace(trx, raceId);
-    if (!race) throw notFound('race');
-    const log = (await wholeLog(trx, raceId)).map((it) => ({ ...it, facts: JSON.parse(it.facts) }));
-    const decisions = log.filter(({ arrivalId }) => arrivalId);
-    return {
-      race,
-      loggedFacts: log.findLast(({ arrivalId }) => !arrivalId)?.facts,
-      lastLines: new Map(decisions.map((line) => [line.arrivalId, line])),
-      arrivals: await arrivalsToAudit(trx, raceId),
-      photoUses: groupBy(await usesOfRacePhotos(trx, raceId), (use) => use.photoSha256),
-    };
-  });
+  readJudged(db, raceId, async (trx, race) => ({
+    race,
+    history: readHistory(await wholeLog(trx, raceId)),
+    arrivals: await arrivalsToAudit(trx, raceId),
+    basketings: await basketingsOf(trx, raceId),
+    photoUses: groupBy(await usesOfRacePhotos(trx, raceId), (use) => use.photoSha256),
+  }));
 
-const verifyAll = (arrivals) => {
-  const keys = new Map();
-  return arrivals.map((arrival) => {
-    const { publicKey, keyUserId, userId } = arrival;
-    if (keyUserId !== userId) return false;
-    try {
-      if (!keys.has(publicKey)) keys.set(publicKey, importPublicKey(publicKey));
-    } catch {
-      return false;
-    }
-    return signatureVerifies(keys.get(publicKey), arrival);
-  });
-};
-
-const checkRace = ({ race, loggedFacts }) => {
-  if (loggedFacts) return differences(raceFacts(race), loggedFacts, 'the log says');
+const checkRace = ({ race, history }) => {
+  if (history.facts) return differences(raceFacts(race), history.facts, 'the log says');
   return race.publishedAt === null ? [] : ['the log does not say that it was published'];
 };
 
+const checkBasketing = ({ basketings, history }) => {
+  const stored = new Map(basketings.map((it) => [it.birdId, it]));
+  return [...new Set([...stored.keys(), ...history.basketings.keys()])].flatMap((id) =>
+    differences(
+      stored.get(id) ?? NOT_BASKETED,
+      history.basketings.get(id) ?? NOT_BASKETED,
+      'the log says',
+    ).map((problem) => `Bird ${id}: ${problem}`),
+  );
+};
+
 /** Also gives the flights that the signed records and the log say are approved. */
-const checkArrivals = ({ arrivals, lastLines, photoUses }, facts, trustBrowsers) => {
-  const courses = coursesOf(facts);
-  const verified = verifyAll(arrivals);
+const checkArrivals = ({ arrivals, history, photoUses }, facts, trustBrowsers) => {
+  const receive = replayReceipts(photoUses, trustBrowsers);
   const attempts = new Map();
-  const sequences = new Map();
   const approved = [];
 
-  const check = (arrival, index) => {
-    const course = courses.get(arrival.entryCategoryId);
-    if (!course) return ['its entry is missing, or is in no category that the log knows'];
-    const record = decodeRecord(arrival.record);
-    const line = lastLines.get(arrival.id);
-    const sequence = `${record.userId} ${record.keyId}`;
-    const earlierAttempts = attempts.get(record.entryId) ?? 0;
-    const earlierFromKey = sequences.get(sequence) ?? [];
-    attempts.set(record.entryId, earlierAttempts + 1);
-    const { ntpTime, seq, photoSha256 } = record;
-    sequences.set(sequence, [...earlierFromKey, { ntpTime, seq, photoSha256 }]);
-    if (loggedStatus(line) === 'approved') {
-      const flown = { ntpTime, distanceM: distanceM(facts.liberation, loftOf(arrival)) };
-      approved.push({ id: arrival.id, categoryId: arrival.entryCategoryId, ...flown });
+  const check = (arrival) => {
+    const { id, entryId, entryCategoryId: categoryId } = arrival;
+    if (!categoryOf(facts, { categoryId }))
+      return ['its entry is missing, or is in no category that the log knows'];
+    const record = !isByHand(arrival) && decodeRecord(arrival.record);
+    const { flags: receiptFlags, problems } = record
+      ? receive(arrival, record)
+      : { flags: [], problems: [] };
+    const earlierAttempts = attempts.get(entryId) ?? 0;
+    attempts.set(entryId, earlierAttempts + 1);
+
+    const [decision, move] = [history.decisions.get(id), history.moves.get(id)];
+    const handEntry = history.handEntryOf(id);
+    if (loggedStatus(decision) === 'approved' && !facts.cancelledAt) {
+      const { ntpTime } = record || handEntry?.facts || arrival;
+      approved.push({
+        id,
+        categoryId,
+        ntpTime,
+        distanceM: distanceM(facts.liberation, loftOf(arrival)),
+      });
     }
-    return checkArrival(arrival, record, {
-      ...{ facts, course, line, trustBrowsers, earlierAttempts, earlierFromKey },
-      verifies: verified[index],
-      photoUses: photoUses.get(arrival.photoSha256) ?? [],
-    });
+    const logged = { decision, move, handEntry, loftLine: history.lofts.get(arrival.userId) };
+    return [
+      ...problems,
+      ...checkArrival(arrival, record, { facts, earlierAttempts, receiptFlags, ...logged }),
+    ];
   };
 
-  const problems = arrivals.flatMap((arrival, index) => {
+  const problems = arrivals.flatMap((arrival) => {
     try {
-      return check(arrival, index).map((problem) => `${nameOf(arrival)}: ${problem}`);
+      return check(arrival).map((problem) => `${nameOf(arrival)}: ${problem}`);
     } catch (error) {
       if (!(error instanceof RecordError || error instanceof SyntaxError)) throw error;
       return `${nameOf(arrival)}: it cannot be read. ${error.message}`;
@@ -91,24 +96,28 @@ const checkArrivals = ({ arrivals, lastLines, photoUses }, facts, trustBrowsers)
   return { problems, approved };
 };
 
-const checkDeleted = ({ arrivals, lastLines }) => {
+const checkDeleted = ({ arrivals, history }) => {
   const stored = new Set(arrivals.map(({ id }) => id));
-  return [...lastLines]
+  return [...history.named]
     .filter(([id]) => !stored.has(id))
     .map(([id, { ring, action }]) => `${nameOf({ id, ring })}: it was ${action}, and is gone`);
 };
 
+const positionsIn = (places) => new Map(places.map(({ id, position }) => [id, position]));
+
 const checkPositions = (arrivals, facts, approved) =>
-  [...coursesOf(facts)].flatMap(([categoryId, course]) => {
-    const inCategory = (arrival) => arrival.categoryId === categoryId;
-    const ranks = rankCategory(course, approved.filter(inCategory));
-    const due = new Map(ranks.map(({ id, position }) => [id, position]));
+  facts.categories.flatMap((category) => {
+    const inCategory = (arrival) => arrival.categoryId === category.id;
     const isShown = ({ status, velocityMpm }) => status === 'approved' && velocityMpm !== null;
-    const table = arrivals.filter(inCategory).filter(isShown).sort(compareFlights);
+    const due = positionsIn(rankCategory(courseOf(facts, category), approved.filter(inCategory)));
+    const shown = positionsIn(
+      placeInOrder(category, arrivals.filter(inCategory).filter(isShown).sort(inRankOrder)),
+    );
     const wrong = arrivals.filter(inCategory).flatMap((arrival) => {
-      const position = isShown(arrival) ? positionIn(table, arrival) : null;
-      const expected = { position: due.get(arrival.id) ?? null };
-      const found = differences({ position }, expected, 'the records and the log give');
+      const [stored, expected] = [shown, due].map((it) => ({
+        position: it.get(arrival.id) ?? null,
+      }));
+      const found = differences(stored, expected, 'the records and the log give');
       return found.map((problem) => `${nameOf(arrival)}: ${problem}`);
     });
     const unnamed = wrong.splice(MOST_POSITIONS_NAMED).length;
@@ -129,7 +138,7 @@ const checkPhotos = async (photos, holders) => {
 export const auditRace = async ({ db, photos, trustBrowsers }, raceId) => {
   const evidence = await readEvidence(db, raceId);
   const { race, arrivals } = evidence;
-  const facts = evidence.loggedFacts ?? raceFacts(race);
+  const facts = { ...(evidence.history.facts ?? raceFacts(race)), clockSteps: race.clockSteps };
   const { problems, approved } = checkArrivals(evidence, facts, trustBrowsers);
   const withPhotos = arrivals.filter(({ photoAt }) => photoAt !== null);
   const holders = groupBy(withPhotos, ({ photoSha256 }) => photoSha256);
@@ -139,6 +148,7 @@ export const auditRace = async ({ db, photos, trustBrowsers }, raceId) => {
     photos: holders.size,
     differences: [
       ...checkRace(evidence).map((problem) => `The race: ${problem}`),
+      ...checkBasketing(evidence),
       ...problems,
       ...checkDeleted(evidence),
       ...(await checkPhotos(photos, holders)),

@@ -1,5 +1,8 @@
-import { categoryStartAt, LIMITS, raceStatus } from '#rules';
+import { isDeepStrictEqual } from 'node:util';
+import { categoryStartAt, endedWhilePaused, LIMITS, raceStatus, reopenable, timesOf } from '#rules';
 import { conflict, invalid } from '../../http/errors.js';
+import { checkUnsettled } from '../races/service.js';
+import { inTimeOrder } from '../races/setupService.js';
 
 // Each takes the race as it stands and the time, and gives the fields that change.
 
@@ -48,23 +51,79 @@ const checkPause = (race, now, { from, to }, index) => {
   if (to === null && race.closedAt !== null) throw refuse('Say when this pause ended.', 'to');
 };
 
-export const correct = (race, now, { startAt, endAt, pauses }) => {
-  if (race.publishedAt === null) throw conflict('This race is a draft. Edit it instead.');
-  if (race.closedAt !== null && endAt > race.endAt) {
-    throw conflict('An admin closed this race, so its end cannot move later.', 'endAt');
+/** Home says that a race has moved, for as long as its new start lies ahead. */
+export const movedFrom = (race, startAt, now) => {
+  if (startAt === race.startAt) return race.movedFrom;
+  return startAt > now ? race.startAt : null;
+};
+
+export const correct = (race, now, { startAt, endAt, pauses, nights = race.nights, seen }) => {
+  checkUnsettled(race);
+  // A correction replaces every time, so it would undo a pause that its admin has not seen.
+  if (!isDeepStrictEqual({ ...timesOf(race), ...seen }, timesOf(race))) {
+    throw conflict('Another admin has just changed the times. Check them, and save again.');
   }
   if (race.closedAt !== null && startAt > race.closedAt) {
-    throw conflict('The start must be before the race was closed.', 'startAt');
+    throw conflict('The start must be before the race was closed. Reopen it first.', 'startAt');
   }
   const late = race.categories.find((category) => categoryStartAt({ startAt }, category) >= endAt);
   if (late) throw invalid(`The end must be after ${late.name} starts.`, 'endAt');
   pauses.forEach((each, index) => checkPause(race, now, each, index));
 
+  const isWaitForRelease = ({ from, to }) => to === null && from < startAt;
+  const times = {
+    ...{ startAt, endAt, nights: inTimeOrder(nights) },
+    pauses: inTimeOrder(pauses).filter((each) => !isWaitForRelease(each)),
+  };
+  if (isDeepStrictEqual(times, timesOf(race)))
+    throw conflict('These are the times already. Change one first.');
   const hasFlown = raceStatus(race, now) !== 'open' || pauses.length > 0;
   return {
-    startAt,
-    endAt,
-    pauses: pauses.map(({ from, to }) => ({ from, to })).sort((a, b) => a.from - b.from),
+    ...times,
+    movedFrom: movedFrom(race, startAt, now),
     enrolmentClosedAt: race.enrolmentClosedAt ?? (hasFlown ? now : null),
   };
+};
+
+export const closeEntries = (race, now) => {
+  requireStatus(race, now, ['open'], 'closed to entries');
+  if (race.enrolmentClosedAt !== null) throw conflict('Entries are already closed.');
+  return { enrolmentClosedAt: now };
+};
+
+export const reopenEntries = (race, now) => {
+  requireStatus(race, now, ['open'], 'opened to entries');
+  if (race.enrolmentClosedAt === null) throw conflict('Entries are already open.');
+  return { enrolmentClosedAt: null };
+};
+
+export const cancel = (race, now) => {
+  checkUnsettled(race);
+  return { cancelledAt: now };
+};
+
+export const makeFinal = (race, now) => {
+  checkUnsettled(race);
+  requireStatus(race, now, ['closed'], 'made final');
+  if (endedWhilePaused(race, now))
+    throw conflict('This race ended while paused. Say when flying resumed first.');
+  return { finalAt: now, finalRevision: race.revision };
+};
+
+const UNDO = {
+  final: () => ({ finalAt: null, finalRevision: null }),
+  cancelled: () => ({ cancelledAt: null }),
+  // Closing ended any open pause, so that opens again too.
+  closed: ({ pauses, closedAt }) => ({
+    closedAt: null,
+    pauses: pauses.map(({ from, to }) => ({ from, to: to === closedAt ? null : to })),
+  }),
+};
+
+export const reopen = (race) => {
+  const latest = reopenable(race);
+  if (latest) return UNDO[latest](race);
+  throw conflict(
+    'Nobody closed this race, called it off or made it final. If it ended too soon, correct its end.',
+  );
 };

@@ -1,38 +1,52 @@
-import { isDeepStrictEqual } from 'node:util';
-import { timesOf } from '#rules';
+import { formatCount, reopenable, timesOf } from '#rules';
 import { conflict } from '../../http/errors.js';
-import { raceChanged } from './raceChanged.js';
-import { close, correct, pause, publish, resume } from './changes.js';
+import { countWaiting } from '../arrivals/queries.js';
+import { hasEntries } from '../entries/queries.js';
 import { updateRace } from '../races/queries.js';
-import { describeRace, lockRace } from '../races/service.js';
+import * as changes from './changes.js';
 
-/** Makes a change, judges the arrivals again and logs it, all in one write. */
-const logged =
-  (action, change, explain) =>
-  ({ db, clock }, scope, body) =>
-    db.write(async (trx) => {
-      const race = await lockRace(trx, scope.raceId);
-      const at = clock.now();
-      const changes = change(race, at, body);
-      await updateRace(trx, race.id, changes);
-      const line = { action, userId: scope.userId, at, ...explain?.(race, changes, body) };
-      await raceChanged(trx, race.id, line);
-      return describeRace(trx, scope, at);
-    });
+// Each is a change for `changeFacts`, given the caller and the request's body.
 
-/** A correction replaces every time, so it would undo a pause that its admin has not seen. */
-const correctIfSeen = (race, at, body) => {
-  if (body.seen && !isDeepStrictEqual(body.seen, timesOf(race))) {
-    throw conflict('Another admin has just changed the times. Check them, and save again.');
-  }
-  return correct(race, at, body);
+const toRace = (action, change, explain) => (caller, body) => async (trx, race, at) => {
+  const changed = change(race, at, body);
+  const line = await explain?.({ trx, race, after: { ...race, ...changed }, caller });
+  await updateRace(trx, race.id, changed);
+  return { action, reason: body?.reason, ...line };
 };
 
-export const publishRace = logged('published', publish);
-export const pauseRace = logged('paused', pause);
-export const resumeRace = logged('resumed', resume);
-export const closeRace = logged('closed', close);
-export const correctTimes = logged('corrected', correctIfSeen, (before, after, { reason }) => ({
-  reason,
-  detail: { before: timesOf(before), after: timesOf(after) },
+/** What members are told when the times of `race` become those of `after`. */
+export const timesLine = async ({ trx, race, after, caller }) => ({
+  notice:
+    after.movedFrom && after.startAt !== race.startAt ? 'the start has moved' : 'times changed',
+  detail: {
+    before: timesOf(race),
+    after: timesOf(after),
+    ownBird: await hasEntries(trx, caller.userId, race.id),
+  },
+});
+
+const checkAllDecided = async ({ trx, race }) => {
+  // Arrivals that are still to be judged again may yet return to the queue.
+  if (race.rejudgeAfter !== null)
+    throw conflict('The result is being worked out again. Try again shortly.');
+  const { waiting } = await countWaiting(trx, { raceId: race.id });
+  if (waiting > 0)
+    throw conflict(`Decide every arrival first: ${formatCount(waiting)} still waiting.`);
+  return { notice: 'the result is final' };
+};
+
+export const publishRace = toRace('published', changes.publish);
+export const pauseRace = toRace('paused', changes.pause);
+export const resumeRace = toRace('resumed', changes.resume);
+export const closeRace = toRace('closed', changes.close);
+export const closeEntries = toRace('entries closed', changes.closeEntries);
+export const reopenEntries = toRace('entries reopened', changes.reopenEntries, () => ({
+  notice: 'entries are open again',
+}));
+export const correctTimes = toRace('corrected', changes.correct, timesLine);
+export const cancelRace = toRace('cancelled', changes.cancel, () => ({ notice: 'called off' }));
+export const makeFinal = toRace('made final', changes.makeFinal, checkAllDecided);
+export const reopenRace = toRace('reopened', changes.reopen, ({ race }) => ({
+  notice: 'reopened',
+  detail: { undid: reopenable(race) },
 }));

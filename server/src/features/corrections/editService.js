@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
-import { distanceM, formatCount } from '#rules';
+import { isDeepStrictEqual } from 'node:util';
+import { distanceM, formatCount, raceStatus, timesOf } from '#rules';
 import { conflict, invalid } from '../../http/errors.js';
 import * as races from '../races/queries.js';
-import { countEntries, describeRace, isEnrolling, lockRace } from '../races/service.js';
-import { raceChanged } from './raceChanged.js';
+import { bumpRevision } from '../races/revision.js';
+import { checkUnsettled, countEntries, describeRace, isEnrolling } from '../races/service.js';
+import { setupColumns } from '../races/setupService.js';
+import { refuseIfStale } from '../races/setupVersion.js';
+import { movedFrom } from './changes.js';
+import { timesLine } from './controlService.js';
 
 const checkIds = (race, categories) =>
   categories.forEach(({ id }, index) => {
@@ -40,34 +45,51 @@ const checkAgainstEntries = async (trx, race, { liberation, categories }) => {
   if (entered.length === 0) return liberation;
   // A form sends the point back rounded, which is not a move.
   if (distanceM(race.liberation, liberation) > 0) {
-    throw conflict('The liberation point cannot move once a bird is entered.', 'liberation');
+    throw conflict(
+      'Birds are entered, so move the liberation point with a correction.',
+      'liberation',
+    );
   }
   for (const stored of entered)
     await checkEntriesFit(trx, stored, counts.get(stored.id), categories);
   return race.liberation;
 };
 
-export const editRace = ({ db, clock }, scope, body) =>
-  db.write(async (trx) => {
-    const race = await lockRace(trx, scope.raceId);
-    const at = clock.now();
-    const isPublished = race.publishedAt !== null;
-    if (isPublished && !isEnrolling(race, at)) {
-      throw conflict('This race has started, so only its times can be corrected.');
-    }
-    if (isPublished && body.startAt <= at) {
-      throw conflict('That start has passed. If the birds are up, correct the times.', 'startAt');
-    }
-    const { categories, ...changes } = body;
-    checkIds(race, categories);
-    const liberation = await checkAgainstEntries(trx, race, body);
-    await races.updateRace(trx, race.id, { ...changes, liberation });
-    const withIds = categories.map((category) => ({
-      ...category,
-      id: category.id ?? randomUUID(),
-    }));
-    await races.replaceCategories(trx, race.id, withIds);
-    if (isPublished)
-      await raceChanged(trx, race.id, { action: 'edited', userId: scope.userId, at });
-    return describeRace(trx, scope, at);
+const checkEditable = async (trx, race, at, { startAt }) => {
+  const hasStarted =
+    raceStatus(race, at) !== 'open' ||
+    (!isEnrolling(race, at) && (await races.hasArrivals(trx, race.id)));
+  if (race.cancelledAt) checkUnsettled(race);
+  if (hasStarted) throw conflict('This race has started, so it can only be corrected.');
+  if (startAt <= at)
+    throw conflict('That start has passed. If the birds are up, correct the times.', 'startAt');
+};
+
+/** A change for `changeFacts`. A draft has no result, so its edits are not logged. */
+export const editRace = (caller, body, clock) => async (trx, race, at) => {
+  const isPublished = race.publishedAt !== null;
+  if (isPublished) await checkEditable(trx, race, at, body);
+  const setup = setupColumns(body);
+  const after = { ...race, ...setup, categories: body.categories };
+  refuseIfStale(await describeRace({ db: trx, clock }, caller), {
+    ...after,
+    version: body.version,
   });
+  checkIds(race, body.categories);
+
+  const liberation = await checkAgainstEntries(trx, race, body);
+  after.movedFrom = isPublished ? movedFrom(race, after.startAt, at) : null;
+  await races.updateRace(trx, race.id, { ...setup, liberation, movedFrom: after.movedFrom });
+  const withIds = body.categories.map((category) => ({
+    ...category,
+    id: category.id ?? randomUUID(),
+  }));
+  await races.replaceCategories(trx, race.id, withIds);
+
+  if (!isPublished) {
+    await bumpRevision(trx, race.id);
+    return null;
+  }
+  if (isDeepStrictEqual(timesOf(after), timesOf(race))) return { action: 'edited' };
+  return { action: 'rescheduled', ...(await timesLine({ trx, race, after, caller })) };
+};

@@ -1,25 +1,98 @@
 import { mixed } from 'yup';
-import { raceSchema, timesSchema } from '#rules';
-import { adminOfRace } from '../../http/access.js';
-import { closeRace, correctTimes, pauseRace, publishRace, resumeRace } from './controlService.js';
+import {
+  creditSchema,
+  field,
+  liberationSchema,
+  loftSchema,
+  manualArrivalSchema,
+  raceSchema,
+  reasonSchema,
+  timesSchema,
+  wrongBirdSchema,
+} from '#rules';
+import { adminOfArrival, adminOfEntry, adminOfRace, ownerOfArrival } from '../../http/access.js';
+import { invalid } from '../../http/errors.js';
+import { changeFacts } from '../arrivals/changeService.js';
+import { viewArrival } from '../arrivals/service.js';
+import { editing } from '../edits.js';
+import { describeRace } from '../races/service.js';
+import { readCard } from '../review/cardService.js';
+import * as controls from './controlService.js';
+import { credit, reportWrongBird } from './creditService.js';
 import { editRace } from './editService.js';
+import { enterByHand } from './handEntryService.js';
+import { correctLoft, moveLiberation } from './placeService.js';
+import { preview } from './previewService.js';
 
-const CONTROLS = { publish: publishRace, pause: pauseRace, resume: resumeRace, close: closeRace };
+const previewQuery = field.shape({
+  preview: field.choice('preview', ['true', 'false']).default('false'),
+});
+const seenTimesSchema = timesSchema.shape({ seen: mixed().nullable() });
+
+const theArrival = ({ db }, scope, { arrivalId, id }) => viewArrival(db, arrivalId ?? id);
+const theCard = (context, scope) => readCard(context, scope, scope.id);
+
+// Each is [route, change, its body's schema]. Unless it says otherwise, it is for an admin of the
+// race and gives the race.
+const CONTROLS = [
+  ['PUT /races/:raceId', editRace, editing(raceSchema)],
+  ['POST /races/:raceId/publish', controls.publishRace],
+  ['POST /races/:raceId/pause', controls.pauseRace],
+  ['POST /races/:raceId/resume', controls.resumeRace],
+  ['POST /races/:raceId/close', controls.closeRace],
+  ['POST /races/:raceId/entries-closure', controls.closeEntries],
+  ['DELETE /races/:raceId/entries-closure', controls.reopenEntries],
+  ['POST /races/:raceId/cancellation', controls.cancelRace, reasonSchema],
+  ['POST /races/:raceId/final', controls.makeFinal],
+  ['POST /races/:raceId/reopening', controls.reopenRace, reasonSchema],
+  [
+    'POST /arrivals/:arrivalId/wrong-bird',
+    reportWrongBird,
+    wrongBirdSchema,
+    ownerOfArrival,
+    theArrival,
+  ],
+];
+
+// These also take ?preview=true.
+const CORRECTIONS = [
+  ['PUT /races/:raceId/times', controls.correctTimes, seenTimesSchema],
+  ['PUT /races/:raceId/liberation', moveLiberation, liberationSchema],
+  ['PUT /races/:raceId/lofts/:userId', correctLoft, loftSchema],
+  [
+    'POST /entries/:entryId/manual-arrival',
+    enterByHand,
+    manualArrivalSchema,
+    adminOfEntry,
+    theArrival,
+  ],
+  ['POST /arrivals/:arrivalId/credit', credit, creditSchema, adminOfArrival, theCard],
+];
 
 export const correctionRoutes = async (app, context) => {
-  app.put(
-    '/races/:raceId',
-    { access: adminOfRace, schema: { body: raceSchema } },
-    ({ scope, body }) => editRace(context, scope, body),
-  );
-  for (const [path, control] of Object.entries(CONTROLS)) {
-    app.post(`/races/:raceId/${path}`, { access: adminOfRace }, ({ scope }) =>
-      control(context, scope),
-    );
-  }
-  app.put(
-    '/races/:raceId/times',
-    { access: adminOfRace, schema: { body: timesSchema.shape({ seen: mixed().nullable() }) } },
-    ({ scope, body }) => correctTimes(context, scope, body),
-  );
+  const add =
+    (querystring) =>
+    ([route, changeOf, body, access = adminOfRace, answer = describeRace]) => {
+      const [method, url] = route.split(' ');
+      const handler = async (request) => {
+        const { scope, params, query } = request;
+        const input = { ...(body && request.body), ...params };
+        const change = changeOf(scope, input, context.clock);
+        if (query.preview === 'true') {
+          if (querystring) return preview(context, scope, change);
+          throw invalid('This cannot be previewed.');
+        }
+        await changeFacts(context, scope, change);
+        return answer(context, scope, input);
+      };
+      app.route({
+        method,
+        url,
+        access,
+        handler,
+        schema: { ...(body && { body }), ...(querystring && { querystring }) },
+      });
+    };
+  CONTROLS.forEach(add());
+  CORRECTIONS.forEach(add(previewQuery));
 };

@@ -1,20 +1,123 @@
+import { sql } from 'kysely';
+import { LATE_CLOCKING_MS } from '#rules';
 import { notClosedAt } from '../races/queries.js';
 
 // SQLite takes 32,766 values in one statement.
-const ROWS_PER_INSERT = 500;
+const ROWS_PER_STATEMENT = 500;
 
-export const entriesOf = (db, userId, raceId) =>
+/** A ring without its separators, as the index "entriesOfRing" has it. */
+export const ringKeyOf = (table) => sql`replace(${sql.table(table)}.ring, '-', '')`;
+
+export const ringEnteredTwice = sql`case when exists (select 1 from entries as other
+  where other."raceId" = entries."raceId" and ${ringKeyOf('other')} = ${ringKeyOf('entries')}
+    and other."userId" != entries."userId") then 1 else 0 end`;
+
+export const withBasketing = (query) =>
+  query.leftJoin('basketings', (join) =>
+    join
+      .onRef('basketings.raceId', '=', 'entries.raceId')
+      .onRef('basketings.birdId', '=', 'entries.birdId'),
+  );
+
+const ownEntries = (db, userId, raceId) =>
   db
     .selectFrom('entries')
-    .selectAll()
-    .where('userId', '=', userId)
-    .where('raceId', '=', raceId)
+    .where('entries.userId', '=', userId)
+    .where('entries.raceId', '=', raceId);
+
+export const entriesOf = (db, userId, raceId) =>
+  withBasketing(ownEntries(db, userId, raceId))
+    .selectAll('entries')
+    .select('basketedAt')
     .orderBy('ring')
     .orderBy('id');
 
+export const ringsEnteredBy = (db, userId, raceId) =>
+  ownEntries(db, userId, raceId).select(['birdId', 'ring', 'categoryId']).execute();
+
+export const hasEntries = async (db, userId, raceId) =>
+  Boolean(await ownEntries(db, userId, raceId).select('raceId').limit(1).executeTakeFirst());
+
+export const findEntry = (db, id) =>
+  withBasketing(db.selectFrom('entries'))
+    .selectAll('entries')
+    .select('basketedAt')
+    .where('id', '=', id)
+    .executeTakeFirst();
+
+export const entriesOfBird = (db, raceId, birdId) =>
+  db
+    .selectFrom('entries')
+    .selectAll()
+    .where('birdId', '=', birdId)
+    .where('raceId', '=', raceId)
+    .orderBy('id')
+    .execute();
+
+/** The pins that a fancier's entries in a race hold: nearly always one. */
+export const pinsOf = (db, userId, raceId) =>
+  ownEntries(db, userId, raceId)
+    .select(['loftLat', 'loftLng', 'loftMovedM', 'distanceM'])
+    .distinct()
+    .execute();
+
+export const findPreviousRaceOf = (db, userId, { clubId, startAt }) =>
+  db
+    .selectFrom('races')
+    .select(['id', 'startAt'])
+    .where('clubId', '=', clubId)
+    .where('startAt', '<', startAt)
+    .where('cancelledAt', 'is', null)
+    .where(({ exists }) => exists(ownEntries(db, userId, sql.ref('races.id')).select('entries.id')))
+    .orderBy('startAt', 'desc')
+    .limit(1)
+    .executeTakeFirst();
+
+export const activeEntriesOf = (db, userId, now) =>
+  db
+    .selectFrom('entries')
+    .innerJoin('races', 'races.id', 'entries.raceId')
+    .where('userId', '=', userId)
+    .where(notClosedAt(now));
+
+const entrants = (db, raceId) => db.selectFrom('entries').where('raceId', '=', raceId).distinct();
+
+export const entrantIds = (db, raceId) => entrants(db, raceId).select('userId');
+
+export const entrantsWithNames = (db, raceId) =>
+  db
+    .selectFrom('users')
+    .select(['id', 'displayName', 'loftName'])
+    .where('id', 'in', entrantIds(db, raceId))
+    .execute();
+
+export const allPins = (db, raceId) =>
+  entrants(db, raceId).select(['userId', 'loftLat', 'loftLng']).execute();
+
+export const saveDistances = async (trx, raceId, pins) => {
+  const row = ({ userId, loftLat, loftLng, distanceM }) =>
+    sql`(${userId}, cast(${loftLat} as double precision), cast(${loftLng} as double precision), cast(${distanceM} as integer))`;
+  for (let from = 0; from < pins.length; from += ROWS_PER_STATEMENT) {
+    await sql`
+      update entries set "distanceM" = column4
+      from (values ${sql.join(pins.slice(from, from + ROWS_PER_STATEMENT).map(row))}) as pins
+      where "userId" = column1 and "raceId" = ${raceId} and "loftLat" = column2 and "loftLng" = column3`.execute(
+      trx,
+    );
+  }
+};
+
+export const updateEntriesOf = (trx, userId, raceId, changes) =>
+  trx
+    .updateTable('entries')
+    .set(changes)
+    .where('userId', '=', userId)
+    .where('raceId', '=', raceId)
+    .execute();
+
 export const insertEntries = async (trx, entries) => {
-  for (let start = 0; start < entries.length; start += ROWS_PER_INSERT) {
-    const rows = entries.slice(start, start + ROWS_PER_INSERT);
+  for (let start = 0; start < entries.length; start += ROWS_PER_STATEMENT) {
+    const rows = entries.slice(start, start + ROWS_PER_STATEMENT);
     await trx.insertInto('entries').values(rows).execute();
   }
 };
@@ -25,7 +128,7 @@ export const findArrivalOf = (db, entryId) =>
 export const deleteEntry = (trx, entryId) =>
   trx.deleteFrom('entries').where('id', '=', entryId).execute();
 
-export const deleteUnclockedEntries = (trx, userId, raceId) =>
+export const deleteWithdrawableEntries = (trx, userId, raceId) =>
   trx
     .deleteFrom('entries')
     .where('userId', '=', userId)
@@ -35,8 +138,14 @@ export const deleteUnclockedEntries = (trx, userId, raceId) =>
       'not in',
       trx.selectFrom('arrivals').select('entryId').where('userId', '=', userId),
     )
+    .where(
+      'birdId',
+      'not in',
+      trx.selectFrom('basketings').select('birdId').where('raceId', '=', raceId),
+    )
     .execute();
 
+/** Those that have closed stay for as long as a late bird can be clocked. */
 export const racesToClock = (db, userId, now) =>
   db
     .selectFrom('races')
@@ -44,7 +153,9 @@ export const racesToClock = (db, userId, now) =>
     .select(['races.id as raceId', 'role'])
     .where('memberships.userId', '=', userId)
     .where('memberships.status', '=', 'active')
-    .where(notClosedAt(now))
+    .where('cancelledAt', 'is', null)
+    .where('finalAt', 'is', null)
+    .where('endAt', '>=', now - LATE_CLOCKING_MS)
     .where('races.id', 'in', db.selectFrom('entries').select('raceId').where('userId', '=', userId))
     .orderBy('startAt')
     .orderBy('races.id');

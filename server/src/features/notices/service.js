@@ -1,16 +1,23 @@
 import { randomUUID } from 'node:crypto';
-import { lockRow } from '../../db/index.js';
-import { noticesAfter, insertNotice, lastNoticeNumber } from './queries.js';
+import {
+  forgetOldNotices,
+  insertNotices,
+  lastNoticeNumber,
+  lockUsers,
+  noticesAfter,
+} from './queries.js';
 
 /**
- * Tells `userId` something: { userId, kind, title, body, at }. Numbering under the user's lock
- * makes their notices commit in order, so a cursor can never pass one that is still to come.
+ * Sends { kind, title, body, at } to everyone whom the query `userIds` selects. Numbering under the
+ * user's lock makes their notices commit in order, so a cursor never passes one that is still to come.
  */
-export const sendNotice = async (trx, notice) => {
-  await lockRow(trx, 'users', notice.userId);
-  const number = (await lastNoticeNumber(trx, notice.userId)) + 1;
-  await insertNotice(trx, { ...notice, id: randomUUID(), number });
+export const sendNotices = async (trx, userIds, notice) => {
+  await lockUsers(trx, userIds);
+  await insertNotices(trx, userIds, { ...notice, id: randomUUID() });
+  await forgetOldNotices(trx, userIds);
 };
+
+export const sendNotice = (trx, { userId, ...notice }) => sendNotices(trx, userId, notice);
 
 export const listNotices = async ({ db }, userId, after = null) => {
   const rows = after === null ? [] : await noticesAfter(db, { userId, after });

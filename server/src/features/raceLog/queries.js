@@ -1,30 +1,63 @@
-import { prepared } from '../../db/index.js';
+import { sql } from 'kysely';
+import { prepared, preparedRow } from '../../db/index.js';
+
+const CORRECTIONS_SHOWN = 50;
 
 const insertLine = prepared((db, line) => {
-  const { raceId, arrivalId, userId, action, at, ring, reason, detail, facts } = line;
+  const { raceId, arrivalId, userId, ownerId, action, at, ring, reason, detail, facts } = line;
   return db
     .insertInto('log')
-    .values({ raceId, arrivalId, userId, action, at, ring, reason, detail, facts });
+    .values({ raceId, arrivalId, userId, ownerId, action, at, ring, reason, detail, facts });
 });
 
-/** `facts` is what the action left standing, for the audit to compare with. */
-export const appendLog = (trx, { arrivalId = null, ring = null, reason = null, ...line }) =>
+/** `detail` is shown. `facts` never is: it is what the action left standing, for the audit. */
+export const appendLog = (
+  trx,
+  { arrivalId = null, ownerId = null, ring = null, reason = null, ...line },
+) =>
   insertLine(trx, {
     ...line,
-    arrivalId,
-    ring,
-    reason,
+    ...{ arrivalId, ownerId, ring, reason },
     detail: line.detail ? JSON.stringify(line.detail) : null,
-    facts: JSON.stringify(line.facts),
+    facts: JSON.stringify(line.facts ?? {}),
   });
 
-/** Edits before the start are logged only for the audit. */
-export const shownLog = (db, raceId, arrivalId) =>
-  db
-    .selectFrom('log')
+const linesOf = (db, raceId) =>
+  db.selectFrom('log').where('log.raceId', '=', raceId).orderBy('log.id', 'desc');
+
+const shown = (lines) =>
+  lines
     .innerJoin('users', 'users.id', 'log.userId')
-    .select(['log.id', 'at', 'displayName as byName', 'action', 'ring', 'reason', 'detail'])
-    .where('raceId', '=', raceId)
+    .select(['log.id', 'at', 'displayName as byName', 'action', 'ring', 'reason', 'detail']);
+
+/** Edits that move no time are logged only for the audit. */
+export const shownLog = (db, raceId, arrivalId) =>
+  shown(linesOf(db, raceId))
+    .leftJoin('arrivals', 'arrivals.id', 'log.arrivalId')
+    .leftJoin('categories', 'categories.id', 'arrivals.categoryId')
+    .select('categories.name as categoryName')
     .where('action', '!=', 'edited')
-    .$if(Boolean(arrivalId), (query) => query.where('arrivalId', '=', arrivalId))
-    .orderBy('log.id', 'desc');
+    .$if(Boolean(arrivalId), (query) => query.where('arrivalId', '=', arrivalId));
+
+// The same words as the index "correctionsOfRace", which serves no others.
+const corrections = (db, raceId) =>
+  linesOf(db, raceId).where(sql`action in ('corrected', 'rescheduled',
+    'liberation moved', 'loft corrected', 'entered by hand', 'credited', 'cancelled', 'reopened')`);
+
+export const latestCorrections = prepared((db, { raceId }) =>
+  shown(corrections(db, raceId)).limit(CORRECTIONS_SHOWN),
+);
+
+export const countCorrections = preparedRow((db, { raceId }) =>
+  corrections(db, raceId)
+    .clearOrderBy()
+    .select(({ fn }) => fn.countAll().as('count')),
+);
+
+export const findLoftCorrection = preparedRow((db, { raceId, userId }) =>
+  corrections(db, raceId)
+    .select('facts')
+    .where('action', '=', 'loft corrected')
+    .where('ownerId', '=', userId)
+    .limit(1),
+);

@@ -22,10 +22,12 @@ const categoryRows = prepared((db, { raceId }) =>
 );
 
 /** A row of `races` in the form that the rules take. */
-export const readRace = ({ libLat, libLng, pauses, ...race }) => ({
+export const readRace = ({ libLat, libLng, pauses, nights, clockSteps, ...race }) => ({
   ...race,
   liberation: { lat: libLat, lng: libLng },
   pauses: JSON.parse(pauses),
+  nights: JSON.parse(nights),
+  clockSteps: JSON.parse(clockSteps),
 });
 
 /** The race with its categories, or undefined. */
@@ -39,9 +41,10 @@ export const findRace = async (db, raceId) => {
   return { ...readRace(row), categories };
 };
 
-/** SQL for a published race that `raceStatus` would not call closed. */
+/** SQL for a published race that `raceStatus` would call neither closed nor cancelled. */
 export const notClosedAt = (now) =>
-  sql`(races."publishedAt" is not null and races."closedAt" is null and races."endAt" >= ${now})`;
+  sql`(races."publishedAt" is not null and races."closedAt" is null and races."endAt" >= ${now}
+    and races."cancelledAt" is null and races."finalAt" is null)`;
 
 export const racesOfClub = (db, clubId, { withDrafts }) =>
   db
@@ -51,6 +54,11 @@ export const racesOfClub = (db, clubId, { withDrafts }) =>
     .$if(!withDrafts, (query) => query.where('publishedAt', 'is not', null))
     .orderBy('startAt', 'desc')
     .orderBy('id');
+
+export const unflownRaces = (db, clubId, now) =>
+  racesOfClub(db, clubId, { withDrafts: true }).where(
+    sql`("publishedAt" is null or ${notClosedAt(now)})`,
+  );
 
 export const nextRaceOfClub = (db, clubId, now) =>
   racesOfClub(db, clubId, { withDrafts: false })
@@ -80,20 +88,39 @@ export const mostEntriesOfOneMember = async (db, categoryId) => {
   return row?.n ?? 0;
 };
 
-export const correctionsOf = prepared((db, { raceId }) =>
+export const basketingCounts = preparedRow((db, { raceId }) =>
   db
-    .selectFrom('log')
-    .innerJoin('users', 'users.id', 'log.userId')
-    .select(['log.at', 'users.displayName as byName', 'log.reason'])
-    .where('log.raceId', '=', raceId)
-    .where('log.action', '=', sql.lit('corrected'))
-    .orderBy('log.id'),
+    .selectFrom('basketings')
+    .select(({ fn }) => [fn.countAll().as('basketed'), fn.count('seal').as('sealed')])
+    .where('raceId', '=', raceId),
 );
 
-const toColumns = ({ liberation, pauses, ...rest }) => ({
+export const hasArrivals = async (db, raceId) =>
+  Boolean(
+    await db
+      .selectFrom('arrivals')
+      .select('raceId')
+      .where('raceId', '=', raceId)
+      .limit(1)
+      .executeTakeFirst(),
+  );
+
+export const racesFlownBetween = (db, from, to) =>
+  db
+    .selectFrom('races')
+    .select('id')
+    .where('publishedAt', 'is not', null)
+    .where('endAt', '>=', from)
+    .where('startAt', '<=', to)
+    .orderBy('id')
+    .execute();
+
+const toColumns = ({ liberation, pauses, nights, clockSteps, ...rest }) => ({
   ...rest,
   ...(liberation && { libLat: liberation.lat, libLng: liberation.lng }),
   ...(pauses && { pauses: JSON.stringify(pauses) }),
+  ...(nights && { nights: JSON.stringify(nights) }),
+  ...(clockSteps && { clockSteps: JSON.stringify(clockSteps) }),
 });
 
 export const insertRace = (trx, race) => trx.insertInto('races').values(toColumns(race)).execute();

@@ -1,5 +1,5 @@
 import { sql } from 'kysely';
-import { preparedRow } from '../../db/index.js';
+import { prepared, preparedRow } from '../../db/index.js';
 
 const raise = (db) => db.updateTable('races').set({ revision: sql`revision + 1` });
 
@@ -16,6 +16,17 @@ export const bumpRevisionsOfOwner = (trx, userId) =>
     .where('id', 'in', trx.selectFrom('entries').select('raceId').where('userId', '=', userId))
     .execute();
 
-export const findRevision = preparedRow((db, { raceId }) =>
-  db.selectFrom('races').select('revision').where('id', '=', raceId),
+const raiseForJudging = prepared((db, { raceId }) =>
+  raise(db)
+    .set({
+      rejudgeAfter: sql`case when exists (select 1 from arrivals where "raceId" = races.id) then 0 end`,
+    })
+    .where('id', '=', raceId),
+);
+
+/** The same, after a change that may bear on any arrival. Nothing reads them until they are judged again. */
+export const markForJudging = (trx, raceId) => raiseForJudging(trx, { raceId });
+
+export const racesMarkedForJudging = prepared((db) =>
+  db.selectFrom('races').select('id').where('rejudgeAfter', 'is not', null),
 );

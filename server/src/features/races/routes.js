@@ -2,7 +2,8 @@ import { raceSchema } from '#rules';
 import { adminOfClub, adminOfRace, memberOfClub, memberOfRace } from '../../http/access.js';
 import { paged } from '../../http/paging.js';
 import { noContent } from '../../http/replies.js';
-import { getRace, listRaces } from './service.js';
+import { creating } from '../edits.js';
+import { describeRace, listRaces } from './service.js';
 import { createRace, deleteDraft } from './setupService.js';
 
 export const raceRoutes = async (app, context) => {
@@ -11,10 +12,10 @@ export const raceRoutes = async (app, context) => {
   );
   app.post(
     '/clubs/:clubId/races',
-    { access: adminOfClub, schema: { body: raceSchema } },
+    { access: adminOfClub, schema: { body: creating(raceSchema) } },
     ({ scope, body }) => createRace(context, scope, body),
   );
-  app.get('/races/:raceId', { access: memberOfRace }, ({ scope }) => getRace(context, scope));
+  app.get('/races/:raceId', { access: memberOfRace }, ({ scope }) => describeRace(context, scope));
   app.delete(
     '/races/:raceId',
     { access: adminOfRace },

@@ -1,37 +1,48 @@
 import { sql } from 'kysely';
-import { prepared } from '../../db/index.js';
+import { prepared, preparedRow } from '../../db/index.js';
 
-const countRivals = (condition) => sql`(
-  select count(*) from arrivals as rival
-  where rival."categoryId" = arrivals."categoryId" and rival.status = 'approved' and ${condition})`;
+/** One more than the approved arrivals that are ahead. Two counts, so that each is one range of the index. */
+const positionAt = ({ categoryId, velocityMpm, ntpTime }) => {
+  const count = (condition) => sql`(select count(*) from arrivals as rival
+    where rival."categoryId" = ${categoryId} and rival.status = 'approved' and ${condition})`;
+  return sql`1 + ${count(sql`rival."velocityMpm" > ${velocityMpm}`)}
+    + ${count(sql`rival."velocityMpm" = ${velocityMpm} and rival."ntpTime" < ${ntpTime}`)}`;
+};
 
-/**
- * The position of a row of `arrivals`, or null. It serves lists that span many races, where
- * ranking each race to place one bird would cost far more than counting the birds ahead.
- */
-export const positionOf = sql`
-  case when arrivals.status = 'approved' and arrivals."velocityMpm" is not null then 1
-    + ${countRivals(sql`rival."velocityMpm" > arrivals."velocityMpm"`)}
-    + ${countRivals(
-      sql`rival."velocityMpm" = arrivals."velocityMpm" and rival."ntpTime" < arrivals."ntpTime"`,
-    )}
-  end`;
+const isPlaced = sql`arrivals.status = 'approved' and arrivals."velocityMpm" is not null`;
 
-/** Only what it takes to order and count arrivals. */
-export const arrivalsChangedSince = prepared((db, { raceId, revision }) =>
-  db
-    .selectFrom('arrivals')
-    .innerJoin('entries', 'entries.id', 'arrivals.entryId')
-    .select(['arrivals.id', 'arrivals.categoryId', 'entryId', 'status'])
-    .select(['distanceM', 'ntpTime', 'velocityMpm'])
-    .select([
-      sql`case when status in ('uploaded', 'flagged') then 1 else "needsConfirmation" end`.as(
-        'waiting',
-      ),
-      sql`case when "receiptFlags" = '[]' and "raceFlags" = '[]' then "photoMissing" else 1 end`.as(
-        'flagged',
-      ),
-    ])
-    .where('arrivals.raceId', '=', raceId)
-    .where('revision', '>', revision),
+/** The position of a row of `arrivals`, or null. */
+export const positionOf = sql`case when ${isPlaced} then ${positionAt({
+  categoryId: sql.ref('arrivals.categoryId'),
+  velocityMpm: sql.ref('arrivals.velocityMpm'),
+  ntpTime: sql.ref('arrivals.ntpTime'),
+})} end`;
+
+/** The `position` that a flight, { categoryId, velocityMpm, ntpTime }, has or would have. */
+export const findPosition = preparedRow((db, flight) =>
+  db.selectNoFrom(positionAt(flight).as('position')),
+);
+
+const placedIn = (db, categoryId) =>
+  db.selectFrom('arrivals').where('categoryId', '=', categoryId).where(isPlaced);
+
+export const flightsInRankOrder = prepared((db, { categoryId, limit, offset }) =>
+  placedIn(db, categoryId)
+    .select(['id', 'categoryId', 'velocityMpm', 'ntpTime'])
+    .orderBy('velocityMpm', 'desc')
+    .orderBy('ntpTime')
+    .orderBy('id')
+    .limit(limit)
+    .offset(offset),
+);
+
+export const countPlaced = preparedRow((db, { categoryId }) =>
+  placedIn(db, categoryId).select(({ fn }) => fn.countAll().as('total')),
+);
+
+/** Every placed flight that is at least as fast as `velocityMpm`, with its owner. */
+export const flightsDownTo = prepared((db, { categoryId, velocityMpm }) =>
+  placedIn(db, categoryId)
+    .select(['id', 'userId', 'velocityMpm', 'ntpTime'])
+    .where('velocityMpm', '>=', velocityMpm),
 );

@@ -1,5 +1,6 @@
 import { sql } from 'kysely';
-import { prepared, preparedRow } from '../../db/index.js';
+import { preparedRow } from '../../db/index.js';
+import { isWaiting } from '../arrivals/queries.js';
 
 export const countEntries = preparedRow((db, { categoryId }) =>
   db
@@ -17,16 +18,15 @@ export const selectResultRows = (db) =>
     .select(['arrivals.id', 'arrivals.userId', 'ring', 'displayName', 'loftName', 'distanceM'])
     .select(['ntpTime', 'decidedBy', 'raceFlags', 'receiptFlags', 'photoMissing']);
 
-/** The approved arrivals that are at least as fast as the one in that place. */
-export const arrivalsDownToPlace = prepared((db, { categoryId, skipped }) => {
-  const approved = sql`arrivals."categoryId" = ${categoryId} and status = 'approved'`;
-  const slowest = sql`coalesce((
-    select "velocityMpm" from arrivals where ${approved} and "velocityMpm" is not null
-    order by "velocityMpm" desc limit 1 offset ${skipped}), 0)`;
-  return db
+/** What came after the result was made final changes nothing in it. */
+export const countArrivals = preparedRow((db, { raceId, categoryId, lastReceipt }) =>
+  db
     .selectFrom('arrivals')
-    .innerJoin('entries', 'entries.id', 'arrivals.entryId')
-    .select(['arrivals.id', 'arrivals.userId', 'distanceM', 'ntpTime'])
-    .where(approved)
-    .where('velocityMpm', '>=', slowest);
-});
+    .select([
+      sql`count(distinct case when status != 'rejected' then "entryId" end)`.as('clocked'),
+      sql`count(case when ${isWaiting} then 1 end)`.as('undecided'),
+    ])
+    .where('raceId', '=', raceId)
+    .where('receiptNumber', '<=', lastReceipt)
+    .where('categoryId', '=', categoryId),
+);

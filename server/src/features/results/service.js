@@ -1,13 +1,14 @@
 import { createHash } from 'node:crypto';
 import { LRUCache } from 'lru-cache';
-import { courseOf, endedWhilePaused, flightOf, rankCategory } from '#rules';
-import { notFound } from '../../http/errors.js';
-import { categoryOf, flagsOf } from '../arrivals/judging.js';
+import { courseOf, endedWhilePaused, flightOf } from '#rules';
+import { found } from '../../http/errors.js';
+import { categoryOf, shownFlagsOf } from '../arrivals/judging.js';
+import { readJudged } from '../arrivals/judgingService.js';
 import { inOrderOf } from '../arrivals/queries.js';
 import { perDatabase } from '../perDatabase.js';
-import { findRace } from '../races/queries.js';
-import { withBoard } from '../ranking/board.js';
-import { arrivalsDownToPlace, countEntries, selectResultRows } from './queries.js';
+import { countPlaced } from '../ranking/queries.js';
+import { placesIn } from '../ranking/service.js';
+import { countArrivals, countEntries, selectResultRows } from './queries.js';
 
 const pages = perDatabase(() => new LRUCache({ max: 100 }));
 
@@ -21,43 +22,42 @@ const resultRow = (course, row, { position, velocityMpm, points }) => ({
   distanceM: row.distanceM,
   velocityMpm,
   points,
-  flags: flagsOf(row),
+  flags: shownFlagsOf(row),
   selfApproved: row.decidedBy === row.userId,
   flight: flightOf(course, row),
 });
 
-const countsOf = (arrivals, categoryId) => {
-  const clocked = new Set();
-  let undecided = 0;
-  for (const arrival of arrivals) {
-    if (arrival.categoryId !== categoryId) continue;
-    if (!arrival.rejected) clocked.add(arrival.entryId);
-    undecided += arrival.waiting;
-  }
-  return { clocked: clocked.size, undecided };
+const countsOf = async (trx, race, categoryId) => {
+  const lastReceipt = race.finalRevision ?? race.revision;
+  const { clocked, undecided } = await countArrivals(trx, {
+    raceId: race.id,
+    categoryId,
+    lastReceipt,
+  });
+  return {
+    ...(await countPlaced(trx, { categoryId })),
+    ...(await countEntries(trx, { categoryId })),
+    clocked,
+    undecided: race.finalAt || race.cancelledAt ? 0 : undecided,
+  };
 };
 
-const buildPage = ({ db, clock }, { raceId, categoryId }, { limit, offset }) =>
-  withBoard(db, raceId, async (board, trx) => {
-    const { race, revision } = board;
-    const category = categoryOf(race, { categoryId });
-    if (!category) throw notFound('category');
+const buildPage = ({ db, clock }, { raceId, categoryId }, query) =>
+  readJudged(db, raceId, async (trx, race) => {
+    const category = found(categoryOf(race, { categoryId }), 'category');
     const course = courseOf(race, category);
-    const placed = board.placed.get(categoryId);
-    // No bird's position depends on the birds behind it.
-    const ranks = rankCategory(course, placed.slice(0, offset + limit)).slice(offset);
-    const ids = ranks.map(({ id }) => id);
+    const places = await placesIn(trx, category, query);
+    const ids = places.map(({ id }) => id);
     const rows = await inOrderOf(ids, selectResultRows(trx));
-    const counts = countsOf(board.all, categoryId);
+    const counts = await countsOf(trx, race, categoryId);
     const unresumed = endedWhilePaused(race, clock.now());
     const body = Buffer.from(
       JSON.stringify({
-        items: rows.map((row, index) => resultRow(course, row, ranks[index])),
-        total: placed.length,
-        revision,
-        ...(await countEntries(trx, { categoryId })),
+        items: rows.map((row, index) => resultRow(course, row, places[index])),
+        revision: race.revision,
         ...counts,
         provisional: counts.undecided > 0 || unresumed,
+        final: race.finalAt !== null,
       }),
     );
     // From the content, since a restored backup counts through the same revisions again.
@@ -78,18 +78,4 @@ export const resultsPage = async (context, place, revision, query) => {
   if (page.unresumed === endedWhilePaused(page.race, context.clock.now())) return page;
   cache.delete(key);
   return resultsPage(context, place, revision, query);
-};
-
-/** One `{ userId, points }` for each arrival of the race that is on its category's ladder. */
-export const pointsEarned = async (db, raceId) => {
-  const race = await findRace(db, raceId);
-  const earned = [];
-  for (const category of race.categories) {
-    const skipped = category.pointsLadder.length - 1;
-    const arrivals = await arrivalsDownToPlace(db, { categoryId: category.id, skipped });
-    const owners = new Map(arrivals.map(({ id, userId }) => [id, userId]));
-    const ranks = rankCategory(courseOf(race, category), arrivals);
-    earned.push(ranks.map(({ id, points }) => ({ userId: owners.get(id), points })));
-  }
-  return earned.flat().filter(({ points }) => points > 0);
 };

@@ -1,29 +1,84 @@
+import { sql } from 'kysely';
+import { contains } from '../../db/contains.js';
 import { prepared, preparedRow } from '../../db/index.js';
-import { selectArrivals } from '../arrivals/queries.js';
+import { isWaiting, selectArrivals } from '../arrivals/queries.js';
+import { ringKeyOf, withBasketing } from '../entries/queries.js';
 
+const ATTEMPTS_SHOWN = 5;
+
+const hasFlags = sql`("receiptFlags" != '[]' or "raceFlags" != '[]' or "photoMissing" = 1)`;
+
+export const QUEUES = {
+  waiting: isWaiting,
+  flagged: sql`(status = 'flagged' or ("needsConfirmation" = 1 and ${hasFlags}))`,
+  decided: sql`(not ${isWaiting})`,
+};
+
+/** The only query that gives a seal. */
 export const findCardRow = preparedRow((db, { id }) =>
-  selectArrivals(db)
+  withBasketing(selectArrivals(db))
     .innerJoin('users as owner', 'owner.id', 'arrivals.userId')
     .leftJoin('users as admin', 'admin.id', 'arrivals.decidedBy')
-    .select(['owner.displayName as ownerName', 'owner.loftName', 'admin.displayName as adminName'])
+    .select([
+      'owner.displayName as ownerName',
+      'owner.loftName',
+      'admin.displayName as adminName',
+      'seal',
+    ])
+    .select(
+      sql`(select count(*) from arrivals as attempt where attempt."entryId" = entries.id)`.as(
+        'attemptCount',
+      ),
+    )
     .where('arrivals.id', '=', id),
 );
 
+/** An approved one comes first, so it is always among them. */
 export const otherAttemptsOf = prepared((db, { id, entryId }) =>
   db
     .selectFrom('arrivals')
-    .select(['id', 'ntpTime', 'status'])
+    .select(['id', 'ntpTime', 'status', 'velocityMpm'])
     .where('entryId', '=', entryId)
     .where('id', '!=', id)
+    .orderBy(sql`status = 'approved'`, 'desc')
     .orderBy('ntpTime')
-    .orderBy('id'),
+    .orderBy('id')
+    .limit(ATTEMPTS_SHOWN),
 );
 
-export const saveDecision = prepared((db, arrival) => {
-  const { id, status, photoMissing, decidedAt, decidedBy, rejectReason, revision } = arrival;
-  return db
-    .updateTable('arrivals')
-    .set({ status, photoMissing, decidedAt, decidedBy, rejectReason, revision })
-    .set({ needsConfirmation: 0 })
-    .where('id', '=', id);
-});
+/** A race's arrivals, or with `search` those that have its `ringKey` or one of its `userIds`. */
+export const arrivalsUnderReview = (db, raceId, search) => {
+  const all = db.selectFrom('arrivals').where('raceId', '=', raceId);
+  if (!search) return all;
+  const found = db
+    .selectFrom('entries')
+    .select('id')
+    .where('raceId', '=', raceId)
+    .where(({ eb, or }) =>
+      or([
+        contains(ringKeyOf('entries'), search.ringKey),
+        eb('userId', 'in', ['', ...search.userIds]),
+      ]),
+    );
+  return all.where('entryId', 'in', found);
+};
+
+export const countQueues = (arrivals) =>
+  arrivals
+    .select(
+      Object.entries(QUEUES).map(([state, isIn]) =>
+        sql`count(case when ${isIn} then 1 end)`.as(state),
+      ),
+    )
+    .executeTakeFirst();
+
+export const queuePage = (arrivals, { state, limit, offset }) =>
+  arrivals
+    .select(['id', 'userId', 'raceId', 'photoSha256', 'photoAt', 'photoDamaged'])
+    .where(QUEUES[state])
+    .orderBy(sql`coalesce("velocityMpm", -1)`, 'desc')
+    .orderBy('ntpTime')
+    .orderBy('receiptNumber')
+    .limit(limit)
+    .offset(offset)
+    .execute();

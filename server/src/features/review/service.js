@@ -1,108 +1,125 @@
-import { formatVelocity } from '#rules';
 import { conflict, Refusal } from '../../http/errors.js';
-import { isDecided, undecidedStatus } from '../arrivals/judging.js';
-import { findArrival } from '../arrivals/queries.js';
-import { sendNotice } from '../notices/service.js';
-import { decisionFacts } from '../arrivals/facts.js';
-import { appendLog } from '../raceLog/queries.js';
+import { rejected, storeDecision, tellOwner } from '../arrivals/decisionService.js';
+import {
+  flagsOf,
+  hasFlagBeyond,
+  isDecided,
+  lacksPhoto,
+  undecidedStatus,
+} from '../arrivals/judging.js';
+import { writeJudged } from '../arrivals/judgingService.js';
+import { checkPhoto } from '../arrivals/photoService.js';
+import { findArrival, updateArrivals } from '../arrivals/queries.js';
+import { pressOf } from '../arrivals/service.js';
 import { bumpRevision } from '../races/revision.js';
+import { checkUnsettled } from '../races/service.js';
 import { readCard } from './cardService.js';
-import { otherAttemptsOf, saveDecision } from './queries.js';
+import { otherAttemptsOf } from './queries.js';
 
 class CardChanged extends Error {}
-
-const NOTICES = {
-  approved: ({ ring, velocityMpm }) => ({
-    title: `${ring} approved`,
-    body: `${formatVelocity(velocityMpm)} m/min`,
-  }),
-  rejected: ({ ring }, reason) => ({ title: `${ring} rejected`, body: reason }),
-  reversed: ({ ring }, reason) => ({ title: `${ring} is back in review`, body: reason }),
-};
 
 const alreadyDecided = ({ status }) =>
   conflict(`This arrival is already ${status}. Reverse that decision first.`);
 
-const changeIn = ({ status, decision, needsConfirmation }) =>
-  decision && !needsConfirmation
-    ? `${decision.byName ?? 'Another admin'} has already ${status} this arrival.`
-    : 'This arrival has changed since you saw it. Look at it again.';
+const changeIn = ({ status, decision, needsConfirmation, photoDamaged }) => {
+  if (decision && !needsConfirmation)
+    return `${decision.byName ?? 'Another admin'} has already ${status} this arrival.`;
+  const news = photoDamaged ? ' Its photo cannot be read.' : '';
+  return `This arrival has changed since you saw it.${news} Look at it again.`;
+};
 
-const approval = async (arrival, { withoutPhoto }, trx) => {
-  const confirming = arrival.needsConfirmation === 1;
-  if (isDecided(arrival) && !confirming) throw alreadyDecided(arrival);
+const refusalOfApproval = async (trx, arrival, { withoutPhoto }) => {
+  if (isDecided(arrival) && !arrival.needsConfirmation) return alreadyDecided(arrival);
   if (arrival.velocityMpm === null) {
-    throw conflict('It has no flight time: it was clocked before any flying time had passed.');
+    return conflict('It has no flight time: it was clocked before any flying time had passed.');
   }
-  const others = await otherAttemptsOf(trx, arrival);
-  if (others.some(({ status }) => status === 'approved')) {
-    throw conflict('Another arrival of this entry is approved. Reverse that decision first.');
+  if ((await otherAttemptsOf(trx, arrival)).some(({ status }) => status === 'approved')) {
+    return conflict('Another arrival of this entry is approved. Reverse that decision first.');
   }
-  const photoMissing = arrival.photoAt === null;
-  if (photoMissing && !withoutPhoto) {
-    throw conflict('Its photo has not come. Confirm that you approve without it.', 'withoutPhoto');
-  }
-  const action = confirming ? 'confirmed' : 'approved';
-  return { action, status: 'approved', photoMissing: Number(photoMissing) };
+  if (!lacksPhoto(arrival) || withoutPhoto) return null;
+  const why = arrival.photoDamaged ? 'cannot be read' : 'has not come';
+  return conflict(`Its photo ${why}. Confirm that you approve without it.`, 'withoutPhoto');
 };
 
-const rejection = (arrival, { reason }) => {
-  if (isDecided(arrival)) throw alreadyDecided(arrival);
-  return { action: 'rejected', status: 'rejected', rejectReason: reason };
+// A decision has a `refusal`, an `outcome`, and says whether it `extendsTo` a twin: the same
+// shutter press in another category.
+
+const APPROVAL = {
+  refusal: refusalOfApproval,
+  outcome: (arrival) => ({
+    action: arrival.needsConfirmation ? 'confirmed' : 'approved',
+    status: 'approved',
+    photoMissing: Number(lacksPhoto(arrival)),
+  }),
+  extendsTo: async (trx, twin, arrival, input) =>
+    !hasFlagBeyond(flagsOf(twin), flagsOf(arrival)) && !(await refusalOfApproval(trx, twin, input)),
 };
 
-const reversal = (arrival) => {
-  if (!isDecided(arrival)) throw conflict('This arrival has no decision to reverse.');
-  const status = undecidedStatus(arrival);
-  return { action: 'reversed', status, decidedAt: null, decidedBy: null };
+const REJECTION = {
+  refusal: (trx, arrival) => isDecided(arrival) && alreadyDecided(arrival),
+  outcome: (arrival, { reason }) => rejected(reason),
+  extendsTo: (trx, twin) => twin.status !== 'rejected',
 };
 
-const decideWith =
-  (outcomeOf) =>
-  async (context, { raceId, arrivalId, userId }, input) => {
-    const decide = async (trx) => {
-      const revision = await bumpRevision(trx, raceId);
-      const arrival = await findArrival(trx, { id: arrivalId });
-      if (arrival.revision !== input.version) throw new CardChanged();
+const REVERSAL = {
+  refusal: (trx, arrival) =>
+    !isDecided(arrival) && conflict('This arrival has no decision to reverse.'),
+  outcome: (arrival, { reason }) => ({
+    action: 'reversed',
+    status: undecidedStatus(arrival),
+    ...{ decidedAt: null, decidedBy: null, reversalReason: reason },
+  }),
+  extendsTo: (trx, twin, arrival) => twin.status === arrival.status,
+};
 
-      const at = context.clock.now();
-      const { action, ...outcome } = await outcomeOf(arrival, input, trx);
-      const usual = {
-        revision,
-        decidedAt: at,
-        decidedBy: userId,
-        rejectReason: null,
-        photoMissing: 0,
-      };
-      const decided = { ...arrival, ...usual, ...outcome };
-      await saveDecision(trx, decided);
+/** A photo that fails in one category is in doubt in the others. */
+const reopenApproved = async (trx, twins) => {
+  const ids = twins.filter(({ status }) => status === 'approved').map(({ id }) => id);
+  if (ids.length === 0) return;
+  await updateArrivals(trx, ids, {
+    needsConfirmation: 1,
+    revision: await bumpRevision(trx, twins[0].raceId),
+  });
+};
 
-      const { reason } = input;
-      const facts = decisionFacts(decided);
-      await appendLog(trx, {
-        raceId,
-        arrivalId,
-        userId,
-        action,
-        at,
-        reason,
-        ring: arrival.ring,
-        facts,
-      });
-      const notice = NOTICES[action]?.(decided, reason);
-      if (notice) await sendNotice(trx, { userId: arrival.userId, kind: 'arrival', at, ...notice });
-    };
+const decideWith = (decision) => async (context, scope, input) => {
+  const id = scope.arrivalId;
+  const decide = async (trx, race) => {
+    checkUnsettled(race);
+    const arrival = await findArrival(trx, { id });
+    if (arrival.revision !== input.version) throw new CardChanged();
+    const refusal = await decision.refusal(trx, arrival, input);
+    if (refusal) throw refusal;
 
-    try {
-      await context.db.write(decide);
-    } catch (error) {
-      if (!(error instanceof CardChanged)) throw error;
-      const current = await readCard(context, raceId, arrivalId);
-      throw new Refusal(409, 'conflict', changeIn(current), { current });
+    const by = { userId: scope.userId, at: context.clock.now(), reason: input.reason };
+    const outcome = decision.outcome(arrival, input);
+    await storeDecision(trx, arrival, outcome, by);
+    await tellOwner(trx, arrival, outcome.action, by);
+
+    const twins = (await pressOf(trx, arrival)).filter(
+      ({ entryId }) => entryId !== arrival.entryId,
+    );
+    if (input.wholePhoto) {
+      for (const twin of twins) {
+        if (await decision.extendsTo(trx, twin, arrival, input))
+          await storeDecision(trx, twin, decision.outcome(twin, input), by);
+      }
+    } else if (decision === REJECTION && arrival.velocityMpm !== null) {
+      await reopenApproved(trx, twins);
     }
-    return readCard(context, raceId, arrivalId);
   };
 
-export const approve = decideWith(approval);
-export const reject = decideWith(rejection);
-export const reverse = decideWith(reversal);
+  if (decision === APPROVAL) await checkPhoto(context, await findArrival(context.db, { id }));
+  try {
+    await writeJudged(context.db, scope.raceId, decide);
+  } catch (error) {
+    if (!(error instanceof CardChanged)) throw error;
+    const current = await readCard(context, scope, id);
+    throw new Refusal(409, 'conflict', changeIn(current), { current });
+  }
+  return readCard(context, scope, id);
+};
+
+export const approve = decideWith(APPROVAL);
+export const reject = decideWith(REJECTION);
+export const reverse = decideWith(REVERSAL);

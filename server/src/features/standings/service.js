@@ -1,7 +1,11 @@
 import { LRUCache } from 'lru-cache';
+import { endedWhilePaused } from '#rules';
 import { slicePage } from '../../http/paging.js';
+import { readJudged } from '../arrivals/judgingService.js';
+import { countWaiting } from '../arrivals/queries.js';
 import { perDatabase } from '../perDatabase.js';
-import { pointsEarned } from '../results/service.js';
+import { readRace } from '../races/queries.js';
+import { pointsIn } from '../ranking/service.js';
 import { namesOf, racesStartingIn } from './queries.js';
 
 // Most of a season's races never change again, and a revision tells when one has.
@@ -9,12 +13,23 @@ const earnings = perDatabase(
   () => new LRUCache({ maxSize: 200_000, sizeCalculation: ({ earned }) => earned.length + 10 }),
 );
 
-const earnedIn = async (db, { id, revision }) => {
+const readEarnings = async (trx, race) => {
+  const earned = [];
+  for (const category of race.categories) earned.push(...(await pointsIn(trx, category)));
+  const { waiting } = await countWaiting(trx, { raceId: race.id });
+  return {
+    revision: race.revision,
+    earned,
+    undecided: waiting > 0 && !race.finalAt && !race.cancelledAt,
+  };
+};
+
+const earningsIn = async (db, { id, revision }) => {
   const held = earnings(db).get(id);
-  if (held?.revision === revision) return held.earned;
-  const earned = await pointsEarned(db, id);
-  earnings(db).set(id, { revision, earned });
-  return earned;
+  if (held?.revision === revision) return held;
+  const read = await readJudged(db, id, readEarnings);
+  earnings(db).set(id, read);
+  return read;
 };
 
 /** Equal totals share a position, and the next is skipped. */
@@ -28,19 +43,22 @@ const rankTotals = (totals) => {
   });
 };
 
-export const listStandings = async ({ db }, clubId, query) => {
+export const listStandings = async ({ db, clock }, clubId, query) => {
   const totals = new Map();
+  let provisional = false;
   for (const race of await racesStartingIn(db, clubId, query.from, query.to)) {
-    for (const { userId, points } of await earnedIn(db, race)) {
+    const { earned, undecided } = await earningsIn(db, race);
+    provisional ||= undecided || endedWhilePaused(readRace(race), clock.now());
+    for (const { userId, points } of earned) {
       totals.set(userId, (totals.get(userId) ?? 0) + points);
     }
   }
   const { items, total } = slicePage(rankTotals(totals), query);
-  if (items.length === 0) return { items, total };
+  if (items.length === 0) return { items, total, provisional };
   const users = await namesOf(
     db,
     items.map(({ userId }) => userId),
   );
   const names = new Map(users.map(({ id, ...user }) => [id, user]));
-  return { items: items.map((row) => ({ ...row, ...names.get(row.userId) })), total };
+  return { items: items.map((row) => ({ ...row, ...names.get(row.userId) })), total, provisional };
 };

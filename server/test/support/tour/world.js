@@ -15,6 +15,8 @@ export const ACTORS = [
   'otherAdmin',
 ];
 
+export const SEAL = 'SEAL-Q7X4';
+
 let signedUp = 0;
 
 /** Each has a loft and a login that are theirs alone, so that a leak of either can be found. */
@@ -29,9 +31,8 @@ const signUpActors = async (server) => {
   return actors;
 };
 
-const foundClub = async ({ admin, member, rival, pending, rejected, removed, otherAdmin }) => {
+const foundClub = async ({ admin, member, rival, pending, rejected, removed }) => {
   const club = await api.createClub(admin);
-  await api.createClub(otherAdmin);
   for (const user of [member, rival, removed]) await api.joinClub(admin, club, user);
   for (const user of [pending, rejected]) await ok(user.post(`/clubs/${club.id}/membership`));
   await ok(admin.post(`/clubs/${club.id}/members/${rejected.id}/rejection`));
@@ -47,12 +48,17 @@ export const buildWorld = async (server) => {
   const club = await foundClub(actors);
   const race = (changes) => api.openRace(admin, club, { name: 'Members Only Race', ...changes });
   const [live, paused, open] = [await race(), await race(), await race({ startAt: at('12:00') })];
+  const [closed, shut] = [await race(), await race({ startAt: at('12:00') })];
+  await ok(admin.post(`/races/${shut.id}/entries-closure`));
   const draft = await ok(admin.post(`/clubs/${club.id}/races`, api.raceBody()));
   const entries = [await api.enterBird(member, live), await api.enterBird(member, live)];
   const openEntry = await api.enterBird(member, open);
+  for (const { birdId } of entries)
+    await ok(admin.put(`/races/${live.id}/basketing/${birdId}`, { seal: SEAL }));
 
   server.set({ fixedTime: at('08:20') });
   await ok(admin.post(`/races/${paused.id}/pause`));
+  await ok(admin.post(`/races/${closed.id}/close`));
   const phone = await newPhone(member);
   const captures = entries.map((entry) => phone.clock(entry, at('08:20')));
   for (const capture of captures) await phone.send(capture);
@@ -64,8 +70,9 @@ export const buildWorld = async (server) => {
   const honour = { fancierName: 'Sample', achievement: 'First', raceId: live.id, photoKey };
   await ok(member.post(`/races/${live.id}/messages`, { id: randomUUID(), text: 'Home' }));
   return {
-    ...{ actors, club, live, paused, open, draft, entries, openEntry, honour },
+    ...{ actors, club, live, paused, open, closed, shut, draft, entries, openEntry, honour },
     ...{ phone, captures, approved, waiting },
+    otherClub: await api.createClub(actors.otherAdmin),
     spareBird: await api.addBird(member),
     champion: await ok(admin.post(`/clubs/${club.id}/champions`, honour)),
     invite: await ok(admin.post(`/clubs/${club.id}/invites`, { phone: '98400 12345' })),
