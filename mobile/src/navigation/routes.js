@@ -13,6 +13,7 @@ import { raceRoutes } from '../features/races/screens/routes';
 import { resultRoutes } from '../features/results/screens/routes';
 import { reviewRoutes } from '../features/review/screens/routes';
 import { suggestionRoutes } from '../features/suggestions/screens/routes';
+import { basketingRoutes } from '../features/basketing/screens/routes';
 import { MAIN_TAB_PATHS, MainTabs } from './MainTabs';
 
 /**
@@ -36,4 +37,5 @@ export const ROUTES = [
   ...resultRoutes,
   ...documentRoutes,
   ...championRoutes,
+  ...basketingRoutes,
 ];
