@@ -3,6 +3,7 @@ import Fastify, { LogController } from 'fastify';
 import { LIMITS, MINUTE } from '#rules';
 import { accountRoutes } from './features/accounts/routes.js';
 import { arrivalRoutes } from './features/arrivals/routes.js';
+import { basketingRoutes } from './features/basketing/routes.js';
 import { birdRoutes } from './features/birds/routes.js';
 import { championRoutes } from './features/champions/routes.js';
 import { chatRoutes } from './features/chat/routes.js';
@@ -36,6 +37,7 @@ const FEATURES = [
   raceRoutes,
   correctionRoutes,
   entryRoutes,
+  basketingRoutes,
   suggestionRoutes,
   keyRoutes,
   arrivalRoutes,

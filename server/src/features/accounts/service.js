@@ -9,8 +9,6 @@ import { hashPassword, matchesPassword } from './passwords.js';
 import * as accounts from './queries.js';
 import { presentUser } from './userService.js';
 
-export { saveProfile } from './userService.js';
-
 const SESSIONS_KEPT = 50;
 
 const loginOf = (user) => user.phone ?? user.email;
