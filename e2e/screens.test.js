@@ -1,7 +1,8 @@
 // Opens every screen with each kind of data. Set SCREENSHOTS to a folder to keep the pictures.
 import assert from 'node:assert/strict';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
-import { after, test } from 'node:test';
+import { after, describe, test } from 'node:test';
 import { startStandIn } from '../server/test/support/standIn.js';
 import { launchBrowser, openPhone, PHONE, settled, signIn } from './support/browser.js';
 import { enlargeText, findAccessFaults, findLayoutFaults } from './support/inspect.js';
@@ -24,10 +25,10 @@ const wanted = new RegExp(process.env.STOPS ?? '');
 const browser = await launchBrowser();
 after(() => browser.close());
 
-for (const { data, viewport, textScale, only = /./ } of PASSES) {
+const testPass = ({ data, viewport, textScale, only = /./ }) => {
   const pass = [data, viewport.width, textScale && 'large-text'].filter(Boolean).join('-');
 
-  test(`every screen is whole and accessible: ${pass}`, async (t) => {
+  test(pass, { concurrency: 1 }, async (t) => {
     const server = await startStandIn({ trustBrowsers: true });
     t.after(server.close);
     const season = await SEASONS[data](server);
@@ -56,4 +57,9 @@ for (const { data, viewport, textScale, only = /./ } of PASSES) {
       await page.context().close();
     }
   });
-}
+};
+
+// Each pass has a server of its own, and spends much of its time waiting.
+const concurrency = Math.max(2, Math.floor(availableParallelism() / 2));
+
+describe('every screen is whole and accessible', { concurrency }, () => PASSES.forEach(testPass));

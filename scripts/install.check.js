@@ -2,19 +2,47 @@
 // The git install takes the last commit, not the working tree.
 import assert from 'node:assert/strict';
 import { execFileSync } from 'node:child_process';
-import { existsSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { test } from 'node:test';
+import { after, test } from 'node:test';
 import { pathToFileURL } from 'node:url';
 import { clientOf, ok, PASSWORD } from '../server/test/support/api.js';
 import { startCommand } from '../server/test/support/command.js';
 
-const npm = (cwd, ...args) => execFileSync('npm', args, { cwd, encoding: 'utf8', stdio: 'pipe' });
+const SQLITE = 'node_modules/better-sqlite3';
+
+/**
+ * better-sqlite3's install script takes a prebuilt binary if it finds one, and otherwise compiles
+ * for minutes. This folder offers it the one that the checkout has.
+ */
+const offerPrebuiltSqlite = () => {
+  const folder = mkdtempSync(join(tmpdir(), 'pigeon-race-prebuilt-'));
+  after(() => rmSync(folder, { recursive: true }));
+  const { version } = JSON.parse(readFileSync(join(SQLITE, 'package.json'), 'utf8'));
+  const { versions, platform, arch } = process;
+  const name = `better-sqlite3-v${version}-node-v${versions.modules}-${platform}-${arch}.tar.gz`;
+  const binary = 'build/Release/better_sqlite3.node';
+  execFileSync('tar', ['-czf', join(folder, name), '-C', SQLITE, binary]);
+  return folder;
+};
+
+const env = {
+  ...process.env,
+  npm_config_better_sqlite3_local_prebuilds: offerPrebuiltSqlite(),
+  // Whatever this check was started with, an install runs its scripts as a user's does.
+  npm_config_ignore_scripts: 'false',
+  npm_config_prefer_offline: 'true',
+};
+
+const npm = (cwd, ...args) =>
+  execFileSync('npm', args, { cwd, env, encoding: 'utf8', stdio: 'pipe' });
+
+// Building dist/web again would take it from under other checks. The git install builds its own.
+const pack = (folder) => npm('.', 'pack', '--ignore-scripts', '--pack-destination', folder);
 
 const SOURCES = {
-  'npm pack': (folder) =>
-    join(folder, npm('.', 'pack', '--pack-destination', folder).trim().split('\n').at(-1)),
+  'npm pack': (folder) => join(folder, pack(folder).trim().split('\n').at(-1)),
   'a git URL': () => `git+${pathToFileURL('.')}`,
 };
 
