@@ -57,7 +57,12 @@ test('on Hermes, the results PDF is made with a font for each script', () => {
   assert.ok(pages > 1);
   assert.equal(pdf.match(/\/Type \/Page\b/g).length, pages);
   assert.equal(note, null);
-  ['NotoSans-', 'NotoSansTamil', 'NotoSansDevanagari'].forEach((font) =>
-    assert.ok(pdf.includes(font), font),
+  ['-', 'Tamil', 'Devanagari', 'Kannada', 'Telugu', 'Malayalam', 'Bengali'].forEach((script) =>
+    assert.ok(pdf.includes(`NotoSans${script}`), script),
   );
+});
+
+test('on Hermes, the CSV is UTF-8 with its mark, and a name that looks like a formula is text', () => {
+  const csv = Buffer.from(resultOf('csv').base64, 'base64').toString();
+  assert.match(csv, /^\ufeffCategory,Position,.*\r\nOpen,1,TN-24-0,"'=Sample Zoë ಪಾರಿವಾಳ /);
 });

@@ -95,7 +95,7 @@ test('both documents show flags, self-approval, and why they are provisional', a
     expect(shown).toMatch(/Made \w+ [78] Mar 2027/);
     expect(shown).toMatch(`Times are in ${new Intl.DateTimeFormat().resolvedOptions().timeZone}`);
   }
-  expect(text).toMatch(/Paused From [^,]+, not resumed/);
+  expect(text).toMatch(/Paused [^,]+, not resumed/);
 });
 
 test('a correction shows with its reason, and "Make it again" takes in a later one', async () => {
@@ -105,7 +105,9 @@ test('a correction shows with its reason, and "Make it again" takes in a later o
   await day.correct({ pauses: [{ from: at('07:30'), to: at('07:40') }], reason: 'Fog at sea' });
   await press('Make it again');
   const { text } = await shareAndRead();
-  expect(text).toMatch(/Paused .+ \(10 min\) Times corrected .+ by Sample Admin: Fog at sea/);
+  expect(text).toMatch(
+    /Paused .+ \(10 min\) Correction Times corrected.+“Fog at sea”. By Sample Admin/,
+  );
   expect(text).toMatch('1428.571');
 });
 

@@ -20,7 +20,7 @@ import {
   waitFor,
   within,
 } from '../support';
-import { findRow, followLink, meanwhile, openRaceScreenAs } from '../support/review';
+import { findCard, findRow, followLink, meanwhile, openRaceScreenAs } from '../support/review';
 
 let day;
 
@@ -87,7 +87,9 @@ test("members read a correction's reason, and why a race left paused is provisio
   await day.setTime('18:30');
   await openResults();
   await expectRow(arrival, 1, ['1250.000']);
-  await see(/^Times corrected by Sample Admin, .*: Late release$/);
+  await see('Times corrected');
+  await see('“Late release”');
+  await see(/^By Sample Admin, /);
   await see(/^Provisional\. The race ended while paused/);
 });
 
@@ -98,6 +100,23 @@ test('an admin can export a closed race, and go to what is undecided', async () 
   await screen.findByRole('button', { name: 'Export PDF' });
   await press('Review');
   await see('Position 1 if approved');
+});
+
+test("an admin's tap on a row opens its card, or with no signal its working", async () => {
+  const arrival = await day.place(await day.enter(), '08:20');
+  await openResults(day.admin);
+  const tapRow = async () => {
+    const row = await findRow(arrival);
+    await act(async () => fireEvent.press(row));
+  };
+  await tapRow();
+  await findCard(arrival);
+
+  phone.setOnline(false);
+  await press('Back');
+  await see(/You are offline/);
+  await tapRow();
+  await see('Velocity is the distance divided by the minutes of flight.');
 });
 
 test('a category that was never opened is readable offline after a restart', async () => {

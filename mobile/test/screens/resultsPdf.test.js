@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { makeResultsPdf } from '../../src/features/documents/pdf/resultsPdf';
+import { clustersOf } from '../../src/features/documents/pdf/scripts';
 import { readPdf } from '../support/documents';
 
 const START = new Date(2027, 2, 7, 7).getTime();
@@ -24,6 +25,7 @@ const make = async (rows, { undecided = 0, onProgress = () => {}, ...race } = {}
     race: {
       ...{ name: 'Sample Race', clubName: 'Sample Club', liberation: { lat: 12, lng: 80 } },
       ...{ startAt: START, endAt: START + 36 * HOUR, closedAt: null, pauses: [], corrections: [] },
+      ...{ status: 'closed', nights: [] },
       ...race,
     },
     tables: [{ category, items: rows.map(rowOf), ...counts }],
@@ -79,6 +81,10 @@ test('a time shows its milliseconds, and its day if the bird came on a later one
 // before its consonant shows that the text was shaped.
 test.each([
   ['Zoë Łukasz Nguyễn', 'Zoë Łukasz Nguyễn'],
+  ['কিশোর', 'িকেশার'],
+  ['കെവിൻ', 'െകവിൻ'],
+  ['ಕಮಲ కమల', 'ಕಮಲ కమల'],
+  ['Aಕమമমம', 'Aಕమമমம'],
   ['Jose\u0301', 'José'],
   ['செல்வம்', 'ெசல்வம்'],
   ['किरण', 'िकरण'],
@@ -87,6 +93,34 @@ test.each([
   const { text, note } = await named(name);
   expect(text.replace(/\s/g, '')).toMatch(drawn.replace(/\s/g, ''));
   expect(note).toBeNull();
+});
+
+const fontsIn = ({ bytes }) =>
+  Buffer.from(bytes)
+    .toString('latin1')
+    .match(/(?<=FontName \/\w+\+NotoSans)\w+/g);
+
+test.each([
+  ['ಕೃಷ್ಣಮೂರ್ತಿ', 'Kannada'],
+  ['శ్రీనివాస్', 'Telugu'],
+  ['ഉണ്ണികൃഷ്ണൻ', 'Malayalam'],
+  ['চট্টোপাধ্যায়', 'Bengali'],
+])('%s prints whole, and no other script has its font read', async (name, script) => {
+  const reading = jest.spyOn(require('../../src/services/pdf'), 'readFontFile');
+  const made = await named(name);
+  expect(made.note).toBeNull();
+  expect(fontsIn(made)).toEqual([script]);
+  expect(reading).toHaveBeenCalledTimes(['Latin', 'bold', script].length);
+});
+
+test.each(['IND-TN-2024-1000013', 'W'.repeat(20)])('the ring %s is never broken', async (ring) => {
+  const { pieces } = (await make([{ ring }])).pages[0];
+  const pieceOf = (wanted) => pieces.find(({ text }) => text === wanted);
+  expect(pieceOf(ring).right).toBeLessThan(pieceOf('Sample Fancier').left);
+});
+
+test.each(['क्ष', 'ক্ষ', 'క్ష', 'ಕ್ಷ', 'ക്ഷ'])('no line ends inside the conjunct %s', (conjunct) => {
+  expect(clustersOf(conjunct.repeat(2))).toEqual([conjunct, conjunct]);
 });
 
 test('letters of other scripts are marked, and the page says so', async () => {
@@ -122,13 +156,17 @@ test('a hundred pauses run on to the next page', async () => {
 test('no name, however ill-formed, stops the PDF or loses its row', async () => {
   const between = (min, max) => fc.integer({ min, max }).map((code) => String.fromCodePoint(code));
   const unit = fc.oneof(
-    between(0x900, 0x97f),
-    between(0xb80, 0xbff),
+    ...[0x900, 0x980, 0xb80, 0xc00, 0xc80, 0xd00].map((first) => between(first, first + 0x7f)),
     between(0x20, 0x36f),
     between(0, 0x1ffff),
     fc.constantFrom(' ', '\n', '\u094d', '\u0bcd', '\u200c', '\u200d', '\u202e', '\u25cc'),
   );
   const names = fc.sample(fc.string({ unit, maxLength: 12 }), { seed: 10, numRuns: 600 });
-  const { text } = await named(...names, '__proto__', 'constructor');
-  expect(text.match(/TN-24-\d{4}/g)).toHaveLength(602);
+  const inOneScript = [0x900, 0x980, 0xb80, 0xc00, 0xc80, 0xd00].flatMap((first) => {
+    const joiners = fc.constantFrom(String.fromCodePoint(first + 0x4d), '\u200c', '\u200d');
+    const letter = fc.oneof({ arbitrary: between(first, first + 0x7f), weight: 4 }, joiners);
+    return fc.sample(fc.string({ unit: letter, maxLength: 12 }), { seed: 10, numRuns: 100 });
+  });
+  const { text } = await named(...names, ...inOneScript, '__proto__', 'constructor');
+  expect(text.match(/TN-24-\d{4}/g)).toHaveLength(1202);
 });

@@ -6,6 +6,7 @@ import { fromByteArray } from 'base64-js';
 import { v4 as uuid } from 'uuid';
 import { createDeviceKey } from '../../../mobile/src/features/arrivals/engine/deviceKey';
 import { makeResultsPdf } from '../../../mobile/src/features/documents/pdf/resultsPdf';
+import { resultsCsv } from '../../../mobile/src/features/documents/resultsCsv';
 
 const { HOUR, MINUTE } = rules;
 const startAt = Date.UTC(2027, 2, 7, 7);
@@ -61,25 +62,29 @@ const schemas = () => {
   };
 };
 
-const pdf = async () => {
+const results = () => {
   const items = Array.from({ length: 60 }, (_, index) => ({
     ...{ ...flight, ...scoring()[0], ring: `TN-24-${index}`, flags: [] },
-    ownerName: 'Sample Zoë புறா कबूतर',
-    flight: { ...flight, startAt },
+    ownerName: '=Sample Zoë ಪಾರಿವಾಳ పావురం പ്രാവ് পায়রা புறா कबूतर',
+    flight: { ...flight, startAt, flightMs: 80 * MINUTE, nightMs: 0, pausedMs: 0 },
   }));
-  const { bytes, ...facts } = await makeResultsPdf(
-    {
-      race: { ...race, clubName: 'Sample Club', closedAt: null, corrections: [] },
-      tables: [{ category, items, total: 60, entered: 60, clocked: 60, undecided: 0 }],
-      madeAt: race.endAt,
-      zone: 'UTC',
-    },
-    () => {},
-  );
+  const closed = { status: 'closed', closedAt: null, nights: [], corrections: [] };
+  return {
+    race: { ...race, ...closed, clubName: 'Sample Club' },
+    tables: [{ category, items, total: 60, entered: 60, clocked: 60, undecided: 0 }],
+    madeAt: race.endAt,
+    zone: 'UTC',
+  };
+};
+
+const fileFrom = (make) => async () => {
+  const { bytes, ...facts } = await make(results(), () => {});
   return { ...facts, base64: fromByteArray(bytes) };
 };
 
-Object.entries({ clock, signing, scoring, schemas, pdf }).forEach(([name, work]) =>
+const [pdf, csv] = [makeResultsPdf, resultsCsv].map(fileFrom);
+
+Object.entries({ clock, signing, scoring, schemas, pdf, csv }).forEach(([name, work]) =>
   Promise.resolve()
     .then(work)
     .then(

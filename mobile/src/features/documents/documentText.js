@@ -1,14 +1,16 @@
+import { categoryStartAt, flyingEndsAt, formatCount, formatPosition } from '@pigeon-race/rules';
 import moment from 'moment';
+import { formatInstant, formatTimeSince } from '../../utils/times';
 import { countOf } from '../../utils/words';
-import { formatClockTime, formatDay } from '../../utils/times';
+import {
+  basketingText,
+  describeCorrection,
+  describeNight,
+  describePause,
+  missingNightText,
+} from '../races/raceText';
 
 export const phoneZone = () => new Intl.DateTimeFormat('en').resolvedOptions().timeZone;
-
-export const formatInstant = (time) => `${formatDay(time)}, ${formatClockTime(time)}`;
-
-/** With its day only where that differs from the day of `since`. */
-export const formatTimeSince = (since, time, pattern = 'HH:mm:ss') =>
-  moment(time).format(moment(time).isSame(since, 'day') ? pattern : `${pattern} [on] D MMM`);
 
 /** The offset is the one on race day, which summer time may since have changed. */
 export const madeText = ({ race, madeAt, zone }) =>
@@ -19,12 +21,57 @@ export const madeText = ({ race, madeAt, zone }) =>
 export const provisionalText = (race, tables) => {
   const undecided = tables.reduce((total, table) => total + table.undecided, 0);
   const reasons = [
+    race.status !== 'closed' && 'the race has not closed',
     undecided > 0 && `${countOf(undecided, 'arrival')} undecided`,
     race.endedWhilePaused &&
       'the race ended while paused, and no admin has said when flying resumed',
   ].filter(Boolean);
-  return reasons.length > 0 ? `Provisional: ${reasons.join('; ')}.` : null;
+  return reasons.length > 0 && !race.finalAt ? `Provisional: ${reasons.join('; ')}.` : null;
 };
+
+/** Final, provisional, or null. */
+export const standingText = (race, tables) =>
+  race.finalAt
+    ? `Final result, declared ${formatInstant(race.finalAt)}.`
+    : provisionalText(race, tables);
+
+/** A race comes with only its latest corrections. */
+export const earlierCorrectionsText = ({ corrections, correctionCount }) =>
+  correctionCount > corrections.length
+    ? `The race's log has ${countOf(correctionCount - corrections.length, 'earlier correction')}.`
+    : null;
+
+const spanText = ({ hours, length }) => (length ? `${hours} (${length})` : hours);
+
+const correctionText = (correction) => {
+  const { title, changes, reason, byline, ownBird } = describeCorrection(correction);
+  const sentences = [title, ...changes, reason && `Reason: “${reason}”`, byline].filter(Boolean);
+  return [`${sentences.join('. ')}.`, ownBird].filter(Boolean).join(' ');
+};
+
+/** All that stands behind a race's positions, as `[label, text]`. */
+export const raceFacts = (race) =>
+  [
+    ['Liberation', formatInstant(race.startAt)],
+    ['Liberation point', formatPosition(race.liberation)],
+    ['Race closed', race.status === 'closed' && formatInstant(flyingEndsAt(race))],
+    ['Basketing', basketingText(race)],
+    ...race.nights.map((night) => ['Night', spanText(describeNight(night))]),
+    ['Night', missingNightText(race)],
+    ...race.pauses.map((pause) => ['Paused', spanText(describePause(pause, race))]),
+    ['Corrections', earlierCorrectionsText(race)],
+    ...race.corrections.map((correction) => ['Correction', correctionText(correction)]),
+  ].filter(([, text]) => text);
+
+export const categorySummary = (race, table) =>
+  [
+    `Start ${formatTimeSince(race.startAt, categoryStartAt(race, table.category))}`,
+    `${formatCount(table.entered)} entered`,
+    `${formatCount(table.clocked)} clocked`,
+    `${formatCount(table.total)} placed`,
+  ].join(' · ');
+
+export const NONE_PLACED = 'No bird has a position in this category.';
 
 export const remarksOn = ({ flags, selfApproved }) => [
   ...flags.map(({ name, detail }) => `Flag: ${name} (${detail})`),
@@ -32,4 +79,4 @@ export const remarksOn = ({ flags, selfApproved }) => [
 ];
 
 export const fileNameOf = (kind, race) =>
-  `${kind} ${moment(race.startAt).format('YYYY-MM-DD')} ${race.name}.pdf`;
+  `${kind} ${moment(race.startAt).format('YYYY-MM-DD')} ${race.name}`;

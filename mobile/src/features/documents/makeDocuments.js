@@ -1,12 +1,16 @@
 import { writeDocument } from '../../services/files';
-import { fetchResults, fetchWinners } from './fetchResults';
+import { fetchBasketing, fetchLeaders, fetchResults, fetchWinners } from './fetchResults';
 import { fileNameOf, phoneZone } from './documentText';
+import { makeBasketingPdf } from './pdf/basketingPdf';
 import { openPdf, PAGE } from './pdf/openPdf';
 import { makeResultsPdf } from './pdf/resultsPdf';
+import { resultsCsv } from './resultsCsv';
+import { PLACES_SHARED, resultsText } from './resultsText';
 
-// Each maker reports `(step, share done)` as it goes, and gives `{ uri, name, pages, race }`.
+// Each maker reports `(step, share done)` as it goes, and gives `{ race }` with what it made: a
+// file is `{ uri, name, type }`, and a PDF has `pages` too.
 
-const FETCHING = 'Fetching the results';
+const FETCHING = 'Fetching the race';
 const FETCHING_SHARE = 0.2;
 
 const stepsOf = (report, making) => ({
@@ -14,9 +18,11 @@ const stepsOf = (report, making) => ({
   onMaking: (done) => report(making, FETCHING_SHARE + done * (1 - FETCHING_SHARE)),
 });
 
-const save = async (kind, race, { bytes, ...facts }) => {
-  const name = fileNameOf(kind, race);
-  return { ...facts, race, name, uri: await writeDocument(name, bytes) };
+const TYPES = { pdf: 'application/pdf', csv: 'text/csv' };
+
+const save = async (kind, race, { bytes, ...facts }, ending = 'pdf') => {
+  const [name, type] = [`${fileNameOf(kind, race)}.${ending}`, TYPES[ending]];
+  return { ...facts, race, name, type, uri: await writeDocument(name, bytes, type) };
 };
 
 export const makeResults = async (raceId, report) => {
@@ -27,6 +33,28 @@ export const makeResults = async (raceId, report) => {
   return save('Results', results.race, pdf);
 };
 
+export const makeCsv = async (raceId, report) => {
+  const { onFetching, onMaking } = stepsOf(report, 'Making the CSV');
+  const results = await fetchResults(raceId, onFetching);
+  const csv = await resultsCsv({ ...results, zone: phoneZone() }, onMaking);
+  return save('Results', results.race, csv, 'csv');
+};
+
+export const makeText = async (raceId, report) => {
+  report(FETCHING, 0);
+  const results = await fetchLeaders(raceId, PLACES_SHARED);
+  return { race: results.race, text: resultsText({ ...results, zone: phoneZone() }) };
+};
+
+/** With no bird entered, there is no file. */
+export const makeBasketingSheet = async (raceId, report) => {
+  const { onFetching, onMaking } = stepsOf(report, 'Making the PDF');
+  const { race, ...list } = await fetchBasketing(raceId, onFetching);
+  if (list.birds.length === 0) return { race };
+  const pdf = await makeBasketingPdf({ race, ...list, zone: phoneZone() }, onMaking);
+  return save('Basketing', race, pdf);
+};
+
 /** `photograph(award)` gives that certificate as a JPEG. With no winner, there is no file. */
 export const makeCertificates = async (raceId, report, photograph) => {
   const { onFetching, onMaking } = stepsOf(report, 'Drawing the certificates');
@@ -34,7 +62,7 @@ export const makeCertificates = async (raceId, report, photograph) => {
   const awards = tables.flatMap((table) =>
     table.items.map((winner) => ({ race, table, winner, madeAt, zone: phoneZone() })),
   );
-  if (awards.length === 0) return { race, pages: 0 };
+  if (awards.length === 0) return { race };
 
   const { doc, finish } = await openPdf({ title: `Certificates: ${race.name}`, madeAt });
   for (const [index, award] of awards.entries()) {

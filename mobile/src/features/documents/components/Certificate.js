@@ -1,15 +1,12 @@
-import { formatCount, formatDuration, formatPosition, formatVelocity } from '@pigeon-race/rules';
+import { formatCount, formatPosition, formatVelocity } from '@pigeon-race/rules';
 import { PixelRatio, StyleSheet, Text, View } from 'react-native';
 import { printFontFamily } from '../../../services/pdf';
 import { fonts, paper } from '../../../theme/theme';
+import { formatInstant } from '../../../utils/times';
 import { countOf } from '../../../utils/words';
-import {
-  formatInstant,
-  formatTimeSince,
-  madeText,
-  provisionalText,
-  remarksOn,
-} from '../documentText';
+import { basketingText } from '../../races/raceText';
+import { flightText, smallPrint } from '../certificateText';
+import { madeText, standingText } from '../documentText';
 import { PAGE } from '../pdf/openPdf';
 import { CertificateArt } from './CertificateArt';
 
@@ -41,15 +38,11 @@ const Figure = ({ label, value }) => (
   </View>
 );
 
-const flightText = ({ startAt, ntpTime, flightMs, pausedMs }) =>
-  `Clocked ${formatTimeSince(startAt, ntpTime)}, after ${formatDuration(flightMs)} of flying` +
-  (pausedMs > 0 ? ` and ${formatDuration(pausedMs)} of pause` : '');
-
 export const Certificate = ({ ref, award }) => {
   const { race, table, winner } = award;
   const deadHeat = table.items.length > 1;
-  const provisional = provisionalText(race, [table]);
-  const remarks = remarksOn(winner).join(' · ');
+  const standing = standingText(race, [table]);
+  const remarks = smallPrint(race, winner);
   return (
     <View ref={ref} collapsable={false} testID="certificate" style={styles.page}>
       <CertificateArt
@@ -103,12 +96,12 @@ export const Certificate = ({ ref, award }) => {
           <Line size={10.5}>{flightText(winner.flight)}</Line>
           <Line
             size={10.5}
-          >{`${countOf(table.entered, 'bird')} entered, ${formatCount(table.clocked)} clocked`}</Line>
+          >{`${countOf(table.entered, 'bird')} entered, ${formatCount(table.clocked)} clocked · ${basketingText(race)}`}</Line>
         </View>
         <View>
-          {provisional && (
+          {standing && (
             <Line size={12} fits={70} font="bold">
-              {provisional}
+              {standing}
             </Line>
           )}
           {remarks !== '' && (

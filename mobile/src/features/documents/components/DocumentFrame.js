@@ -1,29 +1,43 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button, EmptyState, LoadState, Notice, Screen, ScreenFrame } from '../../../components';
-import { PdfPreview } from '../../../services/PdfPreview';
-import { shareDocument } from '../../../services/share';
-import { colors } from '../../../theme/theme';
-import { countOf } from '../../../utils/words';
+import { shareDocument, shareText } from '../../../services/share';
 import { DocumentProgress } from './DocumentProgress';
 
-const ShareButton = ({ made }) => {
-  const [error, setError] = useState(null);
+const ShareButton = ({ title, made }) => {
+  const [{ error, copied }, setOutcome] = useState({});
   const share = () => {
-    setError(null);
-    shareDocument(made).catch(setError);
+    setOutcome({});
+    (made.uri ? shareDocument(made) : shareText(made.text)).then(
+      (outcome) => setOutcome({ ...outcome }),
+      (failure) => setOutcome({ error: failure }),
+    );
   };
   return (
     <>
       <Notice message={error && `It could not be shared. ${error.message}`} />
-      <Button title="Share or print" icon="share-variant" onPress={share} />
+      <Notice tone="good" message={copied && 'Copied. Paste it into your chat.'} />
+      <Button title={title} icon="share-variant" onPress={share} />
     </>
   );
 };
 
-/** Takes what `useDocument` gives. `empty` is an EmptyState's props, for a document of no pages. */
-export const DocumentFrame = ({ title, empty, progress, made, error, retry }) => {
-  if (!made?.pages) {
+/**
+ * Takes what `useDocument` gives. `children` is a function of what was made; `empty` is an
+ * EmptyState's props, for when there was nothing to make. A preview that scrolls by itself `fills`.
+ */
+export const DocumentFrame = ({
+  title,
+  empty,
+  fills,
+  size,
+  shareTitle = 'Share',
+  children,
+  progress,
+  made,
+  error,
+  retry,
+}) => {
+  if (!made?.uri && !made?.text) {
     return (
       <Screen title={title} subtitle={made?.race.name}>
         {progress && <DocumentProgress {...progress} />}
@@ -32,21 +46,20 @@ export const DocumentFrame = ({ title, empty, progress, made, error, retry }) =>
       </Screen>
     );
   }
+  const Frame = fills ? ScreenFrame : Screen;
   return (
-    <ScreenFrame
+    <Frame
       title={title}
-      subtitle={`${countOf(made.pages, 'page')} · ${made.race.name}`}
+      subtitle={size ? `${size} · ${made.race.name}` : made.race.name}
       action={{ icon: 'refresh', label: 'Make it again', onPress: retry }}
       footer={
         <>
           <Notice tone="info" message={made.note} />
-          <ShareButton made={made} />
+          <ShareButton title={shareTitle} made={made} />
         </>
       }
     >
-      <PdfPreview uri={made.uri} style={styles.preview} />
-    </ScreenFrame>
+      {children(made)}
+    </Frame>
   );
 };
-
-const styles = StyleSheet.create({ preview: { flex: 1, backgroundColor: colors.raised } });

@@ -1,27 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 import { Button, Row } from '../../../components';
+
+const TEXT = { screen: 'ResultsText', title: 'Share as text', icon: 'share-variant' };
+
+const FILES = [
+  { screen: 'ResultsPdf', title: 'Export PDF', icon: 'file-pdf-box' },
+  { screen: 'ResultsCsv', title: 'Export CSV', icon: 'file-table-outline' },
+  { screen: 'Certificates', title: 'Certificates', icon: 'certificate-outline' },
+];
+
+const offeredFor = ({ myRole, status }) => {
+  if (status === 'cancelled' || status === 'draft') return [];
+  return myRole === 'admin' && status === 'closed' ? [...FILES, TEXT] : [TEXT];
+};
 
 export const ExportButtons = ({ race }) => {
   const navigation = useNavigation();
-  if (race.myRole !== 'admin' || race.status !== 'closed') return null;
-
-  const opening = (screen) => () => navigation.navigate(screen, { raceId: race.id });
+  const offered = offeredFor(race);
   return (
-    <Row wrap>
-      <Button
-        title="Export PDF"
-        icon="file-pdf-box"
-        kind="secondary"
-        grow
-        onPress={opening('ResultsPdf')}
-      />
-      <Button
-        title="Certificates"
-        icon="certificate-outline"
-        kind="secondary"
-        grow
-        onPress={opening('Certificates')}
-      />
-    </Row>
+    offered.length > 0 && (
+      <Row wrap gap="sm">
+        {offered.map(({ screen, ...button }) => (
+          <Button
+            key={screen}
+            {...button}
+            kind="secondary"
+            grow
+            style={styles.button}
+            onPress={() => navigation.navigate(screen, { raceId: race.id })}
+          />
+        ))}
+      </Row>
+    )
   );
 };
+
+const styles = StyleSheet.create({ button: { minWidth: '45%' } });

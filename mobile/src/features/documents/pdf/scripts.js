@@ -1,14 +1,40 @@
+import { loadPdfKit, readFontFile } from '../../../services/pdf';
+
 /** Stands in for a letter that no font has. */
 export const STAND_IN = '\ufffd';
 
 const PLAIN = /^[ -~]*$/;
-const TAMIL = /^[\u0b80-\u0bff]/;
-const DEVANAGARI = /^[\u0900-\u097f]/;
 // Direction marks, variation selectors and the like. The two joiners change a letter's shape.
 const INVISIBLE = /(?!\u200c|\u200d)[\p{Cc}\p{Default_Ignorable_Code_Point}]/gu;
-// A letter with its marks, and in Devanagari the letters that a virama joins to it.
-const CLUSTER = /.(?:\u094d\u200d?[\u0915-\u0939]|\p{M}|\u200c|\u200d)*/gu;
-const FIGURE = /^[\dA-Z.,:-]*\d[\dA-Z.,:-]* ?$/;
+// A virama and the consonant that it joins on. Tamil's joins none.
+const CONJUNCTS = [
+  /\u094d\u200d?[\u0915-\u0939]/,
+  /\u09cd\u200d?[\u0995-\u09b9]/,
+  /\u0c4d\u200d?[\u0c15-\u0c39]/,
+  /\u0ccd\u200d?[\u0c95-\u0cb9]/,
+  /\u0d4d[\u0d15-\u0d39]/,
+];
+const ATTACHED = [...CONJUNCTS, /\p{M}|\u200c|\u200d/u].map(({ source }) => source);
+const CLUSTER = new RegExp(`.(?:${ATTACHED.join('|')})*`, 'gu');
+
+/** Gives `{ name, font, letters }` for Latin, for bold, and for each script that `text` has. */
+export const loadFonts = async (text) => {
+  const { FONT_FILES, SCRIPTS, openFont } = await loadPdfKit();
+  const scripts = SCRIPTS.map(({ block: [first, last], ...script }) => ({
+    ...script,
+    letters: new RegExp(`[\\u${first}-\\u${last}]`),
+  }));
+  const wanted = [
+    ...Object.entries(FONT_FILES).map(([name, file]) => ({ name, file })),
+    ...scripts.filter(({ letters }) => letters.test(text)),
+  ];
+  return Promise.all(
+    wanted.map(async ({ file, ...face }) => ({
+      ...face,
+      font: openFont(await readFontFile(file)),
+    })),
+  );
+};
 
 /** Each keeps the space that follows it. */
 export const wordsOf = (text) => {
@@ -18,15 +44,11 @@ export const wordsOf = (text) => {
   return tidy.match(/[^ ]+ ?/g) ?? [];
 };
 
+/** Letters with their marks, which no line may part. */
 export const clustersOf = (word) => word.match(CLUSTER);
 
-const covers = (font, text) =>
+const covers = ({ font }, text) =>
   [...text].every((letter) => font.hasGlyphForCodePoint(letter.codePointAt(0)));
-
-const scriptOf = (cluster) => {
-  if (TAMIL.test(cluster)) return 'tamil';
-  return DEVANAGARI.test(cluster) ? 'devanagari' : 'latin';
-};
 
 export const joinRuns = (runs) =>
   runs.reduce((joined, run) => {
@@ -37,32 +59,14 @@ export const joinRuns = (runs) =>
   }, []);
 
 /** A word as `{ font, text }` runs, since one font and one shaper serve only one script. */
-export const runsOf = (fonts, word, bold) => {
-  if (bold && covers(fonts.bold, word)) return [{ font: 'bold', text: word }];
-  if (PLAIN.test(word)) return [{ font: 'latin', text: word }];
+export const runsOf = (faces, word, { bold, figures }) => {
+  const named = (wanted) => faces.find(({ name }) => name === wanted);
+  if (bold && covers(named('bold'), word)) return [{ font: 'bold', text: word }];
+  if (PLAIN.test(word)) return [{ font: figures ? 'Helvetica' : 'latin', text: word }];
   return joinRuns(
     clustersOf(word).map((text) => {
-      const font = scriptOf(text);
-      return covers(fonts[font], text) ? { font, text } : { font: 'latin', text: STAND_IN };
+      const face = faces.find(({ letters }) => letters?.test(text[0])) ?? named('latin');
+      return covers(face, text) ? { font: face.name, text } : { font: 'latin', text: STAND_IN };
     }),
   );
-};
-
-/** Shaping is most of a table's cost, and rings, times and figures are never repeated. */
-export const withUnshapedFigures = (font) => {
-  const shape = font.layout.bind(font);
-  const layout = (text, features) => {
-    if (!FIGURE.test(text)) return shape(text, features);
-    const glyphs = font.glyphsForString(text);
-    const positions = glyphs.map(({ advanceWidth }) => ({ xAdvance: advanceWidth }));
-    return {
-      glyphs,
-      positions,
-      // pdfkit scales the positions, and then reads this.
-      get advanceWidth() {
-        return positions.reduce((total, { xAdvance }) => total + xAdvance, 0);
-      },
-    };
-  };
-  return Object.assign(font, { layout });
 };

@@ -1,31 +1,31 @@
-import { clustersOf, joinRuns, runsOf, STAND_IN, withUnshapedFigures, wordsOf } from './scripts';
+import { clustersOf, joinRuns, runsOf, STAND_IN, wordsOf } from './scripts';
 
-// Tall enough for the marks above and below Tamil and Devanagari letters.
+// Tall enough for the marks above and below Indic letters.
 const LINE_HEIGHT = 1.45;
 const BASELINE = 1.05;
 
 /**
  * Sets text in several scripts, which pdfkit cannot: it has one font at a time. A style is
- * `{ size, bold, colour, right }`.
+ * `{ size, bold, colour, right, figures }`. Figures are set in Helvetica, which every reader has
+ * and which needs no shaping, and a word of them is made smaller where another would be cut.
  */
-export const createTypesetter = (doc, fonts) => {
-  Object.entries(fonts).forEach(([name, font]) =>
-    doc.registerFont(name, name === 'latin' ? withUnshapedFigures(font) : font),
-  );
+export const createTypesetter = (doc, faces) => {
+  faces.forEach(({ name, font }) => doc.registerFont(name, font));
   let lostLetters = false;
 
   const widthOf = ({ font, text }, size) => doc.font(font, size).widthOfString(text);
 
-  const measure = (word, { size, bold }) => {
-    const runs = runsOf(fonts, word, bold);
+  const measure = (word, style) => {
+    const runs = runsOf(faces, word, style);
     lostLetters ||= runs.some(({ text }) => text.includes(STAND_IN));
-    return { runs, width: runs.reduce((total, run) => total + widthOf(run, size), 0) };
+    return { runs, width: runs.reduce((total, run) => total + widthOf(run, style.size), 0) };
   };
 
   /** A word wider than a line is cut between letters. Each part is measured as it will join. */
   const partsOf = (word, width, style) => {
     const whole = measure(word, style);
     if (whole.width <= width) return [whole];
+    if (style.figures) return [{ ...whole, width, scale: width / whole.width }];
     const parts = [''];
     for (const cluster of clustersOf(word)) {
       const last = parts[parts.length - 1];
@@ -49,10 +49,15 @@ export const createTypesetter = (doc, fonts) => {
     return lines;
   };
 
-  const drawLine = ({ runs }, left, top, size) => {
+  const inkedWidth = ({ runs, width }, size) => {
+    const { font, text } = runs[runs.length - 1];
+    return text.endsWith(' ') ? width - widthOf({ font, text: ' ' }, size) : width;
+  };
+
+  const drawLine = ({ runs, scale = 1 }, left, top, size) => {
     doc.x = left;
     for (const { font, text } of runs) {
-      doc.font(font, size).text(text, doc.x, top + size * BASELINE, {
+      doc.font(font, size * scale).text(text, doc.x, top + size * BASELINE, {
         lineBreak: false,
         baseline: 'alphabetic',
       });
@@ -70,7 +75,7 @@ export const createTypesetter = (doc, fonts) => {
         lines.forEach((line, index) =>
           drawLine(
             line,
-            right ? x + width - line.width : x,
+            right ? x + width - inkedWidth(line, size) : x,
             top + index * size * LINE_HEIGHT,
             size,
           ),

@@ -1,6 +1,6 @@
 import { useCallback } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DocumentFrame } from '../components/DocumentFrame';
+import { PdfFrame } from '../components/PdfFrame';
 import { useCertificateStudio } from '../components/useCertificateStudio';
 import { makeCertificates } from '../makeDocuments';
 import { useDocument } from '../useDocument';
@@ -21,7 +21,7 @@ export const CertificatesScreen = ({ route }) => {
   return (
     <View style={styles.screen}>
       {studio}
-      <DocumentFrame title="Certificates" empty={EMPTY} {...making} />
+      <PdfFrame title="Certificates" empty={EMPTY} {...making} />
     </View>
   );
 };

@@ -1,7 +1,7 @@
-import { DocumentFrame } from '../components/DocumentFrame';
+import { PdfFrame } from '../components/PdfFrame';
 import { makeResults } from '../makeDocuments';
 import { useDocument } from '../useDocument';
 
 export const ResultsPdfScreen = ({ route }) => (
-  <DocumentFrame title="Results PDF" {...useDocument(makeResults, route.params.raceId)} />
+  <PdfFrame title="Results PDF" {...useDocument(makeResults, route.params.raceId)} />
 );

@@ -1,13 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { ListScreen } from '../../../components';
 import { selectSession } from '../../accounts/accountsSlice';
 import { ExportButtons } from '../../documents/components/ExportButtons';
 import { useCategoryResults } from '../useCategoryResults';
 import { Podium } from './Podium';
+import { RaceNotes } from './RaceNotes';
 import { ResultRow } from './ResultRow';
-import { Corrections, ResultsSummary } from './ResultsSummary';
+import { ResultsSummary } from './ResultsSummary';
 import { WorkingDialog } from './WorkingDialog';
 
 const NONE_YET = {
@@ -20,6 +21,17 @@ const NONE = {
   icon: 'podium',
   title: 'No birds were placed',
   message: 'No arrival in this category was approved.',
+};
+
+const CALLED_OFF = {
+  icon: 'cancel',
+  title: 'This race was called off',
+  message: 'It gives no places and no points.',
+};
+
+const emptyOf = (race, results) => {
+  if (race?.status === 'cancelled') return CALLED_OFF;
+  return race?.status === 'closed' && !results?.provisional ? NONE : NONE_YET;
 };
 
 // A new leader moves every row down. Keyed by line, the list keeps what it has measured.
@@ -35,6 +47,16 @@ export const CategoryResults = ({ raceResource, category, top, ...frame }) => {
   const { data } = results;
   const opened = data?.items.find(({ id }) => id === openId);
   const review = () => navigation.navigate('Review', { raceId: race.id });
+
+  // A review card is never kept on the phone, so with no signal an admin gets the working too.
+  const cardsOf = race?.myRole === 'admin' && !results.error ? race.id : null;
+  const open = useCallback(
+    (arrivalId) =>
+      cardsOf
+        ? navigation.navigate('ReviewCard', { raceId: cardsOf, arrivalId })
+        : setOpenId(arrivalId),
+    [cardsOf, navigation],
+  );
 
   const list = useRef(null);
   useEffect(() => {
@@ -52,17 +74,13 @@ export const CategoryResults = ({ raceResource, category, top, ...frame }) => {
           <>
             {top}
             {data && <ResultsSummary race={race} results={data} onReview={review} />}
-            {data?.total > 0 && (
-              <Podium rows={data.items} colour={category.colour} onOpen={setOpenId} />
-            )}
-            {race && <Corrections race={race} />}
+            {data?.total > 0 && <Podium rows={data.items} colour={category.colour} onOpen={open} />}
+            {race && <RaceNotes race={race} />}
             {race && <ExportButtons race={race} />}
           </>
         }
-        renderItem={(row) => (
-          <ResultRow row={row} mine={row.userId === userId} onOpen={setOpenId} />
-        )}
-        empty={race?.status === 'closed' && !data?.provisional ? NONE : NONE_YET}
+        renderItem={(row) => <ResultRow row={row} mine={row.userId === userId} onOpen={open} />}
+        empty={emptyOf(race, data)}
       />
       {opened && <WorkingDialog row={opened} onClose={() => setOpenId(null)} />}
     </>

@@ -1,8 +1,8 @@
 import { formatCount } from '@pigeon-race/rules';
-import { Mark, Notice, Row, Stack, Text } from '../../../components';
-import { formatDayAndTime } from '../../../utils/times';
+import { Notice, Row, Stack, Text } from '../../../components';
 import { countOf } from '../../../utils/words';
 import { RaceStatusPill } from '../../races/components/RaceStatusPill';
+import { missingNightText } from '../../races/raceText';
 
 const whyProvisional = ({ endedWhilePaused }, { undecided }) =>
   [
@@ -16,10 +16,12 @@ const whyProvisional = ({ endedWhilePaused }, { undecided }) =>
 export const ResultsSummary = ({ race, results, onReview }) => (
   <Stack gap="sm">
     <Row wrap spread>
-      <RaceStatusPill status={race.status} />
-      <Text variant="small" tone="muted">
-        {formatCount(results.clocked)} clocked of {formatCount(results.entered)} entered
-      </Text>
+      <RaceStatusPill status={race.finalAt ? 'final' : race.status} />
+      {race.status !== 'cancelled' && (
+        <Text variant="small" tone="muted">
+          {formatCount(results.clocked)} clocked of {formatCount(results.entered)} entered
+        </Text>
+      )}
     </Row>
     {results.provisional && (
       <Notice
@@ -31,15 +33,6 @@ export const ResultsSummary = ({ race, results, onReview }) => (
         }
       />
     )}
+    <Notice tone="warning" icon="weather-night" message={missingNightText(race)} />
   </Stack>
 );
-
-export const Corrections = ({ race }) =>
-  race.corrections.map(({ at, byName, reason }, index) => (
-    <Mark
-      key={index}
-      tone="info"
-      icon="clock-edit-outline"
-      label={`Times corrected by ${byName}, ${formatDayAndTime(at)}: ${reason}`}
-    />
-  ));
