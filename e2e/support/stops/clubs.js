@@ -1,14 +1,21 @@
 import { randomUUID } from 'node:crypto';
-import { ok } from '../../../server/test/support/api.js';
-import { press, see } from '../browser.js';
+import { createClub, joinClub, ok } from '../../../server/test/support/api.js';
+import { openTab, press, see } from '../browser.js';
 
-export const stopsOf = ({ admin, club, open }) => {
+export const stopsOf = ({ admin, fancier, club, open }) => {
   const path = `/clubs/${club.id}`;
-  const invite = () => ok(admin.post(`${path}/invites`, { phone: '98400 12345' }));
+  const invite = ({ id } = club) =>
+    ok(admin.post(`/clubs/${id}/invites`, { phone: '98400 12345' }));
+  const otherClub = () => createClub(admin, { name: 'Sample Other Club' });
+  const goTo = (page, to) => page.goto(new URL(to, page.url()).href);
 
   const openInvite = async (page) => {
-    await page.goto(new URL(`/invite/${(await invite()).token}`, page.url()).href);
-    await see(page, 'You are invited to a club');
+    await goTo(page, `/invite/${(await invite(await otherClub())).token}`);
+    await see(page, /^You are invited to/);
+  };
+  const askToDelete = async (page) => {
+    await goTo(page, `/clubs/${(await otherClub()).id}/about`);
+    await press(page, 'Delete club');
   };
   const listInvite = async (page) => {
     await invite();
@@ -20,6 +27,13 @@ export const stopsOf = ({ admin, club, open }) => {
     await page.reload();
     await see(page, /^New messages in/);
   };
+  const beRemoved = async (page) => {
+    const other = await otherClub();
+    await joinClub(admin, other, fancier);
+    await ok(admin.delete(`/clubs/${other.id}/members/${fancier.id}`));
+    await page.reload();
+    await page.getByText(/^An admin removed you/).scrollIntoViewIfNeeded();
+  };
   const stepDown = async (page) => {
     await page.getByRole('button', { name: /\(you\)/ }).click();
     await press(page, 'Make ordinary member');
@@ -28,11 +42,17 @@ export const stopsOf = ({ admin, club, open }) => {
 
   return {
     invitee: [['invite-working', '/', openInvite]],
-    fancier: [['chat-news', `${path}/chat`, hearOtherRace]],
+    fancier: [
+      ['chat-news', `${path}/chat`, hearOtherRace],
+      ['standings', `${path}/leaderboard`, (page) => openTab(page, 'Points for the year')],
+      ['invite-join', '/', openInvite],
+      ['home-removed', '/', beRemoved],
+    ],
     admin: [
       ['home-admin', '/'],
       ['club-about-admin', `${path}/about`],
       ['club-rename', `/club-form?clubId=${club.id}`],
+      ['club-delete', '/', askToDelete],
       ['invites', `${path}/invites`, listInvite],
       ['step-down', `${path}/members`, stepDown],
     ],

@@ -15,11 +15,9 @@ export const lockWholeClub = async (trx, clubId) => {
 export const peopleOf = (db, clubId) =>
   db
     .selectFrom('memberships')
-    .select(['userId', 'status'])
+    .select('userId')
     .where('clubId', '=', clubId)
-    .where('status', 'in', ['active', 'pending'])
-    .orderBy('userId')
-    .execute();
+    .where('status', 'in', ['active', 'pending']);
 
 export const publishedRacesOf = (db, clubId) =>
   db

@@ -7,6 +7,8 @@ const countWith = (status) => sql`(
 
 const requestCount = sql`case when role = 'admin' then ${countWith('pending')} end`;
 
+const byName = (query) => query.orderBy('searchName').orderBy('clubs.id');
+
 const clubsSeenBy = (db, userId) =>
   db
     .selectFrom('clubs')
@@ -15,8 +17,7 @@ const clubsSeenBy = (db, userId) =>
     )
     .select(['clubs.id', 'name', 'region', 'role', 'status'])
     .select([countWith('active').as('memberCount'), requestCount.as('requestCount')])
-    .orderBy('searchName')
-    .orderBy('clubs.id');
+    .$call(byName);
 
 export const findClub = (db, userId, clubId) =>
   clubsSeenBy(db, userId).where('clubs.id', '=', clubId).executeTakeFirst();
@@ -25,7 +26,11 @@ export const clubsNamedLike = (db, userId, searchName) =>
   clubsSeenBy(db, userId).where(contains(sql.ref('searchName'), searchName));
 
 export const clubsOf = (db, userId, statuses) =>
-  clubsSeenBy(db, userId).where('status', 'in', statuses);
+  clubsSeenBy(db, userId)
+    .where('status', 'in', statuses)
+    .clearOrderBy()
+    .orderBy(sql`status in ('rejected', 'removed')`)
+    .$call(byName);
 
 export const clubsFoundedBy = (db, userId) =>
   db.selectFrom('clubs').where('createdBy', '=', userId);

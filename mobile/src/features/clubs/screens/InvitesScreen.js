@@ -9,21 +9,20 @@ const InviteCard = ({ clubId, invite: { id, phone, byName, expiresAt } }) => (
   <ListCard
     title={phone}
     subtitle={`${byName ? `Made by ${byName}. ` : ''}Works until ${formatDayAndTime(expiresAt)}.`}
-    trailing={
-      <ConfirmButton
-        title="Cancel"
-        label={`Cancel the invite to ${phone}`}
-        command={cancelInvite}
-        argument={{ clubId, inviteId: id }}
-        question={{
-          title: `Cancel the invite to ${phone}?`,
-          message: 'Its link will stop working. You can make a new one.',
-          confirmTitle: 'Yes, cancel it',
-          closeTitle: 'Keep it',
-        }}
-      />
-    }
-  />
+  >
+    <ConfirmButton
+      title="Cancel invite"
+      label={`Cancel the invite to ${phone}`}
+      command={cancelInvite}
+      argument={{ clubId, inviteId: id }}
+      question={{
+        title: `Cancel the invite to ${phone}?`,
+        message: 'Its link will stop working. You can make a new one.',
+        confirmTitle: 'Yes, cancel it',
+        closeTitle: 'Keep it',
+      }}
+    />
+  </ListCard>
 );
 
 const Invites = ({ club }) => (
