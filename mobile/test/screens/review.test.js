@@ -1,13 +1,11 @@
 import { fireEvent } from '@testing-library/react-native';
 import { northOf, raceDay, reviewer } from '../../../server/test/support/arrivals';
 import {
-  act,
   at,
   fill,
   LOFT,
   ok,
   openTab,
-  phone,
   press,
   screen,
   see,
@@ -15,7 +13,16 @@ import {
   waitFor,
   within,
 } from '../support';
-import { findCard, meanwhile, openRaceScreenAs } from '../support/review';
+import {
+  buttonOf,
+  choose,
+  findCard,
+  meanwhile,
+  openRaceScreenAs,
+  pressOn,
+  ringsShown,
+  storedOnPhone,
+} from '../support/review';
 
 let day;
 
@@ -27,23 +34,7 @@ const arrive = async (...how) => day.arrive(await day.enter(), ...how);
 
 const openReview = () => openRaceScreenAs(day.admin, day.race, 'review');
 
-const buttonOf = async (arrival, name, state) =>
-  within(await findCard(arrival)).findByRole('button', { name, ...state });
-
-const pressOn = async (arrival, name) => {
-  const button = await buttonOf(arrival, name, { disabled: false });
-  await act(async () => fireEvent.press(button));
-};
-
-const choose = async (name) => {
-  const choice = await screen.findByRole('radio', { name });
-  await act(async () => fireEvent.press(choice));
-};
-
 const statusOf = async (arrival) => (await meanwhile(day.card(arrival))).status;
-
-const ringsShown = () =>
-  screen.getAllByLabelText(/^Arrival of/).map(({ props }) => props['aria-label'].split(' ').pop());
 
 /** In the same turn as the look, so that a busy machine cannot make the tap late. */
 const tapApproveOnSeeing = (arrivals) =>
@@ -77,6 +68,24 @@ test('a card shows the photo, place, time, flags and working, and the tabs count
   await waitFor(() => expect(ringsShown()).toEqual([far.ring]));
   await openTab('Decided 0');
   await see('Nothing decided yet');
+});
+
+test('a card is found by ring or by owner, and a decision leaves the search standing', async () => {
+  const rival = await day.rival();
+  await ok(rival.put('/me', { displayName: 'Sample Müller', loftName: 'Sample Roof', loft: LOFT }));
+  const [first, second] = [await arrive('08:20'), await arrive('08:30')];
+  const theirs = await day.arrive(rival.entry, '08:40', { from: rival.phone });
+  await openReview();
+  await findCard(first);
+
+  await fill({ 'Search by ring or owner': second.ring.toLowerCase().replaceAll('-', ' ') });
+  await waitFor(() => expect(ringsShown()).toEqual([second.ring]));
+  await fill({ 'Search by ring or owner': 'muller' });
+  await waitFor(() => expect(ringsShown()).toEqual([theirs.ring]));
+  await pressOn(theirs, 'Approve');
+  await see('No arrival here matches');
+  await fill({ 'Search by ring or owner': '' });
+  await waitFor(() => expect(ringsShown()).toEqual([first.ring, second.ring]));
 });
 
 test('a new arrival appears by itself, and a tap as the cards move approves nothing', async () => {
@@ -212,9 +221,8 @@ test("a card's positions are never stored on the admin's phone", async () => {
   await press(`Show where ${arrival.ring} was clocked`);
   await see(new RegExp(loft.lat.toFixed(6)));
 
-  const stored = Object.values(phone.databases).flatMap((rows) => [...rows.values()]);
-  expect(stored.join()).toContain(day.race.id);
-  expect(stored.join()).not.toContain(String(loft.lat).slice(0, 8));
+  expect(storedOnPhone()).toContain(day.race.id);
+  expect(storedOnPhone()).not.toContain(String(loft.lat).slice(0, 8));
 });
 
 test('the race log shows pauses, and what a correction changed', async () => {

@@ -1,16 +1,58 @@
-import { formatDuration, formatVelocity, SECOND } from '@pigeon-race/rules';
+import { formatCount, formatDuration, formatVelocity, SECOND } from '@pigeon-race/rules';
+import moment from 'moment';
 import { formatClockTime } from '../../utils/times';
 
 const roughly = (ms) => formatDuration(Math.round(ms / SECOND) * SECOND);
 
-export const witnessText = ({ ntpTime, receivedAt }) => {
+export const witnessText = ({ ntpTime, receivedAt, byHand }) => {
+  if (byHand) return `Witness: ${byHand.witness}`;
   const delayMs = receivedAt - ntpTime;
   if (Math.abs(delayMs) <= SECOND) return 'Received within 1 s';
   return `Received ${roughly(delayMs)} ${delayMs > 0 ? 'later' : 'before this time'}`;
 };
 
+export const placeText = ({ status, position, positionIfApproved }) => {
+  if (position) return `Position ${formatCount(position)}`;
+  return (
+    status !== 'rejected' &&
+    positionIfApproved &&
+    `Position ${formatCount(positionIfApproved)} if approved`
+  );
+};
+
+const ordinal = (position) => (position === 1 ? 'First' : moment.localeData().ordinal(position));
+
+/** A Mark that tells whether a doubt about the phone's clock could change the place, or null. */
+export const receiptMark = ({ status, positionIfApproved, positionIfTimedAtReceipt: place }) => {
+  if (!place || status === 'rejected') return null;
+  return place <= positionIfApproved
+    ? {
+        icon: 'clock-check-outline',
+        tone: 'good',
+        label: `${ordinal(positionIfApproved)} even on the server's time`,
+      }
+    : {
+        icon: 'clock-alert-outline',
+        tone: 'warning',
+        label: `${ordinal(place)} if timed when the server had it`,
+      };
+};
+
+const stateOf = (status) => (status === 'approved' || status === 'rejected' ? status : 'waiting');
+
 export const attemptText = ({ ntpTime, status }) =>
-  `Also clocked at ${formatClockTime(ntpTime)}: ${status === 'approved' || status === 'rejected' ? status : 'waiting'}`;
+  `Also clocked at ${formatClockTime(ntpTime)}: ${stateOf(status)}`;
+
+export const twinText = ({ categoryName, status, rejectReason }) =>
+  `Same photo in ${categoryName}: ${stateOf(status)}${rejectReason ? ` (${rejectReason})` : ''}`;
+
+/** Why a card has no photo to show. */
+export const absenceOf = ({ byHand, photoDamaged }) => {
+  if (byHand) return { icon: 'pencil-outline', message: 'Entered by hand, with no photo' };
+  return photoDamaged
+    ? { icon: 'image-broken-variant', message: 'The photo is damaged, and counts as missing' }
+    : { icon: 'cloud-upload-outline', message: 'The photo is on its way' };
+};
 
 /** Why the server would refuse to approve this card, if it would. */
 export const obstacleTo = ({ flight, otherAttempts, needsConfirmation }) => {

@@ -1,25 +1,28 @@
-import { SECOND } from '@pigeon-race/rules';
-import { useEffect, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { useDispatch } from 'react-redux';
-import { useResource } from '../../store/useResource';
-import { reviewQueue } from './reviewSlice';
-
-const POLL_MS = 3 * SECOND;
+import { useLastKnown } from '../../utils/useLastKnown';
+import { decidedWith, reviewQueue } from './reviewSlice';
+import { useCards } from './useCards';
 
 /** One tab's cards, and the `counts` of all tabs, which stay while another tab loads. */
-export const useReviewQueue = (raceId, state) => {
+export const useReviewQueue = (raceId, state, search) => {
   const dispatch = useDispatch();
-  const queue = useResource(reviewQueue, { raceId, state }, { pollMs: POLL_MS });
-  const [counts, setCounts] = useState(null);
-  if (queue.data && queue.data.counts !== counts) setCounts(queue.data.counts);
+  const wanted = useMemo(() => ({ raceId, state, search }), [raceId, state, search]);
+  const queue = useCards(reviewQueue, wanted);
+  const counts = useLastKnown(queue.data?.counts);
 
-  // A tab that is opened again must not offer cards that were decided long ago.
-  useEffect(
-    () => () => {
-      dispatch(reviewQueue.put({ raceId, state }, undefined));
-    },
-    [dispatch, raceId, state],
+  // A decision moves cards to another tab, and they must not linger if the signal is lost.
+  const drop = useCallback(
+    (decided) =>
+      dispatch((_, getState) => {
+        const held = reviewQueue.select(getState(), wanted);
+        if (!held) return;
+        const gone = decidedWith(decided);
+        const items = held.items.filter(({ id }) => !gone.includes(id));
+        dispatch(reviewQueue.put(wanted, { ...held, items }));
+      }),
+    [dispatch, wanted],
   );
 
-  return { queue, counts };
+  return { queue, counts, drop };
 };

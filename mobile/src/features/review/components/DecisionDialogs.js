@@ -12,9 +12,10 @@ import {
 } from '../../../components';
 import { useCommand } from '../../../store/useCommand';
 import { colors, radius, space } from '../../../theme/theme';
-import { approveArrival, rejectArrival, reverseDecision } from '../reviewSlice';
+import { approveArrival, isRejectedAlone, rejectArrival, reverseDecision } from '../reviewSlice';
 
 const REASONS_TO_REJECT = [
+  'Wrong seal',
   'Ring cannot be read',
   'Wrong bird',
   'Not at the loft',
@@ -23,6 +24,9 @@ const REASONS_TO_REJECT = [
 ];
 
 const REASONS_TO_REVERSE = ['Decided by mistake', 'New evidence', 'Protest upheld'];
+
+const DAMAGED = 'The file that came cannot be opened as a photo.';
+const ON_ITS_WAY = 'When the photo comes, the arrival returns here to be confirmed.';
 
 const ReasonDialog = ({ card, command, verb, reasons, onOutcome, ...dialog }) => {
   const form = useSchemaForm({
@@ -61,10 +65,16 @@ const ReasonDialog = ({ card, command, verb, reasons, onOutcome, ...dialog }) =>
   );
 };
 
+const alsoRejected = (card) => {
+  const twins = card.samePhoto.filter(({ status }) => status !== 'rejected');
+  if (twins.length === 0 || isRejectedAlone(card)) return '';
+  return `This also rejects it in ${twins.map(({ categoryName }) => categoryName).join(', ')}. `;
+};
+
 export const RejectDialog = (props) => (
   <ReasonDialog
     verb="Reject"
-    message="The fancier will see your reason."
+    message={`${alsoRejected(props.card)}The fancier will see your reason.`}
     command={rejectArrival}
     reasons={REASONS_TO_REJECT}
     {...props}
@@ -87,7 +97,7 @@ export const WithoutPhotoDialog = ({ card, onOutcome, onClose }) => {
     <ConfirmDialog
       kind="primary"
       title={`Approve ${card.ring} without its photo?`}
-      message='The result will say "photo missing". When the photo comes, the arrival returns here to be confirmed.'
+      message={`The result will say "photo missing". ${card.photoDamaged ? DAMAGED : ON_ITS_WAY}`}
       confirmTitle="Approve without the photo"
       busy={busy}
       error={error}

@@ -1,23 +1,27 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet } from 'react-native';
-import { Button, IconButton, Notice, Row } from '../../../components';
+import { Button, Notice, Row } from '../../../components';
 import { useCommand } from '../../../store/useCommand';
+import { useSteady } from '../../../utils/useSteady';
+import { useDesk } from '../desk';
 import { approveArrival } from '../reviewSlice';
 import { obstacleTo } from '../reviewText';
-import { useSteady } from '../../../utils/useSteady';
 
-/** The buttons wait until the card has stood still, so that no tap lands on one by chance. */
-export const Decisions = ({ card, layoutKey, onOpen, onOutcome }) => {
-  const navigation = useNavigation();
-  const steady = useSteady(layoutKey);
+/**
+ * The buttons wait until the card has stood still, so that no tap lands on one by chance, and for
+ * as long as it is `unseen`.
+ */
+export const Decisions = ({ card, layoutKey, unseen }) => {
+  const { onOpen, onOutcome, locked } = useDesk();
+  const steady = useSteady(`${layoutKey} ${unseen}`);
   const { run, busy, error } = useCommand(approveArrival);
-  const { raceId, id: arrivalId, ring } = card;
+  if (locked) return null;
+
   const open = !card.decision || card.needsConfirmation;
   const obstacle = open && obstacleTo(card);
-  const disabled = !steady || busy;
+  const disabled = !steady || unseen || busy;
 
   const approve = async () => {
-    if (card.photoKey === null) return onOpen('withoutPhoto', card);
+    if (card.photoKey === null && !card.byHand) return onOpen('withoutPhoto', card);
     return onOutcome(await run({ card }));
   };
 
@@ -26,29 +30,13 @@ export const Decisions = ({ card, layoutKey, onOpen, onOutcome }) => {
       <Notice tone="warning" message={obstacle} />
       <Notice message={error && !error.current && `Approval failed. ${error.message}`} />
       <Row gap="sm" wrap>
-        <IconButton
-          icon="history"
-          tone="muted"
-          label={`Log of ${ring}`}
-          onPress={() => navigation.navigate('RaceLog', { raceId, arrivalId, ring })}
+        <Button
+          kind={card.decision ? 'secondary' : 'danger'}
+          title={card.decision ? 'Reverse' : 'Reject'}
+          grow
+          disabled={disabled}
+          onPress={() => onOpen(card.decision ? 'reverse' : 'reject', card)}
         />
-        {card.decision ? (
-          <Button
-            kind="secondary"
-            title="Reverse"
-            grow
-            disabled={disabled}
-            onPress={() => onOpen('reverse', card)}
-          />
-        ) : (
-          <Button
-            kind="danger"
-            title="Reject"
-            grow
-            disabled={disabled}
-            onPress={() => onOpen('reject', card)}
-          />
-        )}
         {open && !obstacle && (
           <Button
             icon="check"

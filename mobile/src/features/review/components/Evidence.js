@@ -2,9 +2,11 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Row, Stack, Text, Touchable } from '../../../components';
 import { radius, space } from '../../../theme/theme';
 import { formatClockTime, formatDay } from '../../../utils/times';
+import { useDesk } from '../desk';
 import { witnessText } from '../reviewText';
 import { PlaceFacts, PlaceMap } from './Place';
 import { Remarks } from './Remarks';
+import { Seal } from './Seal';
 import { Thumbnail } from './Thumbnail';
 
 const Bird = ({ card }) => (
@@ -12,6 +14,7 @@ const Bird = ({ card }) => (
     <Text variant="heading" role="heading" aria-level={2} style={styles.ring}>
       {card.ring}
     </Text>
+    <Seal card={card} />
     <Text variant="small" tone="muted" numberOfLines={3}>
       {card.ownerName} · {card.loftName}
     </Text>
@@ -37,7 +40,8 @@ const Time = ({ card, variant }) => (
 );
 
 /** Photo, place and time: in two rows on a phone, and side by side on a wide screen. */
-export const Evidence = ({ card, wide, onOpen, children }) => {
+export const Evidence = ({ card, wide, children }) => {
+  const { onOpen } = useDesk();
   const photo = (
     <Thumbnail
       card={card}

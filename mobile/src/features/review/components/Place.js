@@ -36,6 +36,6 @@ export const PlaceDialog = ({ card, onClose }) => (
     <PlaceFacts card={card} />
     <Fact label="Loft" value={formatPosition(card.loft)} />
     {card.fix && <Fact label="Photo" value={formatPosition(card.fix)} />}
-    <Fact label="Clocked on" value={card.deviceModel} />
+    {!card.byHand && <Fact label="Clocked on" value={card.deviceModel} />}
   </Dialog>
 );

@@ -1,36 +1,47 @@
-import { formatCount } from '@pigeon-race/rules';
-import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import { Card, FlightWorking, Text } from '../../../components';
+import { createContext, memo, useContext } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { Card, FlightWorking, Mark, Text } from '../../../components';
 import { colors, space } from '../../../theme/theme';
+import { placeText, receiptMark } from '../reviewText';
+import { CardLinks } from './CardLinks';
 import { Decisions } from './Decisions';
 import { Evidence } from './Evidence';
 
-const placeText = ({ status, position, positionIfApproved }) => {
-  if (position) return `Position ${formatCount(position)}`;
-  return (
-    status !== 'rejected' &&
-    positionIfApproved &&
-    `Position ${formatCount(positionIfApproved)} if approved`
-  );
-};
+const WIDE_FROM = 900;
 
-export const ReviewCard = memo(({ card, wide, layoutKey, onOpen, onOutcome }) => (
-  <Card
-    role="group"
-    aria-label={`Arrival of ${card.ring}`}
-    style={[!wide && styles.narrow, card.flags.length > 0 && styles.flagged]}
-  >
-    <Evidence card={card} wide={wide} onOpen={onOpen}>
-      <FlightWorking flight={card.flight}>
-        <Text variant="label" tone="accent">
-          {placeText(card)}
-        </Text>
-      </FlightWorking>
-      <Decisions card={card} layoutKey={layoutKey} onOpen={onOpen} onOutcome={onOutcome} />
-    </Evidence>
-  </Card>
-));
+const LayoutKey = createContext(null);
+
+const CardDecisions = ({ card }) => <Decisions card={card} layoutKey={useContext(LayoutKey)} />;
+
+const Body = memo(({ card }) => {
+  const wide = useWindowDimensions().width >= WIDE_FROM;
+  const receipt = receiptMark(card);
+  return (
+    <Card
+      role="group"
+      aria-label={`Arrival of ${card.ring}`}
+      style={[!wide && styles.narrow, card.flags.length > 0 && styles.flagged]}
+    >
+      <Evidence card={card} wide={wide}>
+        <FlightWorking flight={card.flight}>
+          <Text variant="label" tone="accent">
+            {placeText(card)}
+          </Text>
+        </FlightWorking>
+        {receipt && <Mark {...receipt} />}
+        <CardDecisions card={card} />
+        <CardLinks card={card} />
+      </Evidence>
+    </Card>
+  );
+});
+
+/** A card that has only moved draws its buttons again, and nothing else. */
+export const ReviewCard = ({ card, layoutKey }) => (
+  <LayoutKey value={layoutKey}>
+    <Body card={card} />
+  </LayoutKey>
+);
 
 const styles = StyleSheet.create({
   narrow: { padding: space.md },

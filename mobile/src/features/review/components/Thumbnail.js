@@ -4,8 +4,9 @@ import { Icon, Text, Touchable } from '../../../components';
 import { RemoteImage } from '../../../services/RemoteImage';
 import { colors, radius, space } from '../../../theme/theme';
 import { thumbnailOf } from '../reviewSlice';
+import { absenceOf } from '../reviewText';
 
-const Absent = ({ icon, message }) => (
+export const Absent = ({ icon, message }) => (
   <>
     <Icon name={icon} size={28} tone="warning" />
     <Text variant="small" tone="warning" centered style={styles.message}>
@@ -21,7 +22,7 @@ export const Thumbnail = ({ card, resizeMode, style, onPress }) => {
   if (card.photoKey === null) {
     return (
       <View style={frame}>
-        <Absent icon="cloud-upload-outline" message="The photo is on its way" />
+        <Absent {...absenceOf(card)} />
       </View>
     );
   }

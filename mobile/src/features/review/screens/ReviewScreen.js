@@ -1,30 +1,14 @@
 import { formatCount } from '@pigeon-race/rules';
-import { useCallback, useState } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { ListScreen, Notice, SegmentTabs } from '../../../components';
-import { useResource } from '../../../store/useResource';
+import { useMemo, useState } from 'react';
+import { ListScreen, Notice, SearchInput, SegmentTabs } from '../../../components';
+import { useServerSearch } from '../../../utils/useServerSearch';
 import { capitalise } from '../../../utils/words';
-import { race } from '../../races/racesSlice';
-import { RejectDialog, ReverseDialog, WithoutPhotoDialog } from '../components/DecisionDialogs';
-import { PhotoViewer } from '../components/PhotoViewer';
-import { PlaceDialog } from '../components/Place';
+import { Desk, SettledNotice } from '../components/Desk';
 import { ReviewCard } from '../components/ReviewCard';
-import { QUEUE_STATES } from '../reviewSlice';
-import { outcomeNotice } from '../reviewText';
 import { withLayoutKeys } from '../layoutKeys';
+import { QUEUE_STATES } from '../reviewSlice';
+import { useReviewDesk } from '../useReviewDesk';
 import { useReviewQueue } from '../useReviewQueue';
-
-const WIDE_FROM = 900;
-
-// These belong to the screen and hold the card as it was seen, so one stays open when another
-// admin decides its card, and then tells of that decision.
-const DIALOGS = {
-  photo: PhotoViewer,
-  place: PlaceDialog,
-  reject: RejectDialog,
-  reverse: ReverseDialog,
-  withoutPhoto: WithoutPhotoDialog,
-};
 
 const EMPTY = {
   waiting: {
@@ -44,6 +28,12 @@ const EMPTY = {
   },
 };
 
+const NO_MATCH = {
+  icon: 'magnify',
+  title: 'No arrival here matches',
+  message: 'Try another tab, or fewer letters.',
+};
+
 const tabsOf = (counts) =>
   QUEUE_STATES.map((value) => ({
     value,
@@ -53,30 +43,24 @@ const tabsOf = (counts) =>
 export const ReviewScreen = ({ navigation, route }) => {
   const { raceId } = route.params;
   const [state, setState] = useState('waiting');
-  const [dialog, setDialog] = useState(null);
-  const [notice, setNotice] = useState(null);
-  const { queue, counts } = useReviewQueue(raceId, state);
-  const raceName = useResource(race, raceId).data?.name;
-  const wide = useWindowDimensions().width >= WIDE_FROM;
+  const { search, searchProps } = useServerSearch();
+  const { queue, counts, drop } = useReviewQueue(raceId, state, search);
+  const cards = queue.data?.items;
+  const desk = useReviewDesk(raceId, cards, drop);
+  const rows = useMemo(() => cards && withLayoutKeys(cards), [cards]);
 
-  const onOpen = useCallback((kind, card) => setDialog({ Shown: DIALOGS[kind], card }), []);
-  const onOutcome = useCallback((outcome) => {
-    const card = outcome.value ?? outcome.error.current;
-    if (!card) return;
-    setDialog((open) => (open?.card.id === card.id ? null : open));
-    setNotice(outcomeNotice(outcome));
-  }, []);
-
-  // Whatever comes or goes around the cards can also leave a button under a thumb.
-  const surroundings = [dialog, notice, queue.error].map(Boolean).join();
-  const seeResults = () => navigation.navigate('Results', { raceId });
+  const surroundings = `${desk.surroundings} ${Boolean(queue.error)}`;
+  const results = {
+    title: 'See the results',
+    onPress: () => navigation.navigate('Results', { raceId }),
+  };
 
   return (
-    <>
+    <Desk desk={desk} onRunningOut={queue.loadMore}>
       <ListScreen
         wide
         title="Review"
-        subtitle={raceName}
+        subtitle={desk.raceName}
         action={{
           icon: 'history',
           label: 'Race log',
@@ -84,25 +68,20 @@ export const ReviewScreen = ({ navigation, route }) => {
         }}
         toolbar={<SegmentTabs tabs={tabsOf(counts)} value={state} onChange={setState} />}
         resource={queue}
-        items={queue.data && withLayoutKeys(queue.data.items)}
-        renderItem={({ card, layoutKey }) => (
-          <ReviewCard
-            card={card}
-            wide={wide}
-            layoutKey={`${layoutKey} ${surroundings}`}
-            onOpen={onOpen}
-            onOutcome={onOutcome}
-          />
-        )}
-        listProps={{ initialNumToRender: 3, maxToRenderPerBatch: 2 }}
-        empty={{ ...EMPTY[state], action: { title: 'See the results', onPress: seeResults } }}
-        footer={
-          notice && <Notice {...notice} action={{ title: 'OK', onPress: () => setNotice(null) }} />
+        items={rows}
+        top={
+          <>
+            <SearchInput label="Search by ring or owner" {...searchProps} />
+            <SettledNotice desk={desk} />
+          </>
         }
+        renderItem={({ card, layoutKey }) => (
+          <ReviewCard card={card} layoutKey={`${layoutKey} ${surroundings}`} />
+        )}
+        listProps={{ initialNumToRender: 2, maxToRenderPerBatch: 1 }}
+        empty={search ? NO_MATCH : { ...EMPTY[state], action: results }}
+        footer={desk.notice && <Notice {...desk.notice} />}
       />
-      {dialog && (
-        <dialog.Shown card={dialog.card} onOutcome={onOutcome} onClose={() => setDialog(null)} />
-      )}
-    </>
+    </Desk>
   );
 };
