@@ -33,6 +33,8 @@ test('a wrong setting is named', () => {
     TRUST_PROXY: ['true', '10.0.0.0/33'],
     LOG_LEVEL: ['loud'],
     RATE_LIMIT: ['59'],
+    DAILY_PHOTO_MB: ['9'],
+    DISK_RESERVE_MB: ['1 GB'],
   };
   for (const [name, values] of Object.entries(wrong)) {
     for (const value of values) {

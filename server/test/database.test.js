@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { execFile } from 'node:child_process';
+import { EventEmitter, once } from 'node:events';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { setImmediate as nextTurn } from 'node:timers/promises';
@@ -119,3 +120,28 @@ test('an urgent write goes first, and slow writes let other work in between', ()
     await Promise.all(['a', 'b', 'c'].map((name) => db.write(slowly(name))));
     assert.deepEqual(order, ['a', 'urgent', 'b', 'c']);
   }));
+
+test(
+  'a PostgreSQL write that freezes loses its lock, and holds up no other row',
+  { skip: !process.env.TEST_DATABASE_URL, timeout: 60_000 },
+  async (t) =>
+    using(await emptyPlace(t), async (db) => {
+      await db.write((trx) => addUser(trx, 'a'));
+      const [events, order] = [new EventEmitter(), []];
+      const frozen = db.write(async (trx) => {
+        await lockRow(trx, 'users', 'a');
+        events.emit('locked');
+        await once(events, 'thaw');
+        await addUser(trx, 'never');
+      });
+      await once(events, 'locked');
+      const waiters = Array.from({ length: 15 }, () =>
+        db.write((trx) => lockRow(trx, 'users', 'a')).then(() => order.push('same row')),
+      );
+      await db.write((trx) => addUser(trx, 'b')).then(() => order.push('other row'));
+      await Promise.all(waiters);
+      events.emit('thaw');
+      await assert.rejects(frozen);
+      assert.deepEqual([order[0], await userIds(db)], ['other row', ['a', 'b']]);
+    }),
+);

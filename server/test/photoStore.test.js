@@ -11,6 +11,7 @@ import { scratchFolder } from './support/scratch.js';
 const noise = () =>
   sharp(randomBytes(800 * 600 * 3), { raw: { width: 800, height: 600, channels: 3 } });
 const [JPEG, PNG] = [await noise().jpeg().toBuffer(), await noise().png().toBuffer()];
+const HEAVY = await drawing(2000, 1500).png().toBuffer();
 
 const openStore = async (t) => {
   const folder = await scratchFolder(t);
@@ -26,7 +27,9 @@ const openStore = async (t) => {
 test('a photo that cannot be wholly decoded is not readable', async (t) => {
   const { photos, plant } = await openStore(t);
   const progressive = await noise().jpeg({ progressive: true }).toBuffer();
-  const halves = [JPEG, PNG, progressive].map((bytes) => bytes.subarray(0, bytes.length >> 1));
+  const halves = [JPEG, PNG, HEAVY, progressive].map((bytes) =>
+    bytes.subarray(0, bytes.length >> 1),
+  );
   for (const bytes of [...halves, JPEG.subarray(0, -2000), PNG.subarray(0, 33)]) {
     const key = await plant(bytes);
     assert.equal(await photos.isReadable(key), false);
@@ -38,7 +41,7 @@ test('stray bytes inside a photo, or after it, leave it readable', async (t) => 
   const { photos, plant } = await openStore(t);
   const frame = JPEG.indexOf(Buffer.of(0xff, 0xc0));
   const padded = Buffer.concat([JPEG.subarray(0, frame), Buffer.of(1, 2), JPEG.subarray(frame)]);
-  for (const bytes of [JPEG, PNG, padded, newPhoto()]) {
+  for (const bytes of [JPEG, PNG, HEAVY, padded, newPhoto()]) {
     const key = await photos.save([bytes.subarray(0, 1), bytes.subarray(1)], () => {});
     assert.equal(key, await plant(bytes));
     assert.equal(await photos.isReadable(key), true);
@@ -74,5 +77,7 @@ test('a large progressive photo is kept as evidence, and never decoded', async (
   const key = await photos.save([bytes], () => {});
   const { body } = await photos.readThumbnail(key);
   assert.deepEqual(Buffer.concat(await body.toArray()), bytes);
-  await assert.rejects(photos.saveWithoutMetadata([bytes]), /limit is 13 megapixels/);
+  await assert.rejects(photos.saveWithoutMetadata([bytes]), /13 megapixels/);
+  const wide = await drawing(16_001, 2).png().toBuffer();
+  await assert.rejects(photos.saveWithoutMetadata([wide]), /16,000 pixels wide/);
 });

@@ -17,7 +17,7 @@ const [BEGIN, COMMIT, ROLLBACK, SAVEPOINT, RELEASE, UNDO] = [
  * held throughout, which keeps reads from seeing rows that are not yet committed. A batch is cut by
  * time, so that requests are heard between batches.
  */
-export const sharingCommits = (db, handle) => {
+export const sharingCommits = (db, handle, whileIdle = (work) => work()) => {
   const [urgentOnes, others] = [[], []];
   const takeNext = () => urgentOnes.shift() ?? others.shift();
   let isFlushing = false;
@@ -59,7 +59,7 @@ export const sharingCommits = (db, handle) => {
   const flush = async () => {
     const batch = [takeNext()];
     try {
-      (await commit(batch)).forEach((settle) => settle());
+      (await whileIdle(() => commit(batch))).forEach((settle) => settle());
     } catch (error) {
       batch.forEach(({ reject }) => reject(error));
     }

@@ -4,9 +4,12 @@ import { formatCount, LIMITS } from '#rules';
 export class Refusal extends Error {
   constructor(status, code, message, extra = {}) {
     super(message);
-    Object.assign(this, { status, code, extra });
+    Object.assign(this, { name: 'Refusal', status, code, extra });
   }
 }
+
+// By name, since one that comes from the intake thread has lost its class.
+const isRefusal = ({ name }) => name === 'Refusal';
 
 const atField = (status, code) => (message, field) =>
   new Refusal(status, code, message, field ? { fields: { [field]: message } } : {});
@@ -44,7 +47,7 @@ const UNREADABLE = {
 };
 
 const refusalFor = (error) => {
-  if (error instanceof Refusal) return error;
+  if (isRefusal(error)) return error;
   const { statusCode: status, code, message, syscall } = error;
   if (status >= 400 && status < 500) {
     return new Refusal(status, ...(UNREADABLE[status] ?? ['invalid', message]));
@@ -57,7 +60,7 @@ const refusalFor = (error) => {
 
 export const sendError = (error, request, reply) => {
   const { status, code, message, extra, retryAfterS } = refusalFor(error);
-  if (status >= 500 && !(error instanceof Refusal))
+  if (status >= 500 && !isRefusal(error))
     request.log.error({ req: request, err: error }, 'Request failed');
   if (retryAfterS) reply.header('retry-after', retryAfterS);
   reply

@@ -1,15 +1,23 @@
+import { execFile } from 'node:child_process';
 import { readFile } from 'node:fs/promises';
+import { fileURLToPath } from 'node:url';
+import { promisify } from 'node:util';
 import PQueue from 'p-queue';
 import sharp from 'sharp';
-import { LIMITS } from '#rules';
+import { LIMITS, MINUTE } from '#rules';
 import { damaged, notAPhoto, tooManyPixels } from './refusals.js';
 
 const JPEG_QUALITY = 80;
 const SIGNATURES = { 'image/jpeg': 'ffd8ff', 'image/png': '89504e470d0a1a0a' };
 export const SIGNATURE_BYTES = 8;
 
-/** A progressive JPEG or an interlaced PNG is held whole while it is decoded, at up to 8 bytes a pixel. */
-export const MOST_PROGRESSIVE_PIXELS = 13_000_000;
+// A plain JPEG of any size is decoded at a fraction of it. A PNG is decoded in full rows, and a
+// progressive JPEG or an interlaced PNG is held whole.
+export const DECODING_LIMITS = { progressivePixels: 13_000_000, pngWidth: 16_000 };
+const MOST_LIGHT_PIXELS = 2_000_000;
+
+const DECODER = fileURLToPath(new URL('decodeApart.js', import.meta.url));
+export const DAMAGED_EXIT_CODE = 65;
 
 // Each photo is decoded once, so a cache would only hold memory and open files.
 sharp.cache(false);
@@ -24,20 +32,27 @@ const blamingPhoto = (refusal) => (error) => {
 
 const metadataOf = (image) => sharp(image, { failOn: 'none', limitInputPixels: false }).metadata();
 
-/** Gives { pixels, isTooLargeToDecode }. `start` keeps every other kind of file from sharp's parsers. */
+/** Gives { pixels, isHeavy, isTooLargeToDecode }. `start` keeps every other kind of file from sharp's parsers. */
 export const readHeader = async (path, start) => {
   if (!imageTypeOf(start)) throw notAPhoto();
   // sharp does not tell a bad file from one that it could not open, but readFile does.
-  const { width, height, isProgressive } = await metadataOf(path).catch(async () =>
+  const { format, width, height, isProgressive } = await metadataOf(path).catch(async () =>
     metadataOf(await readFile(path)).catch(blamingPhoto(notAPhoto)),
   );
   const pixels = width * height;
-  if (pixels > LIMITS.photoPixels) throw tooManyPixels(pixels, LIMITS.photoPixels, 'The photo');
-  return { pixels, isTooLargeToDecode: isProgressive && pixels > MOST_PROGRESSIVE_PIXELS };
+  if (pixels > LIMITS.photoPixels) throw tooManyPixels(pixels);
+  const isPng = format === 'png';
+  return {
+    pixels,
+    isHeavy: (isPng || isProgressive) && pixels > MOST_LIGHT_PIXELS,
+    isTooLargeToDecode:
+      (isProgressive && pixels > DECODING_LIMITS.progressivePixels) ||
+      (isPng && width > DECODING_LIMITS.pngWidth),
+  };
 };
 
 /** An upright JPEG with no EXIF data. A decoder's mere warning passes, but a missing end does not. */
-export const shrink = async (path, longestSide) =>
+export const shrinkHere = async (path, longestSide) =>
   sharp(await readFile(path), { failOn: 'error', limitInputPixels: LIMITS.photoPixels })
     .rotate()
     .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
@@ -45,8 +60,24 @@ export const shrink = async (path, longestSide) =>
     .toBuffer()
     .catch(blamingPhoto(damaged));
 
-const decoding = new PQueue({ concurrency: 1 });
+const shrinkApart = async (path, longestSide) => {
+  const options = { encoding: 'buffer', maxBuffer: LIMITS.photoBytes, timeout: MINUTE };
+  try {
+    const args = [DECODER, path, longestSide];
+    return (await promisify(execFile)(process.execPath, args, options)).stdout;
+  } catch (error) {
+    throw error.code === DAMAGED_EXIT_CODE ? damaged() : error;
+  }
+};
 
-/** One photo is decoded at a time: those for review first, and of those the smallest. */
-export const inDecodingTurn = ({ pixels, forReview }, work) =>
-  decoding.add(work, { priority: (forReview ? LIMITS.photoPixels : 0) - pixels });
+const [light, heavy] = [shrinkHere, shrinkApart].map((decode) => ({
+  decode,
+  queue: new PQueue({ concurrency: 1 }),
+}));
+
+/** One light and one heavy photo at a time: those for review first, and of those the smallest. */
+export const shrink = (path, { pixels, isHeavy }, { longestSide, forReview }) => {
+  const { queue, decode } = isHeavy ? heavy : light;
+  const priority = (forReview ? LIMITS.photoPixels : 0) - pixels;
+  return queue.add(() => decode(path, longestSide), { priority });
+};

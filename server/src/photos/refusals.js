@@ -11,11 +11,18 @@ export const damaged = () => ofPhoto(415, 'wrong-kind', 'The photo is damaged an
 export const tooManyBytes = () =>
   ofPhoto(413, 'too-large', `A photo can have ${LIMITS.photoBytes / 2 ** 20} MB at most.`);
 
-export const tooManyPixels = (pixels, most, what) =>
+export const tooManyPixels = (pixels) =>
   ofPhoto(
     413,
     'too-large',
-    `${what} has ${formatCount(pixels)} pixels; the limit is ${most / 1e6} megapixels.`,
+    `The photo has ${formatCount(pixels)} pixels; the limit is ${LIMITS.photoPixels / 1e6} megapixels.`,
+  );
+
+export const tooLargeToDecode = ({ progressivePixels, pngWidth }) =>
+  ofPhoto(
+    413,
+    'too-large',
+    `Save the photo as a plain JPEG, or smaller. A progressive one can have ${progressivePixels / 1e6} megapixels, and a PNG can be ${formatCount(pngWidth)} pixels wide.`,
   );
 
 export const diskAtReserve = () =>

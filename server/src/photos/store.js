@@ -5,19 +5,12 @@ import { dirname, join } from 'node:path';
 import { DAY } from '#rules';
 import { notFound } from '../http/errors.js';
 import { readStart, sharedSync, syncToDisk, unlessMissing, writeDurably } from './disk.js';
-import {
-  imageTypeOf,
-  inDecodingTurn,
-  MOST_PROGRESSIVE_PIXELS,
-  readHeader,
-  shrink,
-  SIGNATURE_BYTES,
-} from './image.js';
-import { tooManyPixels } from './refusals.js';
+import { DECODING_LIMITS, imageTypeOf, readHeader, shrink, SIGNATURE_BYTES } from './image.js';
+import { tooLargeToDecode } from './refusals.js';
 import { createReserve } from './reserve.js';
 import { createThumbnails } from './thumbnails.js';
 
-const DISPLAY_PIXELS = 1600;
+const FOR_DISPLAY = { longestSide: 1600 };
 
 /** A crash leaves half-written uploads. Fresh ones may belong to another process. */
 const sweep = async (folder) => {
@@ -95,12 +88,9 @@ export const openPhotoStore = async (folder, { reserveMb } = {}) => {
 
     saveWithoutMetadata: (chunks) =>
       spool(chunks, async ({ path, start }) => {
-        const { pixels, isTooLargeToDecode } = await readHeader(path, start);
-        if (isTooLargeToDecode) {
-          throw tooManyPixels(pixels, MOST_PROGRESSIVE_PIXELS, 'This progressive photo');
-        }
-        const bytes = await inDecodingTurn({ pixels }, () => shrink(path, DISPLAY_PIXELS));
-        const key = await spool([bytes], keep);
+        const header = await readHeader(path, start);
+        if (header.isTooLargeToDecode) throw tooLargeToDecode(DECODING_LIMITS);
+        const key = await spool([await shrink(path, header, FOR_DISPLAY)], keep);
         await rm(path);
         return key;
       }),

@@ -3,10 +3,10 @@ import { readFile } from 'node:fs/promises';
 import { LRUCache } from 'lru-cache';
 import { notFound } from '../http/errors.js';
 import { readStart, unlessMissing } from './disk.js';
-import { inDecodingTurn, readHeader, shrink, SIGNATURE_BYTES } from './image.js';
+import { readHeader, shrink, SIGNATURE_BYTES } from './image.js';
 import { damaged, isFaultOfPhoto } from './refusals.js';
 
-const THUMBNAIL_PIXELS = 640;
+const THUMBNAIL = { longestSide: 640, forReview: true };
 const VERDICTS_HELD = 20_000;
 
 /** Made on first view: making one at upload would more than halve intake. */
@@ -19,11 +19,9 @@ export const createThumbnails = ({ originalOf, thumbnailOf, write }) => {
     const start = await readStart(path, SIGNATURE_BYTES).catch(unlessMissing);
     if (!start) throw notFound('photo');
     try {
-      const { pixels, isTooLargeToDecode } = await readHeader(path, start);
-      if (isTooLargeToDecode) return null;
-      const bytes = await inDecodingTurn({ pixels, forReview: true }, () =>
-        shrink(path, THUMBNAIL_PIXELS),
-      );
+      const header = await readHeader(path, start);
+      if (header.isTooLargeToDecode) return null;
+      const bytes = await shrink(path, header, THUMBNAIL);
       // Review goes on when the disk is full.
       await write(thumbnailOf(key), bytes).catch(() => {});
       return bytes;

@@ -99,5 +99,5 @@ export const receiveArrival = async (context, { userId, sessionId }, signed) => 
   if (record.userId !== userId) throw forbidden('This record was made by another fancier.');
   const signatureValid = await isSignedBy(db, record, signed);
   const input = { record, signed, sessionId, receivedAt, signatureValid, trustBrowsers };
-  return db.write((trx) => storeRecord(trx, input), { urgent: true });
+  return db.writeApart(storeRecord, input);
 };

@@ -33,22 +33,23 @@ const savePhoto = async ({ db, photos }, arrival, chunks) => {
 };
 
 /** It attaches to all of this user's records that name it, and to nobody else's. */
+export const storePhotoReceipt = async (trx, { id, photo }) => {
+  await queries.notePhoto(trx, photo);
+  const waiting = await queries.racesAwaitingPhoto(trx, photo);
+  // In a fixed order, so that two uploads cannot each hold a race that the other needs.
+  for (const raceId of new Set(waiting.map((row) => row.raceId).sort())) {
+    const revision = await bumpRevision(trx, raceId);
+    await queries.attachPhoto(trx, { ...photo, raceId, revision });
+  }
+  return viewArrival(trx, id);
+};
+
 export const receivePhoto = async (context, id, chunks) => {
   const { db, clock } = context;
   const arrival = await queries.findPhotoOf(db, { id });
   await savePhoto(context, arrival, chunks);
-
-  return db.write(async (trx) => {
-    const photo = { userId: arrival.userId, sha256: arrival.photoSha256, at: clock.now() };
-    await queries.notePhoto(trx, photo);
-    const waiting = await queries.racesAwaitingPhoto(trx, photo);
-    // In a fixed order, so that two uploads cannot each hold a race that the other needs.
-    for (const raceId of new Set(waiting.map((row) => row.raceId).sort())) {
-      const revision = await bumpRevision(trx, raceId);
-      await queries.attachPhoto(trx, { ...photo, raceId, revision });
-    }
-    return viewArrival(trx, id);
-  });
+  const photo = { userId: arrival.userId, sha256: arrival.photoSha256, at: clock.now() };
+  return db.writeApart(storePhotoReceipt, { id, photo });
 };
 
 export const readPhoto = async ({ db, photos }, id, size) => {

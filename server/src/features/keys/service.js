@@ -52,6 +52,8 @@ export const isSignedBy = async (db, { userId, keyId }, signed) => {
   return registered?.userId === userId && signatureVerifies(registered.key, signed);
 };
 
+export const storePing = (trx, ping) => insertPing(trx, ping);
+
 /** Evidence for the "late upload" flag. A full disk must not stop reads, so this never throws. */
 export const notePing = async ({ db, clock, logger }, sessionId) => {
   const at = clock.now();
@@ -59,6 +61,6 @@ export const notePing = async ({ db, clock, logger }, sessionId) => {
   if (Math.abs(at - pings.get(sessionId)) < MINUTE) return;
   pings.set(sessionId, at);
   await db
-    .write((trx) => insertPing(trx, { sessionId, at }), { urgent: true })
+    .writeApart(storePing, { sessionId, at })
     .catch((error) => logger.error({ err: error }, 'Could not store a session ping'));
 };
