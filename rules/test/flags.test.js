@@ -1,28 +1,35 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
-import { DAY, EARTH_RADIUS_M, HOUR, MINUTE, raceFlags, receiptFlags, SECOND } from '../index.js';
+import * as rules from '../index.js';
 import { at, COURSE, FIX, LOFT, PAUSE, readingAt, recordOf, syncAt } from './support.js';
 
-const SHUTTER = at('08:20');
+const { DAY, EARTH_RADIUS_M, HOUR, MINUTE, SECOND, wordFlag } = rules;
 
-const judged = ({ signed, altered, ...facts }) =>
-  receiptFlags({
-    record: { ...recordOf(signed), ...altered },
-    loft: LOFT,
-    receivedAt: SHUTTER + MINUTE,
-    firstContactAt: null,
-    signatureValid: true,
-    earlierFromKey: [],
-    earlierAttempts: 0,
-    photoReused: false,
-    trustBrowsers: false,
-    ...facts,
-  });
+const SHUTTER = at('08:20');
+const NIGHT = { from: at('12:00'), to: at('13:00') };
+
+const north = (metres) => ({
+  ...LOFT,
+  lat: LOFT.lat + (metres / EARTH_RADIUS_M) * (180 / Math.PI),
+});
+
+const judged = ({ signed, altered, ...given }) => {
+  const record = { ...recordOf(signed), ...altered };
+  const facts = {
+    ...{ record, fix: record.fix, loft: LOFT, liberation: north(-100_000) },
+    ...{ receivedAt: SHUTTER + MINUTE, firstContactAt: null, reportWithinMin: 120, clockSteps: [] },
+    ...{ signatureValid: true, earlierFromKey: [], earlierAttempts: 0, photoReused: false },
+    ...{ userId: record.userId, startAt: COURSE.startAt, basketedAt: null, loftMovedM: null },
+    ...given,
+  };
+  const kinds = ['receiptFlags', 'claimFlags', 'placeFlags', 'clockFlags', 'basketingFlags'];
+  return kinds.flatMap((kind) => rules[kind](facts)).map(wordFlag);
+};
 
 const flown = (ntpTime, course, distanceM = 100_000) =>
-  raceFlags({ course: { ...COURSE, ...course }, distanceM, ntpTime });
+  rules.raceFlags({ course: { ...COURSE, ...course }, distanceM, ntpTime }).map(wordFlag);
 const fixed = (fix) => judged({ signed: { fix: { ...FIX, ...fix } } });
-const northBy = (metres) => fixed({ lat: LOFT.lat + (metres / EARTH_RADIUS_M) * (180 / Math.PI) });
+const northBy = (metres) => fixed(north(metres));
 const slowBy = (ms) => judged({ signed: { sync: syncAt(at('06:00'), { wallErrorMs: -ms }) } });
 const uploaded = (afterMs, firstContactAt) =>
   judged({ receivedAt: SHUTTER + afterMs, firstContactAt });
@@ -36,6 +43,11 @@ const LIMITS = [
   ['outside race window', 'the end', (past) => flown(COURSE.endAt + past)],
   ['during pause', 'its start', (past) => flown(PAUSE.from + past, { pauses: [PAUSE] })],
   ['during pause', 'its end', (past) => flown(PAUSE.to - past, { pauses: [PAUSE] })],
+  ['in the dark', 'its start', (past) => flown(NIGHT.from + past, { nights: [NIGHT] })],
+  ['in the dark', 'its end', (past) => flown(NIGHT.to - past, { nights: [NIGHT] })],
+  ['short of the loft', '50 m and the accuracy', (past) => northBy(-58 - past)],
+  ['loft moved', '50 m', (past) => judged({ loftMovedM: 50 + past })],
+  ['basketed late', 'the start', (past) => judged({ basketedAt: COURSE.startAt + past })],
   ['implausible speed', '2,500 m/min', (past) => flown(SHUTTER, {}, 200_000 + past)],
   ['far from loft', '200 m', (past) => northBy(200 + past)],
   ['poor accuracy', '100 m', (past) => fixed({ accuracyM: 100 + past / 10 })],
@@ -114,4 +126,16 @@ test('the records of one shutter press may come in any order, but not share a se
   const samePress = (seq) => sent('08:20', seq, 'a'.repeat(64));
   assert.deepEqual(after(samePress(6), samePress(4)), []);
   assert.deepEqual(names(after(samePress(5))), ['out of sequence']);
+});
+
+test('a step of the server clock is blamed on the server, for the records that span it', () => {
+  const stepped = (step, receivedAt = SHUTTER - 90 * SECOND) =>
+    names(judged({ receivedAt, clockSteps: [{ byMs: 90 * SECOND, ...step }] }));
+  assert.deepEqual(stepped({ since: at('07:30'), at: at('09:00') }), ['server clock changed']);
+  assert.deepEqual(stepped({ since: at('08:30'), at: at('09:00') }, SHUTTER), []);
+  assert.deepEqual(stepped({ since: at('05:00'), at: at('05:59') }), ['impossible time']);
+  assert.deepEqual(stepped({ since: at('07:30'), at: at('09:00') }, SHUTTER - HOUR / 2), [
+    'server clock changed',
+    'impossible time',
+  ]);
 });

@@ -47,6 +47,7 @@ test("a course starts at its category's offset, and ends at an earlier manual cl
     startAt: at('07:10'),
     endAt: at('12:00'),
     pauses: [],
+    nights: [],
     pointsLadder: [1],
   });
 });
@@ -60,5 +61,8 @@ test('a phone offers to clock from the start until 48 h after the end that it kn
     [false, true, true, true, true, false],
   );
   assert.equal(canClock({ ...RACE, status: 'paused' }, at('08:20')), true);
-  assert.equal(canClock({ ...RACE, status: 'closed' }, at('08:20')), false);
+  assert.equal(canClock({ ...RACE, status: 'closed' }, at('18:05')), true);
+  assert.equal(canClock({ ...RACE, status: 'closed', finalAt: at('18:01') }, at('18:05')), false);
+  assert.equal(canClock({ ...RACE, status: 'cancelled' }, at('08:20')), false);
+  assert.equal(canClock(cached, at('06:00'), { clockInDoubt: true }), true);
 });

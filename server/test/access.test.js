@@ -6,6 +6,7 @@ import { hashToken } from '../src/tokens.js';
 import { clientOf, ok, PASSWORD, refused } from './support/api.js';
 import { sharedServer } from './support/sharedServer.js';
 import { buildWorld, callOf, TOUR } from './support/tour.js';
+import { SEAL } from './support/tour/world.js';
 
 const logged = [];
 const server = await sharedServer({
@@ -17,8 +18,10 @@ const KNOWN_TO_ADMIN = ['member', 'rival', 'pending'];
 const placeOf = ({ loft }) => [loft.lat, loft.lng].map((degrees) => String(degrees).slice(0, 7));
 const contactOf = ({ login }) => login.replace('+91', '');
 
+const GIVES_CARDS = /(review|approval|rejection|reversal|credit)$/;
+
 /** Everything that no reply to `viewer` may hold. */
-const secretsFrom = ({ actors, approved, waiting, invite }, viewer) => {
+const secretsFrom = ({ actors, approved, waiting, invite }, viewer, route = '') => {
   const secrets = ['scrypt$', 'Hash"', PASSWORD, invite.token, hashToken(invite.token)];
   for (const [name, actor] of Object.entries(actors)) {
     secrets.push(actor.token, hashToken(actor.token));
@@ -28,6 +31,7 @@ const secretsFrom = ({ actors, approved, waiting, invite }, viewer) => {
   }
   if (!['admin', 'member'].includes(viewer)) secrets.push(approved.photoKey, waiting.photoKey);
   if (!['admin', 'member', 'rival'].includes(viewer)) secrets.push('Members Only Race');
+  if (viewer !== 'admin' || !GIVES_CARDS.test(route)) secrets.push(SEAL);
   return secrets;
 };
 
@@ -53,7 +57,7 @@ for (const [route, [allowed]] of Object.entries(TOUR)) {
     const statusFor = async (name) => {
       const { method, path, query, body } = callOf(server, world, route, name);
       const reply = await callers[name].call(method, path + query, body);
-      assertHoldsNone(JSON.stringify(reply.body), secretsFrom(world, name), name);
+      assertHoldsNone(JSON.stringify(reply.body), secretsFrom(world, name, route), name);
       return reply.status;
     };
 
@@ -83,7 +87,31 @@ test('the leak search finds what an admin is meant to see', async () => {
   const queue = JSON.stringify(await ok(actors.admin.get(`/races/${live.id}/review`)));
   const members = JSON.stringify(await ok(actors.admin.get(`/clubs/${club.id}/members`)));
   assert.ok(placeOf(actors.member).every((degrees) => queue.includes(degrees)));
+  assert.ok(queue.includes(SEAL));
   assert.ok(KNOWN_TO_ADMIN.every((name) => members.includes(contactOf(actors[name]))));
+});
+
+test('no reply gives a seal to its owner, even one who is an admin', async () => {
+  const raceRoutes = Object.keys(TOUR).filter((route) =>
+    /race|arrival|entr|bird|\/me\//.test(route),
+  );
+  const newWorld = async () => {
+    const world = await buildWorld(server);
+    const { admin, member } = world.actors;
+    await ok(admin.put(`/clubs/${world.club.id}/members/${member.id}/role`, { role: 'admin' }));
+    return world;
+  };
+  const unchanged = await newWorld();
+  for (const route of raceRoutes) {
+    const world = route.startsWith('GET') ? unchanged : await newWorld();
+    const { method, path, query, body } = callOf(server, world, route, 'member');
+    // A second try of a decision is refused with the card as it stands.
+    for (const tried of [1, 2]) {
+      const reply = await world.actors.member.call(method, path + query, body);
+      assert.ok(tried === 2 || reply.status < 300, `${route}: ${reply.status}`);
+      assertHoldsNone(JSON.stringify(reply.body), [SEAL], route);
+    }
+  }
 });
 
 test('a member cannot tell a draft from a race that does not exist', async () => {
@@ -93,7 +121,7 @@ test('a member cannot tell a draft from a race that does not exist', async () =>
     await ok(actors.admin.get(`/races/${draft.id}${path}`));
   }
   const totalFor = async (user) => (await ok(user.get(`/clubs/${club.id}/races`))).total;
-  assert.deepEqual([await totalFor(actors.member), await totalFor(actors.admin)], [3, 4]);
+  assert.deepEqual([await totalFor(actors.member), await totalFor(actors.admin)], [5, 6]);
 });
 
 test('opening an invite link leaves no token in the log', async () => {

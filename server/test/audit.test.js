@@ -6,6 +6,7 @@ import { sql } from 'kysely';
 import { auditRace } from '../src/features/audit/service.js';
 import { at, LOFT, ok, raceBody } from './support/api.js';
 import { newPhone, newPhoto, northOf, raceDay } from './support/arrivals.js';
+import { corrector } from './support/corrections.js';
 import { sharedServer } from './support/sharedServer.js';
 
 const server = await sharedServer();
@@ -75,10 +76,10 @@ const EDITS = {
   'a status to rejected': [editArrival('winner', { status: 'rejected' }), /log says "approved"/],
   'a reason': [editArrival('rejected', { rejectReason: 'Other' }), /rejectReason/],
   'an approver': [editArrival('winner', { decidedBy: randomUUID() }), /decidedBy/],
-  'a flag away': [editArrival('second', { receiptFlags: '[]' }), /flags is \[\].*far from loft/],
+  'a flag away': [editArrival('second', { raceFlags: '[]' }), /flags is \[\].*far from loft/],
   "a flag's numbers": [
-    editArrival('waiting', { receiptFlags: sql`replace("receiptFlags", '500', '205')` }),
-    /205 m.*500 m/,
+    editArrival('waiting', { raceFlags: sql`replace("raceFlags", '500', '205')` }),
+    /"value":205.*"value":500/,
   ],
   'a time of receipt': [editArrival('winner', { receivedAt: at('08:21') }), /receivedAt/],
   'a photo out of sight': [editArrival('winner', { photoAt: null }), /photoHeld/],
@@ -92,6 +93,33 @@ const EDITS = {
   "the race's end": [editRace({ endAt: at('19:00') }), /The race: endAt/],
   'a pause': [editRace({ pauses: '[]' }), /The race: pauses/],
   'the liberation point': [editRace({ libLat: 12 }), /The race: liberation/],
+  'a night': [
+    editRace({ nights: JSON.stringify([{ from: at('07:10'), to: at('07:20') }]) }),
+    /The race: nights/,
+  ],
+  'a cancellation': [editRace({ cancelledAt: at('09:00') }), /The race: cancelledAt/],
+  'a result to final': [editRace({ finalAt: at('19:00'), finalRevision: 99 }), /The race: finalAt/],
+  'an arrival into a hand entry': [editArrival('second', { witness: 'Sample' }), /no hand entry/],
+  'a credit in': [editArrival('winner', { namedRing: 'OTHER-1' }), /namedRing is "OTHER-1"/],
+  'an arrival onto another bird': [
+    (day) => editArrival('winner', { entryId: day.rejected.entryId })(day),
+    /entryId is .*signed/,
+  ],
+  'a bird into the basket': [
+    ({ race, winner, admin }) =>
+      db.write((trx) =>
+        trx
+          .insertInto('basketings')
+          .values({
+            raceId: race.id,
+            birdId: winner.birdId,
+            basketedAt: at('06:00'),
+            basketedBy: admin.id,
+          })
+          .execute(),
+      ),
+    /Bird .*basketedAt is/,
+  ],
   'a start offset': [editCategory({ startOffsetMin: 3 }), /The race: categories/],
   'a ladder': [editCategory({ pointsLadder: '[50]' }), /The race: categories/],
   'a key': [
@@ -124,3 +152,29 @@ for (const [name, [change, finding]] of Object.entries(EDITS)) {
 
 test('an unknown race is an error, not a clean audit', () =>
   assert.rejects(auditRace(server.context, randomUUID()), /race was not found/));
+
+const LOFT_AWAY = { loftLat: northOf(LOFT, 150).lat, distanceM: 100_150 };
+const AFTER_CORRECTIONS = {
+  'a corrected loft': [editEntry('winner', LOFT_AWAY), /not where the log says/],
+  'the time of a hand entry': [
+    editArrival('byHand', { ntpTime: at('08:00') }),
+    /its hand entry says/,
+  ],
+  'the witness': [editArrival('byHand', { witness: 'Nobody' }), /witness is "Nobody"/],
+  'a credit away': [editArrival('second', { namedRing: null }), /namedRing is null/],
+  'the ring of a credited bird': [editEntry('waiting', { ring: 'OTHER-1' }), /ring is "OTHER-1"/],
+};
+
+for (const [name, [change, finding]] of Object.entries(AFTER_CORRECTIONS)) {
+  test(`editing ${name} is caught after honest corrections`, async () => {
+    const day = await flownRace();
+    const fix = corrector(day);
+    await ok(fix.liberation(northOf(day.race.liberation, -10_000)));
+    await ok(fix.loft(day.fancier, northOf(LOFT, 20)));
+    await ok(fix.credit(day.second, day.waiting));
+    const byHand = await ok(fix.byHand({ id: day.rejected.entryId }, '08:45'));
+    assert.deepEqual(await differencesIn(day), []);
+    await change({ ...day, byHand });
+    assert.match((await differencesIn(day)).join('\n'), finding);
+  });
+}

@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { test } from 'node:test';
+import { LATE_CLOCKING_MS } from '#rules';
 import * as api from './support/api.js';
 import { raceDay } from './support/arrivals.js';
 import { sharedServer } from './support/sharedServer.js';
@@ -81,7 +82,7 @@ test('a fancier with no loft position is told to set it', async () => {
   assert.match(message, /loft's position/);
 });
 
-test('my races are those that I entered and that have not closed, with my entries', async () => {
+test('my races are those that I entered and can still clock in, with my entries', async () => {
   const { admin, fancier, club, race, enter, setTime } = await raceDay(server);
   await api.openRace(admin, club);
   const entries = [await enter(), await enter()];
@@ -92,8 +93,16 @@ test('my races are those that I entered and that have not closed, with my entrie
   assert.deepEqual(await myRaces(fancier), [{ ...described, entries }]);
   await ok(admin.delete(`/clubs/${club.id}/members/${fancier.id}`));
   assert.deepEqual(await myRaces(fancier), []);
-  setTime('18:00:00.001');
-  assert.deepEqual(await myRaces(admin), []);
+  for (const [pastMs, statuses] of [
+    [0, ['closed']],
+    [1, []],
+  ]) {
+    server.set({ fixedTime: api.at('18:00') + LATE_CLOCKING_MS + pastMs });
+    assert.deepEqual(
+      (await myRaces(admin)).map(({ status }) => status),
+      statuses,
+    );
+  }
 });
 
 test('leaving or being removed frees a place in an open race, but not in one that is flying', async () => {

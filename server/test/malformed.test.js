@@ -117,5 +117,5 @@ test('every list is paged, up to the largest page', async () => {
     const second = await ok(get('limit=1&offset=1'));
     assert.deepEqual([second.items, second.total], [whole.items.slice(1, 2), whole.total], route);
   }
-  assert.equal(lists, 16);
+  assert.equal(lists, 20);
 });

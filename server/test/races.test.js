@@ -1,5 +1,7 @@
 import assert from 'node:assert/strict';
+import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
+import { LIMITS } from '#rules';
 import * as api from './support/api.js';
 import { raceDay } from './support/arrivals.js';
 import { sharedServer } from './support/sharedServer.js';
@@ -14,7 +16,7 @@ const begin = async (raceChanges) => {
     day.setTime(time);
     return ok(day.fancier.get(path));
   };
-  const edit = (changes) => day.admin.put(path, { ...day.race, ...changes });
+  const edit = (changes) => day.admin.put(path, { ...day.race, version: null, ...changes });
   const tryCorrecting = (times) =>
     day.admin.put(`${path}/times`, { ...day.race, reason: 'Fog', ...times });
   return { ...day, path, raceAt, edit, tryCorrecting };
@@ -76,9 +78,10 @@ test('a race that ends while paused stays so until its times are corrected', asy
   await correct({ pauses: [{ from: at('08:30'), to: at('08:40') }], reason: 'Forgot to resume' });
   const race = await raceAt('19:01');
   assert.deepEqual([race.endedWhilePaused, race.pausedMs], [false, 600_000]);
-  assert.deepEqual(race.corrections, [
-    { at: at('19:00'), byName: 'Sample Admin', reason: 'Forgot to resume' },
-  ]);
+  assert.deepEqual(
+    race.corrections.map((it) => [it.at, it.byName, it.reason]),
+    [[at('19:00'), 'Sample Admin', 'Forgot to resume']],
+  );
 });
 
 test('a correction is refused if the times have changed since its admin saw them', async () => {
@@ -91,17 +94,21 @@ test('a correction is refused if the times have changed since its admin saw them
   assert.deepEqual([corrected.startAt, corrected.pauses], [at('07:25'), pauses]);
 });
 
-test('the end can move later after it has passed, unless the race was closed by hand', async () => {
+test('the end can move later after it has passed, but that does not undo a close', async () => {
   const { setTime, correct, control, tryCorrecting } = await begin();
   setTime('19:00');
   assert.equal((await correct({ endAt: at('21:00') })).status, 'live');
   await control('close', '19:30');
-  assert.deepEqual(await fieldsOf(tryCorrecting({ endAt: at('22:00') }), 409), ['endAt']);
+  assert.equal((await correct({ endAt: at('22:00') })).status, 'closed');
+  assert.deepEqual(
+    await fieldsOf(tryCorrecting({ startAt: at('20:00'), endAt: at('22:00') }), 409),
+    ['startAt'],
+  );
   assert.equal((await correct({ startAt: at('07:25'), endAt: at('21:00') })).status, 'closed');
 });
 
-test('enrolment never reopens once a race has been live', async () => {
-  const { fancier, race, enter, setTime, correct, edit } = await begin();
+test('enrolment does not reopen by itself once a race has been live', async () => {
+  const { fancier, race, enter, arrive, setTime, correct, edit } = await begin();
   const entry = await enter();
   assert.equal((await correct({ startAt: at('07:10') })).enrolmentOpen, true);
   setTime('07:15');
@@ -111,6 +118,7 @@ test('enrolment never reopens once a race has been live', async () => {
   }
   await refused(api.enrol(fancier, race, [await api.addBird(fancier)]), 409);
   await refused(fancier.delete(`/entries/${entry.id}`), 409);
+  await arrive(entry, '07:20');
   await refused(edit({ startAt: at('10:00') }), 409);
 });
 
@@ -133,7 +141,7 @@ test('an edit keeps ids, and may add, drop and reorder empty categories', async 
     categories: [{}, { name: 'B' }, { name: 'C' }],
   });
   const [first, , third] = race.categories;
-  const added = api.categoryBody({ name: 'New' });
+  const added = api.categoryBody({ name: 'New' }, 9);
   const edited = await ok(edit({ liberation: api.LOFT, categories: [third, added, first] }));
   assert.deepEqual(edited.categories, [third, { ...edited.categories[1], ...added }, first]);
   assert.deepEqual(edited.liberation, api.LOFT);
@@ -142,7 +150,7 @@ test('an edit keeps ids, and may add, drop and reorder empty categories', async 
   ]);
 
   const foreign = (await api.startLine(server)).race.categories;
-  for (const categories of [foreign, [first, { ...first, name: 'Twin' }]]) {
+  for (const categories of [foreign, [first, { ...first, name: 'Twin', colour: '#000000' }]]) {
     assert.match((await fieldsOf(edit({ categories }), 400))[0], /^categories\.\d\.id$/);
   }
   server.set({ fixedTime: at('07:00') });
@@ -170,4 +178,39 @@ test('entries lock the liberation point, their category and the room that they t
     [edited.liberation, edited.categories],
     [race.liberation, [{ ...categories[0], entryCount: 2 }]],
   );
+});
+
+test('categories that differ only in case, or share a colour, are refused', async () => {
+  const { admin, club } = await begin();
+  const fault = (second) =>
+    fieldsOf(
+      admin.post(`/clubs/${club.id}/races`, api.raceBody({ categories: [{}, second] })),
+      400,
+    );
+  assert.deepEqual(await fault({ name: 'OLD birds' }), ['categories.1.name']);
+  assert.deepEqual(await fault({ name: 'Young', colour: '#ffcc00' }), ['categories.1.colour']);
+});
+
+test("an old form undoes no other admin's date or category, and a retry succeeds", async () => {
+  const { race, edit } = await begin();
+  const { version } = race;
+  const moved = {
+    version,
+    startAt: at('08:00'),
+    categories: [...race.categories, api.categoryBody({ name: 'New' }, 1)],
+  };
+  const saved = await ok(edit(moved));
+  const { current } = await refused(edit({ version, name: 'Renamed' }), 409);
+  assert.deepEqual(current, saved);
+  assert.deepEqual(await ok(edit(moved)), saved);
+});
+
+test('a draft sent twice is one draft, and a club has 200 races ahead at most', async () => {
+  const { admin, club } = await begin();
+  const create = (id) => admin.post(`/clubs/${club.id}/races`, api.raceBody({ id }));
+  const id = randomUUID();
+  assert.deepEqual(await ok(create(id)), await ok(create(id)));
+  for (let held = 2; held < LIMITS.racesAhead; held += 1) await ok(create());
+  assert.match((await refused(create(), 409)).message, /200 drafts and races/);
+  await ok(create(id));
 });

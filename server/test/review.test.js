@@ -47,7 +47,8 @@ test('a card shows who, where, when and on what', async () => {
     fix: { ...position, accuracyM: 8, ageMs: 500, mocked: false },
     ...{ deviceTime: at('08:20'), offsetMs: 0, platform: 'android', deviceModel: 'Sample phone' },
     ...{ categoryColour: '#FFCC00', positionIfApproved: 1, needsConfirmation: false },
-    ...{ decision: null, otherAttempts: [] },
+    ...{ decision: null, otherAttempts: [], attemptCount: 1, samePhoto: [] },
+    ...{ userId: day.fancier.id, seal: null, sealed: false, positionIfTimedAtReceipt: 1 },
   });
 });
 
@@ -170,7 +171,7 @@ test('decisions, pauses and corrections go in a log that is only added to', asyn
   const { id, ...reversal } = items[3];
   assert.deepEqual(reversal, {
     ...{ at: at('08:40'), byName: 'Sample Admin', action: 'reversed', ring: approved.ring },
-    ...{ reason: 'Decided by mistake', detail: null },
+    ...{ reason: 'Decided by mistake', detail: null, categoryName: 'Old birds', ownBird: false },
   });
   assert.equal((await log(`?arrivalId=${approved.id}`)).total, 3);
 

@@ -18,6 +18,7 @@ test('100 km in 80 minutes is 1250.000 m/min and first', async () => {
     startAt: at('07:00'),
     ntpTime: at('08:20'),
     pausedMs: 0,
+    nightMs: 0,
     flightMs: 80 * MINUTE,
     velocityMpm: 1250,
   };
@@ -30,7 +31,7 @@ test('100 km in 80 minutes is 1250.000 m/min and first', async () => {
         ...{ velocityMpm: 1250, points: 10, flags: [], selfApproved: false, flight },
       },
     ],
-    ...{ total: 1, entered: 1, clocked: 1, undecided: 0, provisional: false },
+    ...{ total: 1, entered: 1, clocked: 1, undecided: 0, provisional: false, final: false },
   });
 });
 

@@ -12,22 +12,25 @@ const MIGRATIONS = [firstRelease, correctionsAndBasketing, signIns, clubUpkeep];
 
 /** One transaction, so that a crash leaves nothing half made and a second process waits. */
 export const migrate = (db) =>
-  db.write(async (trx) => {
-    if (db.engine === 'postgres') {
-      await sql`select pg_advisory_xact_lock(hashtext('pigeon-race migrations'))`.execute(trx);
-    }
-    await sql`create table if not exists migrations (version integer primary key)`.execute(trx);
-    const { length: stored } = await trx.selectFrom('migrations').selectAll().execute();
-    if (stored > MIGRATIONS.length) {
-      throw new Error(
-        `The database has format ${stored}, from a newer release; this one knows up to ` +
-          `${MIGRATIONS.length}. Upgrade pigeon-race, or restore a backup that it made.`,
-      );
-    }
-    for (let version = stored + 1; version <= MIGRATIONS.length; version += 1) {
-      for (const step of MIGRATIONS[version - 1](db.engine)) {
-        await (typeof step === 'string' ? sql.raw(step).execute(trx) : step(trx));
+  db.write(
+    async (trx) => {
+      if (db.engine === 'postgres') {
+        await sql`select pg_advisory_xact_lock(hashtext('pigeon-race migrations'))`.execute(trx);
       }
-      await trx.insertInto('migrations').values({ version }).execute();
-    }
-  });
+      await sql`create table if not exists migrations (version integer primary key)`.execute(trx);
+      const { length: stored } = await trx.selectFrom('migrations').selectAll().execute();
+      if (stored > MIGRATIONS.length) {
+        throw new Error(
+          `The database has format ${stored}, from a newer release; this one knows up to ` +
+            `${MIGRATIONS.length}. Upgrade pigeon-race, or restore a backup that it made.`,
+        );
+      }
+      for (let version = stored + 1; version <= MIGRATIONS.length; version += 1) {
+        for (const step of MIGRATIONS[version - 1](db.engine)) {
+          await (typeof step === 'string' ? sql.raw(step).execute(trx) : step(trx));
+        }
+        await trx.insertInto('migrations').values({ version }).execute();
+      }
+    },
+    { patient: true },
+  );

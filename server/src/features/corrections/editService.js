@@ -71,10 +71,10 @@ export const editRace = (caller, body, clock) => async (trx, race, at) => {
   if (isPublished) await checkEditable(trx, race, at, body);
   const setup = setupColumns(body);
   const after = { ...race, ...setup, categories: body.categories };
-  refuseIfStale(await describeRace({ db: trx, clock }, caller), {
-    ...after,
-    version: body.version,
-  });
+  const current = await describeRace({ db: trx, clock }, caller);
+  refuseIfStale(current, { ...after, version: body.version });
+  // A stale version that passes is a retry of the edit that stands.
+  if (body.version && body.version !== current.version) return null;
   checkIds(race, body.categories);
 
   const liberation = await checkAgainstEntries(trx, race, body);
