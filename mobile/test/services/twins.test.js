@@ -79,3 +79,15 @@ test("a browser flushes the outbox's writes, and not the cache's", async () => {
   const writes = begin.mock.calls.filter(([, mode]) => mode === 'readwrite');
   expect(writes.map(([, , options]) => options?.durability)).toEqual(['strict', undefined]);
 });
+
+test('a browser takes its screen lock again on each return, until it is let go', async () => {
+  const release = jest.fn();
+  const request = jest.fn(async () => ({ release }));
+  globalThis.navigator = { wakeLock: { request } };
+  const letGo = require('../../src/services/screenLock.web.js').keepScreenOn();
+  phone.sleep(1000);
+  letGo();
+  phone.sleep(1000);
+  await new Promise(setImmediate);
+  expect([request, release].map(({ mock }) => mock.calls.length)).toEqual([2, 1]);
+});
