@@ -58,7 +58,8 @@ const enrolLoft = async (server, { admin, club, race }, [distanceM, birds]) => {
   const loft = northOf(LIBERATION, -distanceM);
   const owner = await joinClub(admin, club, await signUp(server, { loft }));
   const phone = await newPhone(owner);
-  const added = await Promise.all(birds.map(() => addBird(owner)));
+  const birthYear = new Date(race.startAt).getFullYear() - 1;
+  const added = await Promise.all(birds.map(() => addBird(owner, { birthYear })));
   const { items: entries } = await ok(enrol(owner, race, added));
   return birds
     .toSorted((a, b) => a.ntpTime - b.ntpTime)
