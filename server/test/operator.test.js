@@ -1,11 +1,12 @@
 import assert from 'node:assert/strict';
-import { chmod, mkdir, readdir, readFile, stat } from 'node:fs/promises';
+import { chmod, mkdir, readdir, stat } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { clientOf, createClub, ok, refused, signUp } from './support/api.js';
 import { drawing, newPhoto } from './support/arrivals.js';
 import { runCommand, startCommand } from './support/command.js';
 import { freshDatabase } from './support/database.js';
+import { watchMemory } from './support/memory.js';
 import { scratchFolder } from './support/scratch.js';
 import { prepareLoad, sendAndApprove } from './support/underLoad.js';
 
@@ -74,6 +75,7 @@ test(
   { skip: process.platform !== 'linux' },
   async (t) => {
     const server = await serve(t, { DATA_DIR: await scratchFolder(t) });
+    const memory = watchMemory(server);
     const admin = await signUp(server);
     const path = `/clubs/${(await createClub(admin)).id}/champion-photos`;
     for (const [height, options, status] of [
@@ -85,8 +87,7 @@ test(
       const replies = await Promise.all(Array.from({ length: 20 }, () => admin.post(path, photo)));
       assert.deepEqual(new Set(replies.map((reply) => reply.status)), new Set([status]));
     }
-    const [, peakKb] = /VmHWM:\s*(\d+)/.exec(await readFile(`/proc/${server.pid}/status`, 'utf8'));
-    t.diagnostic(`Peak: ${Math.ceil(peakKb / 1024)} MB`);
-    assert.ok(peakKb <= 350 * 1024);
+    t.diagnostic(`Peak: ${Math.ceil(memory.peakMb())} MB`);
+    assert.ok(memory.peakMb() <= 350);
   },
 );

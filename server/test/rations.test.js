@@ -62,8 +62,8 @@ test('an account that has used up its changes can still read, and send an arriva
   const day = await raceDay(rationed);
   const entry = await day.enter();
   const addPadded = (bytes) => day.fancier.post('/birds', birdBody({ padding: 'x'.repeat(bytes) }));
-  for (let count = 0; count < 4; count += 1) await ok(addPadded(250_000));
-  assert.match((await refused(addPadded(250_000), 429)).message, /1 MB of changes/);
+  for (let count = 0; count < 8; count += 1) await ok(addPadded(250_000));
+  assert.match((await refused(addPadded(250_000), 429)).message, /2 MB of changes/);
   await ok(day.fancier.get('/birds'));
   assert.equal((await day.arrive(entry, '08:20')).status, 'uploaded');
 });
@@ -96,6 +96,22 @@ test(
     await Promise.all(Array.from({ length: 20 }, () => ok(championPhoto(day, newPhoto()))));
   },
 );
+
+test('small requests that each log a large race use up the allowance', async () => {
+  const pointsLadder = Array.from({ length: 1000 }, (_, place) => 1_000_000 - place);
+  const categories = Array.from({ length: 20 }, (_, it) => ({
+    name: `Pool ${it}`,
+    colour: `#FFCC${10 + it}`,
+    pointsLadder,
+  }));
+  const { admin, race } = await raceDay(rationed, { categories });
+  const path = `/races/${race.id}/entries-closure`;
+  const statuses = new Set();
+  for (let count = 0; count < 10; count += 1) {
+    statuses.add((await admin.post(path)).status).add((await admin.delete(path)).status);
+  }
+  assert.deepEqual([...statuses], [200, 429]);
+});
 
 test('refused requests give their places back', { timeout: 60_000 }, async () => {
   const user = await signUp(server);

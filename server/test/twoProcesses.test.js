@@ -1,13 +1,17 @@
 import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
-import { test } from 'node:test';
+import { beforeEach, test } from 'node:test';
 import { DAY } from '#rules';
 import * as api from './support/api.js';
 import { twoServers } from './support/twoServers.js';
 
 const { ok, refused } = api;
 const { first, elsewhere } = await twoServers();
-const [admin, member, third] = await Promise.all([1, 2, 3].map(() => api.signUp(first)));
+let admin;
+const [member, third] = await Promise.all([1, 2].map(() => api.signUp(first)));
+
+// An account may found only ten clubs.
+beforeEach(async () => (admin = await api.signUp(first)));
 
 const ROUNDS = 5;
 const times = (length, make) => Promise.all(Array.from({ length }, (_, index) => make(index)));
@@ -105,9 +109,12 @@ test('a chat poll misses no message, whichever process took it', async () => {
 });
 
 test('a poll for decisions misses none, whichever process made it', async () => {
-  const clubs = await times(20, () => api.createClub(admin));
+  const admins = [admin, member];
+  const clubs = await times(20, (index) => api.createClub(admins[index % 2]));
   const { cursor } = await ok(third.get('/me/decisions'));
-  const joining = times(20, (index) => api.joinClub(onEither(admin, index), clubs[index], third));
+  const joining = times(20, (index) =>
+    api.joinClub(onEither(admins[index % 2], index), clubs[index], third),
+  );
   const seen = await follow(joining, cursor, (it) => ok(third.get(`/me/decisions?after=${it}`)));
   assert.equal(new Set(seen.map(({ id }) => id)).size, 20);
   assert.equal(seen.length, 20);

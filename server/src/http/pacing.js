@@ -34,6 +34,10 @@ export const createPacing = (api, context) => {
     },
     onSend: (request, reply, payload, done) => {
       leavePlace(request);
+      // A small request can store much, as when it logs a whole race. Its reply shows how much.
+      if (name === 'write' && reply.statusCode < 300 && payload) {
+        openAllowance(request.user.id, name).add(payload.length);
+      }
       done();
     },
   });

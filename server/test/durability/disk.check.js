@@ -5,8 +5,9 @@ import { mkdir, rm, statfs, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { test } from 'node:test';
 import { promisify } from 'node:util';
-import { clientOf, ok } from '../support/api.js';
-import { resultsPath } from '../support/arrivals.js';
+import { clientOf, createClub, ok, signUp } from '../support/api.js';
+import { newPhoto, resultsPath } from '../support/arrivals.js';
+import { clockEntry } from '../support/crowd.js';
 import { newFolder, removeFolder } from '../support/scratch.js';
 import { startCommand } from '../support/command.js';
 import {
@@ -64,7 +65,7 @@ for (const spareKb of [0, 100, 700, 3000]) {
     withDisks(async ({ blank }) => {
       const { root, settings } = await blank('64M');
       const load = await prepareLoad(settings, 60);
-      const server = await startCommand('serve', settings);
+      const server = await startCommand('serve', { ...settings, DISK_RESERVE_MB: '0' });
       const send = (entry) => sendAndApprove(server, load, entry);
       try {
         const { bavail, bsize } = await statfs(root);
@@ -88,3 +89,37 @@ for (const spareKb of [0, 100, 700, 3000]) {
       await assertNothingLost(settings, load);
     }));
 }
+
+test('photos stop at the reserve, and records and sign-ups still fit', () =>
+  withDisks(async ({ blank }) => {
+    const { root, settings } = await blank('128M');
+    const load = await prepareLoad(settings, 200);
+    const server = await startCommand('serve', settings);
+    const health = () => clientOf(server).get('/health');
+    try {
+      const upload = async (entry) => {
+        const owner = clientOf(server, entry.owner.token);
+        const photo = newPhoto(entry.photoBytes);
+        const { id, ...signed } = clockEntry(entry, { photo });
+        await ok(owner.post('/arrivals', signed));
+        return (await owner.put(`/arrivals/${id}/photo`, photo)).status;
+      };
+      const [large, middling, small] = [[0, 15], [15, 55], [55]].map((range) =>
+        load.race.entries.slice(...range),
+      );
+      await Promise.all(large.map((entry) => upload({ ...entry, photoBytes: 10 * 2 ** 20 })));
+      for (const entry of middling) await upload({ ...entry, photoBytes: 3 * 2 ** 20 });
+      let status;
+      for (const entry of small) status = await upload({ ...entry, photoBytes: 40_000 });
+      assert.equal(status, 503);
+      await createClub(await signUp(server));
+      const { ok: isWell, disk } = await ok(health());
+      assert.deepEqual([isWell, disk.takingPhotos, disk.takingRecords], [false, false, true]);
+
+      const { bavail, bsize } = await statfs(root);
+      await run('fallocate', '-l', String(bavail * bsize - 8192), join(root, 'filler'));
+      assert.equal((await health()).status, 503);
+    } finally {
+      await server.stop('SIGKILL');
+    }
+  }));

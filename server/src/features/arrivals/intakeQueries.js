@@ -1,6 +1,11 @@
 import { sql } from 'kysely';
+import { LIMITS } from '#rules';
 import { prepared, preparedRow } from '../../db/index.js';
 import { withEntryFacts } from './judgingQueries.js';
+
+// More than one shutter press can give. With no bound, each of a flood of records that share a
+// photo or a time would read all the others.
+const MOST_RELATED = LIMITS.categories * LIMITS.attemptsPerEntry + 2;
 
 /** The entry, and everything stored so far that bears on a new record's flags. */
 export const findReceiptFacts = preparedRow((db, record) => {
@@ -32,7 +37,8 @@ export const usesOfPhoto = prepared((db, { photoSha256 }) =>
     .selectFrom('arrivals')
     .innerJoin('entries', 'entries.id', 'arrivals.entryId')
     .select(['arrivals.raceId', birdNamed.as('birdId'), 'ntpTime', 'receivedAt', 'receiptNumber'])
-    .where('photoSha256', '=', photoSha256),
+    .where('photoSha256', '=', photoSha256)
+    .limit(MOST_RELATED),
 );
 
 /** That key's records in that race at this time, and at the nearest times before and after. */
@@ -46,7 +52,8 @@ export const neighboursInSequence = prepared((db, { userId, raceId, keyId, ntpTi
     .select(['ntpTime', 'seq', 'photoSha256'])
     .where(sameKey)
     .where('ntpTime', '>=', nearest(sql`max`, sql`<`))
-    .where('ntpTime', '<=', nearest(sql`min`, sql`>`));
+    .where('ntpTime', '<=', nearest(sql`min`, sql`>`))
+    .limit(3 * MOST_RELATED);
 });
 
 const COLUMNS = `id raceId categoryId entryId userId keyId ntpTime seq photoSha256 receivedAt
