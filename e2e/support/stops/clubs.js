@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createClub, joinClub, ok } from '../../../server/test/support/api.js';
-import { openTab, press, see } from '../browser.js';
+import { openTab, press, see, signIn } from '../browser.js';
 
 export const stopsOf = ({ admin, fancier, club, open }) => {
   const path = `/clubs/${club.id}`;
@@ -42,10 +42,11 @@ export const stopsOf = ({ admin, fancier, club, open }) => {
 
   return {
     invitee: [['invite-working', '/', openInvite]],
+    // On a phone of its own, since an unanswered invite opens again over Home.
+    joiner: [['invite-join', '/', (page) => signIn(page, fancier).then(() => openInvite(page))]],
     fancier: [
       ['chat-news', `${path}/chat`, hearOtherRace],
       ['standings', `${path}/leaderboard`, (page) => openTab(page, 'Points for the year')],
-      ['invite-join', '/', openInvite],
       ['home-removed', '/', beRemoved],
     ],
     admin: [

@@ -88,7 +88,7 @@ describe('inviting', () => {
     await openClubAs(admin, 'Members');
     await press('Unused invites');
     await see(/^Made by Sample Admin/);
-    await press('Cancel the invite to +919840012345');
+    await press('Cancel invite to +919840012345');
     await press('Yes, cancel it');
     await see('No unused invites');
     expect((await admin.post('/invites/check', { token })).status).toBe(409);

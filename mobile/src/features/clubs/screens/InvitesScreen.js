@@ -1,4 +1,4 @@
-import { ConfirmButton, ListCard, ListScreen } from '../../../components';
+import { Card, ConfirmButton, ListScreen, Stack, Text } from '../../../components';
 import { useResource } from '../../../store/useResource';
 import { formatDayAndTime } from '../../../utils/times';
 import { clubInvites } from '../clubsSlice';
@@ -6,13 +6,16 @@ import { AsAdmin } from '../components/AsAdmin';
 import { cancelInvite } from '../inviteCommands';
 
 const InviteCard = ({ clubId, invite: { id, phone, byName, expiresAt } }) => (
-  <ListCard
-    title={phone}
-    subtitle={`${byName ? `Made by ${byName}. ` : ''}Works until ${formatDayAndTime(expiresAt)}.`}
-  >
+  <Card>
+    <Stack gap="xs">
+      <Text variant="heading">{phone}</Text>
+      <Text variant="small" tone="muted">
+        {`${byName ? `Made by ${byName}. ` : ''}Works until ${formatDayAndTime(expiresAt)}.`}
+      </Text>
+    </Stack>
     <ConfirmButton
       title="Cancel invite"
-      label={`Cancel the invite to ${phone}`}
+      label={`Cancel invite to ${phone}`}
       command={cancelInvite}
       argument={{ clubId, inviteId: id }}
       question={{
@@ -22,7 +25,7 @@ const InviteCard = ({ clubId, invite: { id, phone, byName, expiresAt } }) => (
         closeTitle: 'Keep it',
       }}
     />
-  </ListCard>
+  </Card>
 );
 
 const Invites = ({ club }) => (
