@@ -1,6 +1,6 @@
 import { MINUTE, SECOND } from '@pigeon-race/rules';
 import { Platform } from 'react-native';
-import { act, at, closeApp, openApp, phone, see } from '../support';
+import { act, at, closeApp, openApp, phone, press, screen, see } from '../support';
 import {
   CLEAN_AT_0820,
   clockBird,
@@ -112,5 +112,41 @@ test("with its sync unreadable, the phone's own time is used and flagged", async
   expect(await clockOffline(day, '08:20', 'Time not synced')).toMatchObject({
     time: '08:20:05.000',
     flags: ['unsynced clock', 'clock unverified'],
+  });
+});
+
+test('a wrong clock is to be put right only while there is a signal, so the time stays true', async () => {
+  const entered = await enteredRace();
+  windClock(-10 * MINUTE);
+  const day = await waitAtLoft(entered);
+  await timeStandsAt('08:00');
+  await press(/^Sample Race/);
+  await see(/Set its time to automatic, and come back here while you still have a signal/);
+
+  await setOnline(false);
+  await act(async () => phone.sleep(MINUTE));
+  await see(/leave the clock as it is/i);
+  expect(screen.queryByText(/automatic/)).toBeNull();
+  await openCameraAt('08:19');
+  await clockBird('08:20');
+  await setOnline(true);
+  expect(verdictOf((await day.received())[0])).toEqual({
+    ...CLEAN_AT_0820,
+    flags: ['clock offset'],
+  });
+});
+
+test('restarted offline with its clock before the start, it offers the camera, and is flagged', async () => {
+  const day = await readyToClock();
+  closeApp();
+  phone.setOnline(false);
+  await timeStandsAt('08:00');
+  phone.reboot();
+  windClock(-90 * MINUTE);
+  await openApp();
+  await see(/cannot be sure whether the race is on/);
+  expect(await clockOffline(day, '08:20', 'Race has not started')).toMatchObject({
+    time: '06:50:00.000',
+    flags: ['outside race window', 'clock unverified'],
   });
 });

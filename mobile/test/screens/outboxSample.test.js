@@ -1,14 +1,17 @@
-// samples/outbox-1.json is what format 1 of the outbox left on a phone: a queued arrival, and an
-// unsigned preview. Every later app must open and send it, so the file is never edited.
+// Each sample is what one format of the outbox left on a phone. Every later app must open and send
+// them, so the files are never edited.
 import { createDeviceKey } from '../../src/features/arrivals/engine/deviceKey';
 import { keepPhoto } from '../../src/services/files';
 import * as keychain from '../../src/services/keychain';
 import { storage } from '../../src/services/storage';
-import sample from '../samples/outbox-1.json';
+import format1 from '../samples/outbox-1.json';
+import format2 from '../samples/outbox-2.json';
 import { fill, ok, openApp, PASSWORD, phone, press, see } from '../support';
 import {
   CLEAN_AT_0820,
+  clockedBirds,
   enteredRace,
+  pickBird,
   RING,
   shown,
   submit,
@@ -17,7 +20,7 @@ import {
 } from '../support/capture';
 
 /** The server chooses ids, so the sample's user, race and two entries take on this server's. */
-const withIds = (ids) => {
+const withIds = (sample, ids) => {
   const sampleIds = /00000000-0000-4000-8000-00000000000([1-4])/g;
   return JSON.parse(JSON.stringify(sample).replace(sampleIds, (_, number) => ids[number - 1]));
 };
@@ -39,15 +42,24 @@ const install = async (userId, { storage: items, secrets, photos }) => {
   }
 };
 
-test('an outbox stored in format 1 opens and sends', async () => {
-  const { fancier, race, received } = await enteredRace({ rings: [RING, 'TN-24-0118'] });
+const OTHER = 'TN-24-0118';
+
+const openSample = async (sample) => {
+  const day = await enteredRace({ rings: [RING, OTHER] });
+  const { fancier, race } = day;
   const entries = (await ok(fancier.get(`/races/${race.id}/entries`))).items;
-  await install(fancier.id, withIds([fancier, race, ...entries].map(({ id }) => id)));
+  const ids = [fancier, race, ...entries].map(({ id }) => id);
+  await install(fancier.id, withIds(sample, ids));
   await timeStandsAt('09:00');
 
   await openApp();
   await fill({ 'Phone number or e-mail': fancier.login, Password: PASSWORD });
   await press('Sign in');
+  return day;
+};
+
+test('format 1, with a queued arrival and an unsigned preview, opens and sends', async () => {
+  const { fancier, received } = await openSample(format1);
   await see(shown('08:40'));
   await submit();
   expect((await received(2)).map(verdictOf)).toEqual([
@@ -56,4 +68,12 @@ test('an outbox stored in format 1 opens and sends', async () => {
   ]);
   const { key, lastSeq } = JSON.parse(await storage.getItem(`key/${fancier.id}`));
   expect([key.id, lastSeq]).toEqual(['00000000-0000-4000-8000-000000000005', 2]);
+});
+
+test('format 2, with a changed bird and an unnamed shot, opens and sends', async () => {
+  const day = await openSample(format2);
+  await press('Name');
+  await pickBird(RING);
+  await submit();
+  expect(await clockedBirds(day, 2)).toEqual([`${OTHER} 08:20:00`, `${RING} 08:40:00`]);
 });

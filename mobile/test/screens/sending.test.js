@@ -1,35 +1,19 @@
-import { act, phone, press, screen, see, server, signInAs, waitFor } from '../support';
+import { act, press, screen, see, server, signInAs, waitFor } from '../support';
 import {
   capturesOnPhone,
   clockBird,
+  clockedBirds,
   openCameraAt,
   readyToClock,
+  realFetch,
   setOnline,
+  watchLink,
 } from '../support/capture';
 
 const RINGS = ['TN-24-0101', 'TN-24-0102', 'TN-24-0103'];
 
-const KINDS = { record: /^POST \/arrivals$/, photo: /^PUT \/arrivals/, key: /^PUT \/keys/ };
-
-let realFetch;
-
-/** Lists the outbox's calls as they leave the phone. `answer(kind, request)` may stand in for the server. */
-const watchLink = (answer) => {
-  const calls = [];
-  realFetch = globalThis.fetch;
-  jest.spyOn(globalThis, 'fetch').mockImplementation((request, ...options) => {
-    const line = `${request.method} ${request.url?.split('/api')[1]}`;
-    const kind = phone.online && Object.keys(KINDS).find((name) => KINDS[name].test(line));
-    if (kind) calls.push(kind);
-    return (kind && answer?.(kind, request)) || realFetch(request, ...options);
-  });
-  return calls;
-};
-
 const hang = ({ signal }) =>
   new Promise((_, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
-
-afterEach(() => jest.restoreAllMocks());
 
 /** Two birds are witnessed and the first photo is in flight, when a third is clocked. */
 const clockDuringPhoto = async (answerRecord) => {
@@ -130,4 +114,44 @@ test('a record that the server has forgotten, as after a restore, is sent again'
   await clockBird('08:20', RINGS[0]);
   await day.received(1);
   expect(calls).toEqual(['record', 'photo', 'record', 'photo']);
+});
+
+const failure = (status, message, headers) =>
+  new Response(JSON.stringify({ error: { code: 'unavailable', message } }), { status, headers });
+
+test('one record that keeps getting 500 holds up no other record, and no photo', async () => {
+  const day = await readyToClock({ rings: RINGS });
+  await setOnline(false);
+  await openCameraAt('08:19');
+  await clockBird('08:20', RINGS[0]);
+  await clockBird('08:21', RINGS[1]);
+  let cursed = capturesOnPhone()[0].records[0].arrivalId;
+  const answer = async (request) =>
+    (await request.clone().text()).includes(cursed) ? failure(500, 'Broken.') : realFetch(request);
+  watchLink((kind, request) => kind === 'record' && answer(request));
+  await setOnline(true);
+  await clockBird('08:22', RINGS[2]);
+  expect(await clockedBirds(day, 2)).toEqual([`${RINGS[1]} 08:21:00`, `${RINGS[2]} 08:22:00`]);
+
+  cursed = 'no record';
+  await act(day.app.wake);
+  await day.received(3);
+});
+
+test("a photo that is told to wait is not parked, and does not put off a record's retry", async () => {
+  const day = await readyToClock({ rings: RINGS });
+  const recordFaults = [];
+  watchLink((kind) =>
+    kind === 'photo'
+      ? Promise.resolve(failure(503, 'The disk is full.', { 'Retry-After': '3600' }))
+      : kind === 'record' && recordFaults.pop(),
+  );
+  await openCameraAt('08:19');
+  await clockBird('08:20', RINGS[0]);
+  await waitFor(async () => expect(await day.review.cards()).toHaveLength(1));
+  recordFaults.push(Promise.resolve(failure(500, 'Broken.')));
+  await clockBird('08:21', RINGS[1]);
+  await waitFor(async () => expect(await day.review.cards()).toHaveLength(2));
+  await press('Close camera');
+  await see('Photos are waiting. The disk is full.');
 });

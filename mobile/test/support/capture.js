@@ -106,6 +106,13 @@ export const photograph = async (time, ring = RING) => {
   await press('Take photo');
 };
 
+/** Presses the shutter with no bird picked. */
+export const shootUnnamed = async (time) => {
+  await timeStandsAt(time);
+  await press('Take photo');
+  await see(`Saved ${shown(time)}`);
+};
+
 export const submit = async () => {
   await press('Submit');
   await see(/^Saved \d\d:\d\d:\d\d$/);
@@ -130,6 +137,40 @@ export const verdictOf = ({ ntpTime, flight, flags }) => ({
   time: new Date(ntpTime).toISOString().slice(11, 23),
   velocity: flight.velocityMpm?.toFixed(3),
   flags: flags.map(({ name }) => name),
+});
+
+export const verdicts = async (day, count) => (await day.received(count)).map(verdictOf);
+
+export const ringsOf = (count) =>
+  Array.from({ length: count }, (_, index) => `TN-24-0${101 + index}`);
+
+export const setFix = (fix) => act(async () => phone.setFix(fix));
+
+/** Each arrival on the server as "RING HH:mm:ss", with any flags, once all have their photos. */
+export const clockedBirds = async (day, count) =>
+  (await day.received(count)).map((arrival) => {
+    const { time, flags } = verdictOf(arrival);
+    return [arrival.ring, time.slice(0, 8), ...flags].join(' ');
+  });
+
+const KINDS = { record: /^POST \/arrivals$/, photo: /^PUT \/arrivals/, key: /^PUT \/keys/ };
+
+export const realFetch = globalThis.fetch;
+
+/** Lists the outbox's calls as they leave the phone. `answer(kind, request)` may stand in for the server. */
+export const watchLink = (answer) => {
+  const calls = [];
+  globalThis.fetch = (request, ...options) => {
+    const line = `${request.method} ${request.url?.split('/api')[1]}`;
+    const kind = phone.online && Object.keys(KINDS).find((name) => KINDS[name].test(line));
+    if (kind) calls.push(kind);
+    return (kind && answer?.(kind, request)) || realFetch(request, ...options);
+  };
+  return calls;
+};
+
+afterEach(() => {
+  globalThis.fetch = realFetch;
 });
 
 export const CLEAN_AT_0820 = { time: '08:20:00.000', velocity: '1250.000', flags: [] };

@@ -25,6 +25,8 @@ export const server = {
   url: null,
   set: (switches) => tell({ set: switches }),
   reset: () => tell({ reset: true }),
+  backUp: () => tell({ backUp: true }),
+  restore: () => tell({ restore: true }),
   // Other people's calls go through, whether or not the phone under test has a signal.
   fetch: (...request) => {
     const { online } = phone;

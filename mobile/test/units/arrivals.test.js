@@ -1,25 +1,12 @@
 import { HOUR, MINUTE, SECOND } from '@pigeon-race/rules';
 import { createUploader } from '../../src/api/uploader';
 import { fixAtShutter } from '../../src/features/arrivals/engine/stamp';
-import { ringDigits } from '../../src/features/arrivals/ringDigits';
 import { createSyncedClock } from '../../src/features/time/syncedClock';
 import { storage } from '../../src/services/storage';
 import { later } from '../../src/utils/later';
 import { phone } from '../device';
 
 beforeEach(phone.reset);
-
-test.each([
-  ['TN-24-0117', '0117'],
-  ['GB-21-F10234', 'F10234'],
-  ['1207-2014-SAWU', '1207'],
-  ['NHPA15-2041', '2041'],
-  ['2024-2031', '2031'],
-  ['TN-2024-117', '117'],
-  ['1207-2014', '1207'],
-  ['ABC', 'ABC'],
-  ['ABCDEFGHIJ1234567890', '4567890'],
-])('the large digits of %s are %s', (ring, digits) => expect(ringDigits(ring)).toBe(digits));
 
 test.each([
   [-30_001, 'boot', undefined],

@@ -18,21 +18,23 @@ export const sessionSlice = createSlice({
 
 export const selectSession = (state) => state.session;
 
+export const selectIsExpired = (state) => state.session.status === 'expired';
+
 const { sessionChanged } = sessionSlice.actions;
 
 const signedOut = (dispatch, why) =>
   dispatch(sessionChanged({ status: 'signedOut', userId: null, ...why }));
 
-const begin = (dispatch, userId, user) => {
+const begin = (dispatch, { userId, token }, user) => {
   dispatch(userKnown(userId));
   if (user) dispatch(me.put(undefined, user));
-  dispatch(sessionChanged({ status: 'signedIn', userId }));
+  dispatch(sessionChanged({ status: token ? 'signedIn' : 'expired', userId }));
 };
 
 /** A keychain that cannot be read leaves the session `unread`, and may yet give it up. */
 export const restoreSession = () => (dispatch, getState) =>
   readSession().then(
-    (session) => (session ? begin(dispatch, session.userId) : signedOut(dispatch)),
+    (session) => (session ? begin(dispatch, session) : signedOut(dispatch)),
     () => selectSession(getState()).status === 'starting' && signedOut(dispatch, { unread: true }),
   );
 
@@ -48,7 +50,7 @@ const enterBy = (type, path) =>
   createRequest(type, async (credentials, { dispatch }) => {
     const { token, user } = await api.post(path, credentials);
     await keepSession({ userId: user.id, token });
-    begin(dispatch, user.id, user);
+    begin(dispatch, heldSession(), user);
   });
 
 export const signIn = enterBy('accounts/signIn', '/sessions');

@@ -1,9 +1,12 @@
 import { readSecret, removeSecret, writeSecret } from '../../services/keychain';
+import { takeTurns } from '../../utils/turns';
 
 // The token is held here and in the keychain, never in the store. The user's id is kept with it,
 // so that the outbox is found even when the cache cannot be read. An expired token is null.
 
 const SECRET = 'session';
+
+const inTurn = takeTurns();
 
 let held = null;
 
@@ -14,16 +17,21 @@ export const readSession = async () => {
   return held;
 };
 
-export const keepSession = async (session) => {
-  await writeSecret(SECRET, JSON.stringify(session));
-  held = session;
-};
+export const keepSession = (session) =>
+  inTurn(async () => {
+    await writeSecret(SECRET, JSON.stringify(session));
+    held = session;
+  });
 
+/** It is stored, so that a restart with no signal does not open the owner's screens again. */
 export const dropToken = () => {
-  held = { userId: held.userId, token: null };
+  const expired = { userId: held.userId, token: null };
+  held = expired;
+  inTurn(() => held === expired && writeSecret(SECRET, JSON.stringify(expired))).catch(() => {});
 };
 
-export const forgetSession = async () => {
-  await removeSecret(SECRET);
-  held = null;
-};
+export const forgetSession = () =>
+  inTurn(async () => {
+    await removeSecret(SECRET);
+    held = null;
+  });

@@ -1,6 +1,8 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { api } from '../../api';
 import { getPages } from '../../api/pages';
 import { userKnown } from '../../store/actions';
+import { createCommand } from '../../store/createCommand';
 import { createResourceSlice } from '../../store/createResourceSlice';
 import { forClocking } from './forClocking';
 
@@ -17,10 +19,16 @@ export const enteredRacesSlice = createResourceSlice('enteredRaces', {
 export const arrivalsSlice = createResourceSlice('arrivals', {
   myArrivals: (_, paging) => getPages('/me/arrivals', paging),
   myRaceArrivals: (raceId) => getPages('/me/arrivals', { params: { raceId } }),
+  // For a shot that outlasts the time in which its race can be clocked.
+  pastRace: async (raceId) => {
+    const path = `/races/${raceId}`;
+    const [race, { items }] = await Promise.all([api.get(path), getPages(`${path}/entries`)]);
+    return forClocking({ ...race, entries: items });
+  },
 });
 
 export const { enteredRaces } = enteredRacesSlice.resources;
-export const { myArrivals, myRaceArrivals } = arrivalsSlice.resources;
+export const { myArrivals, myRaceArrivals, pastRace } = arrivalsSlice.resources;
 
 /** The server's acknowledgements, so that a sent bird shows as sent before any list has reloaded. */
 export const receiptsSlice = createSlice({
@@ -41,3 +49,10 @@ export const receiptsSlice = createSlice({
 export const { receiptCame } = receiptsSlice.actions;
 
 export const selectReceipts = (state) => state.receipts.items;
+
+export const reportWrongBird = createCommand(
+  'arrivals/wrongBird',
+  async ({ id, bird }, { dispatch }) => {
+    dispatch(receiptCame(await api.post(`/arrivals/${id}/wrong-bird`, { birdId: bird.id })));
+  },
+);

@@ -6,57 +6,71 @@ import {
   placeFlags,
   SECOND,
 } from '@pigeon-race/rules';
+import { isDiskFull } from '../../services/reserve';
+import { formatClockTime } from '../../utils/times';
+import { ENOUGH_BYTES } from './engine/copies';
 
-// Each check is { tone, icon, title, advice }. They warn, and never stop a bird being clocked.
-
-const ENOUGH_BYTES = 100 * 1024 * 1024;
+// Each check is { tone, icon, title, advice }. They warn, and never stop a bird being clocked. No
+// advice may cost time, so none says to wait.
 
 const check = (tone) => (icon, title, advice) => ({ tone, icon, title, advice });
 const good = check('good');
-const waiting = check('info');
-const warning = check('warning');
+export const waiting = check('info');
+export const warning = check('warning');
 const bad = check('bad');
 
 const PLACE_ADVICE = {
   'far from loft': 'Too far from the loft: an arrival here is flagged.',
+  'short of the loft': 'Nearer the liberation point than your loft is: an arrival here is flagged.',
   'poor accuracy': 'GPS is rough, so an arrival is flagged. Stand under open sky.',
   'mock location': 'This position is simulated, so an arrival is flagged.',
 };
 
-export const placeCheck = (fix, loft) => {
+export const placeCheck = (fix, loft, liberation) => {
   if (!fix) {
     return waiting('crosshairs-question', 'Finding GPS', 'Switch Location on, under open sky.');
   }
   const title = `${formatMetres(distanceM(fix, loft))} from loft, ±${formatMetres(fix.accuracyM)}`;
-  const [flag] = placeFlags({ fix, loft });
-  return flag
-    ? warning('map-marker-alert', title, PLACE_ADVICE[flag.name])
-    : good('crosshairs-gps', title);
+  const [flag] = placeFlags({ fix, loft, liberation });
+  if (!flag) return good('crosshairs-gps', title);
+  const why = flag.code === 'short of the loft' ? ': short of it' : '';
+  return warning('map-marker-alert', title + why, PLACE_ADVICE[flag.code]);
 };
 
-export const clockCheck = ({ synced, unbroken, offsetMs }) => {
+/**
+ * Once its counter is broken, the phone adds its last offset to the wall clock. So putting that
+ * clock right makes the time wrong, unless the phone can sync straight afterwards.
+ */
+export const clockCheck = ({ synced, unbroken, offsetMs }, inTouch) => {
   const alert = 'clock-alert-outline';
   if (!synced) {
     return warning(alert, 'Time not synced', 'With no sync in 24 h, an arrival is flagged.');
   }
   if (!unbroken) {
     const advice =
-      'Find a signal once, then keep this app open. Until then, arrivals may be flagged.';
+      'Find a signal once, then keep this app open. Until then, leave the clock as it is. Arrivals may be flagged.';
     return warning(alert, 'Time unverified', advice);
   }
   if (Math.abs(offsetMs) > FLAG_LIMITS.offsetMs) {
     const error = formatDuration(Math.round(offsetMs / SECOND) * SECOND);
-    const advice = `It is ${error} out, so an arrival is flagged. Set its time to automatic.`;
+    const remedy = inTouch
+      ? 'Set its time to automatic, and come back here while you still have a signal.'
+      : 'Leave the clock as it is until you have a signal.';
+    const advice = `It is ${error} out. The app allows for that, but an arrival is flagged. ${remedy}`;
     return warning(alert, "Phone's clock is wrong", advice);
   }
   return good('clock-check-outline', 'Time synced');
 };
 
-export const capturePlaceCheck = ({ awaitingFix, fix, loft }) => {
+export const capturePlaceCheck = ({ awaitingFix, fix, loft }, liberation) => {
   if (awaitingFix) {
-    return waiting('crosshairs-question', 'Finding GPS', 'No need to wait: it is added by itself.');
+    return waiting(
+      'crosshairs-question',
+      'Finding GPS',
+      'You can submit now. It is added if it comes within 30 s, which is surest with the app open.',
+    );
   }
-  if (fix) return placeCheck(fix, loft);
+  if (fix) return placeCheck(fix, loft, liberation);
   return warning('crosshairs-off', 'No GPS fix', 'The time stands, and the arrival is flagged.');
 };
 
@@ -89,6 +103,11 @@ export const PERMISSION_CHECKS = {
       'Location is only approximate',
       'Arrivals are flagged until you allow precise location.',
     ),
+    off: bad(
+      'map-marker-off-outline',
+      'Location is switched off',
+      "Switch on Location, or Location Services, in the phone's own settings.",
+    ),
     denied: bad(
       'map-marker-off-outline',
       'Location is not allowed',
@@ -102,12 +121,12 @@ export const storageCheck = (freeBytes) =>
     ? warning('database-alert-outline', 'Storage nearly full', 'Delete some videos or apps now.')
     : good('database-check-outline', 'Room for photos');
 
-const FULL_DISK = /ENOSPC|quota|(disk|storage) is full|(no|out of|enough) space/i;
-
-/** Why something was not saved, and what to do. */
+/** Why something was not saved, and what to do. A press that failed may still have had a time. */
 export const saveFailure = (error) => {
   if (!error) return null;
-  return FULL_DISK.test(error.message)
+  const why = isDiskFull(error.cause ?? error)
     ? "Not saved: this phone's storage is full. Delete some videos or apps, then try again."
     : `Not saved. Try again. (${error.message})`;
+  if (!error.ntpTime) return why;
+  return `${why} The time was ${formatClockTime(error.ntpTime)}: with a witness, your admin can enter it by hand.`;
 };

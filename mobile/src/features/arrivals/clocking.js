@@ -5,16 +5,18 @@ import { device } from '../../services/device';
 import * as files from '../../services/files';
 import * as keychain from '../../services/keychain';
 import { watchFixes } from '../../services/location';
+import { keepWorking } from '../../services/pocket';
+import { holdReserve } from '../../services/reserve';
 import { storage } from '../../services/storage';
 import { createRequest } from '../../store/createCommand';
 import { later } from '../../utils/later';
 import { heldSession } from '../accounts/session';
-import { clockSynced } from '../time/timeSlice';
+import { clockSynced, serverTried } from '../time/timeSlice';
 import { enteredRaces, receiptCame } from './arrivalsSlice';
 import { startClocking } from './engine';
 import { outboxChanged, outboxClosed } from './outboxSlice';
 
-const PHONE = { storage, keychain, files, device, readClock, watchFixes, later };
+const PHONE = { storage, keychain, files, device, readClock, watchFixes, keepWorking, later };
 
 let engine = null;
 
@@ -29,6 +31,7 @@ export const clockingWorker = (store, userId) => {
     random: Math.random,
     sessionToken: () => heldSession()?.token,
     onSync: tell(clockSynced),
+    onTouch: tell(serverTried),
     onReceipt: tell(receiptCame),
     onChange: tell(outboxChanged),
   });
@@ -42,7 +45,10 @@ export const clockingWorker = (store, userId) => {
   return { wake: started.wake, stop };
 };
 
-/** Keeps the entered races fresh after every write, such as enrolling, whatever is on screen. */
+/**
+ * Keeps the entered races fresh after every write, such as enrolling, whatever is on screen. While
+ * there is one, room for its arrivals is held in reserve.
+ */
 export const enteredRacesWorker = (store) => {
   const generationNow = () => store.getState().requests.generation;
   let generation = generationNow();
@@ -52,6 +58,7 @@ export const enteredRacesWorker = (store) => {
     generation = generationNow();
     const started = store.dispatch(enteredRaces.load()).then(() => {
       if (loading === started) loading = null;
+      if (enteredRaces.select(store.getState())?.items.length > 0) holdReserve();
     });
     loading = started;
     return started;
@@ -69,9 +76,15 @@ export const warmUpSigner = () => engine?.warmUp();
 
 export const sendNow = () => engine?.wake();
 
-export const shoot = createRequest('arrivals/shoot', (press) => engine.shoot(press));
+export const shoot = (press) => engine.shoot(press);
 
-export const submitCapture = createRequest('arrivals/submit', (id) => engine.submit(id));
+export const nameCapture = createRequest('arrivals/name', ({ id, bird }) => engine.name(id, bird));
+
+/** `insteadOf` are other shots of the same bird. They go only once this one is safely queued. */
+export const submitCapture = createRequest('arrivals/submit', async ({ id, insteadOf }) => {
+  await engine.submit(id);
+  for (const other of insteadOf) await engine.discard(other.id);
+});
 
 export const discardCapture = createRequest('arrivals/discard', (id) => engine.discard(id));
 

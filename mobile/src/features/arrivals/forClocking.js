@@ -1,20 +1,23 @@
+const RACE_FIELDS = `id name clubName status liberation startAt endAt closedAt finalAt pauses nights
+  basketing reportWithinMin`.split(/\s+/);
+
 const birdsOf = ({ entries, categories }) => {
   const birds = new Map(
-    entries.map(({ birdId: id, ring, colour, loft }) => [
+    entries.map(({ birdId: id, ring, colour, loft, distanceM, basketed }) => [
       id,
-      { id, ring, colour, loft, entries: [] },
+      { id, ring, colour, loft, distanceM, basketed, entries: [] },
     ]),
   );
-  for (const category of categories) {
-    for (const { id, birdId } of entries.filter(({ categoryId }) => categoryId === category.id)) {
-      birds.get(birdId).entries.push({ id, categoryName: category.name });
+  for (const { id: category, name: categoryName, startOffsetMin } of categories) {
+    for (const { id, birdId } of entries.filter(({ categoryId }) => categoryId === category)) {
+      birds.get(birdId).entries.push({ id, categoryName, startOffsetMin });
     }
   }
   return [...birds.values()];
 };
 
 /** What the camera needs of a race: its birds, each with the entries that one press will clock. */
-export const forClocking = (race) => {
-  const { id, name, clubName, status, startAt, endAt } = race;
-  return { id, name, clubName, status, startAt, endAt, birds: birdsOf(race) };
-};
+export const forClocking = (race) => ({
+  ...Object.fromEntries(RACE_FIELDS.map((name) => [name, race[name]])),
+  birds: birdsOf(race),
+});

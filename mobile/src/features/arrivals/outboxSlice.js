@@ -1,5 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
-import { hasPhotoToSend, isPreview, recordsToSend } from './engine/capture';
+import { hasPhotoToSend, isPreview, isUnnamed, recordsToSend } from './engine/capture';
 
 const initialState = {
   opened: false,
@@ -19,7 +19,9 @@ export const outboxSlice = createSlice({
     outboxChanged: (state, { payload }) => {
       if (payload.captures && !state.opened) {
         state.opened = true;
-        state.previewToReopen = payload.captures.findLast(isPreview) ?? null;
+        // Unnamed shots can wait: more birds may be landing.
+        state.previewToReopen =
+          payload.captures.findLast((it) => isPreview(it) && !isUnnamed(it)) ?? null;
       }
       Object.assign(state, payload);
     },

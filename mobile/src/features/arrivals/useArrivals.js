@@ -1,11 +1,18 @@
-import { canClock, SECOND } from '@pigeon-race/rules';
+import { canClock, MINUTE, SECOND } from '@pigeon-race/rules';
 import { useMemo } from 'react';
 import { useSelector } from 'react-redux';
 import { useResource } from '../../store/useResource';
 import { useSelectorInView } from '../../store/useSelectorInView';
+import { selectInTouch } from '../time/timeSlice';
 import { useFromNow } from '../time/useNow';
-import { arrivalRows, birdsToClock } from './arrivalRows';
-import { enteredRaces, myArrivals, myRaceArrivals, selectReceipts } from './arrivalsSlice';
+import { arrivalRows, birdsToClock, labelled } from './arrivalRows';
+import {
+  enteredRaces,
+  myArrivals,
+  myRaceArrivals,
+  pastRace,
+  selectReceipts,
+} from './arrivalsSlice';
 import { selectCaptures, selectIsSending } from './outboxSlice';
 
 const POLL_MS = 15 * SECOND;
@@ -21,8 +28,8 @@ const useRows = (listed, raceId) => {
 };
 
 // A list that reloads would compete with the outbox for a poor link.
-const usePolling = () => {
-  const sending = useSelector(selectIsSending);
+const usePolling = (wanted = true) => {
+  const sending = useSelector((state) => wanted && selectIsSending(state));
   return { pollMs: POLL_MS, enabled: !sending };
 };
 
@@ -31,20 +38,39 @@ export const useMyArrivals = () => {
   return { resource, rows: useRows(resource.data) };
 };
 
-/** Those of `races` in which a bird can be clocked now. */
-export const useClockable = (races) => {
-  const clockableAt = (now) => races.filter((race) => canClock(race, now)).map(({ id }) => id);
-  const ids = useFromNow((now) => clockableAt(now).join());
-  return races.filter(({ id }) => ids.includes(id));
+const offerOf = (race, now, clockInDoubt) => {
+  if (!canClock(race, now, { clockInDoubt })) return '';
+  if (race.status === 'closed') return 'late';
+  return canClock(race, now) ? 'live' : 'doubt';
 };
 
-/** One race as this phone can clock it. `race` is undefined if it is closed or was not entered. */
-export const useRaceClocking = (raceId, { poll } = {}) => {
-  const races = useResource(enteredRaces);
-  const polling = usePolling();
-  const listed = useResource(myRaceArrivals, raceId, poll ? polling : {});
+/**
+ * Those of `races` in which a bird can be clocked now, as { race, offer }. The offer is "live",
+ * "late" once the race is known to have closed, or "doubt" if only a wrong clock would allow it.
+ */
+export const useClockable = (races) => {
+  // Every return to an iPhone breaks its counter, until the sync that follows.
+  const cannotSync = useSelector(selectInTouch) === false;
+  const offers = useFromNow((now, { synced, unbroken }) =>
+    races.map((race) => offerOf(race, now, cannotSync && !(synced && unbroken))).join(),
+  ).split(',');
+  return races.map((race, index) => ({ race, offer: offers[index] })).filter(({ offer }) => offer);
+};
+
+/**
+ * One race as this phone can clock it. `race` is undefined once it is too late for that, or if it
+ * was not entered. With `naming`, its `birds` are then fetched all the same.
+ */
+export const useRaceClocking = (raceId, { poll, naming } = {}) => {
+  const races = useResource(enteredRaces, undefined, { pollMs: MINUTE });
   const race = races.data?.items.find(({ id }) => id === raceId);
+  const past = useResource(pastRace, raceId, { enabled: Boolean(naming) && !race });
+  const entered = (race ?? past.data)?.birds;
+
+  const polling = usePolling(Boolean(poll));
+  const listed = useResource(myRaceArrivals, raceId, poll ? polling : { pollMs: MINUTE });
   const rows = useRows(listed.data, raceId);
-  const birds = useMemo(() => birdsToClock(race?.birds ?? [], rows), [race, rows]);
-  return { races, race, rows, birds };
+  const inOrder = useMemo(() => labelled(entered ?? []), [entered]);
+  const birds = useMemo(() => birdsToClock(inOrder, rows), [inOrder, rows]);
+  return { races, race, past, rows, birds };
 };

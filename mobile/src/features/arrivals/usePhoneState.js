@@ -1,16 +1,20 @@
-import { SECOND } from '@pigeon-race/rules';
-import { useEffect, useState } from 'react';
+import { FLAG_LIMITS, SECOND } from '@pigeon-race/rules';
+import { useEffect, useMemo, useState } from 'react';
+import { useSelector } from 'react-redux';
 import { cameraPermission, requestCameraPermission } from '../../services/camera';
 import { readClock } from '../../services/clock';
 import { freeBytes, photoUri } from '../../services/files';
 import { onForeground } from '../../services/lifecycle';
 import { locationPermission, requestLocationPermission, watchFixes } from '../../services/location';
+import { isPermitted } from '../../services/permissions';
+import { selectInTouch } from '../time/timeSlice';
 import { useStamp } from '../time/useNow';
 import { syncClock } from './clocking';
 import { photoNameOf } from './engine/capture';
 import { fixAtShutter } from './engine/stamp';
 
 const RESYNC_MS = 20 * SECOND;
+const RECHECK_MS = 2 * SECOND;
 
 /** Reads now, and again on each return to the app, which may be a return from Settings. */
 const useReading = (read, readFirst = read) => {
@@ -23,17 +27,21 @@ const useReading = (read, readFirst = read) => {
   return [value, setValue];
 };
 
-export const isAllowed = (state) => state === 'granted' || state === 'approximate';
-
 const permissionHook = (check, request) => {
   // Android prompts again after a first refusal. Where the system will not, this answers at once.
   const checkOrAsk = async () => {
     const state = await check();
-    return isAllowed(state) ? state : request();
+    return isPermitted(state) ? state : request();
   };
   return function usePermission({ ask } = {}) {
     const [state, setState] = useReading(check, ask ? checkOrAsk : check);
-    return { state, request: () => request().then(setState) };
+    // Location can be switched on from a panel over the app, with no return to the foreground.
+    useEffect(() => {
+      const recheck = () => check().then(setState, () => {});
+      const timer = state === 'off' ? setInterval(recheck, RECHECK_MS) : undefined;
+      return () => clearInterval(timer);
+    }, [state, setState]);
+    return useMemo(() => ({ state, request: () => request().then(setState) }), [state, setState]);
   };
 };
 
@@ -47,11 +55,13 @@ export const useFreeBytes = () => useReading(freeBytes)[0];
 export const useWarmGps = (wanted) =>
   useEffect(() => (wanted ? watchFixes(() => {}) : undefined), [wanted]);
 
-/** The { stamp, fix } that the shutter would record now. It syncs the clock, until that is trusted. */
+/** The { stamp, fix } that the shutter would record now, and `inTouch`. It syncs until all is well. */
 export const useLiveStamp = () => {
   const [lastFix, setLastFix] = useState(null);
   const stamp = useStamp();
-  const trusted = stamp.synced && stamp.unbroken;
+  const trusted =
+    stamp.synced && stamp.unbroken && Math.abs(stamp.offsetMs) <= FLAG_LIMITS.offsetMs;
+  const inTouch = useSelector(selectInTouch);
 
   useEffect(() => watchFixes(setLastFix), []);
   useEffect(() => {
@@ -62,7 +72,7 @@ export const useLiveStamp = () => {
     return () => clearInterval(timer);
   }, [trusted]);
 
-  return { stamp, fix: lastFix && fixAtShutter(lastFix, readClock()) };
+  return { stamp, inTouch, fix: lastFix && fixAtShutter(lastFix, readClock()) };
 };
 
 export const usePhotoUri = (capture) => {

@@ -20,10 +20,13 @@ const everySecond = (tick) => {
   return () => clearInterval(timer);
 };
 
-/** A plain value that follows from the synced time. It draws again only when that value changes. */
+/** A plain value from `valueAt(now, stamp)`. It draws again only when that value changes. */
 export const useFromNow = (valueAt) => {
   const sync = useSelector(selectSync);
-  return useSyncExternalStore(everySecond, () => valueAt(stampTime(sync, readClock()).ntpTime));
+  return useSyncExternalStore(everySecond, () => {
+    const stamp = stampTime(sync, readClock());
+    return valueAt(stamp.ntpTime, stamp);
+  });
 };
 
 /** The synced time. */

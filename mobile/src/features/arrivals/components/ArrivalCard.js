@@ -16,10 +16,12 @@ import { formatClockTime, formatDay } from '../../../utils/times';
 import { countOf } from '../../../utils/words';
 import { signatureCheck } from '../checks';
 import { discardCapture, retryCapture } from '../clocking';
-import { isPreview } from '../engine/capture';
+import { isPreview, isUnnamed } from '../engine/capture';
+import { ArrivalNotes } from './ArrivalNotes';
 import { PhotoProgress } from './PhotoProgress';
 
 const PILLS = {
+  unnamed: { label: 'To name', icon: 'tag-outline', tone: 'warning' },
   preview: { label: 'Not submitted', icon: 'image-outline', tone: 'warning' },
   queued: { label: 'Queued', icon: 'cellphone-arrow-down', tone: 'accent' },
   parked: { label: 'Parked', icon: 'alert-circle-outline', tone: 'bad' },
@@ -36,6 +38,7 @@ const whyParked = ({ capture, arrival, refusal }) =>
 
 const localState = ({ capture }, parked) => {
   if (parked) return 'parked';
+  if (isUnnamed(capture)) return 'unnamed';
   return isPreview(capture) ? 'preview' : 'queued';
 };
 
@@ -69,11 +72,16 @@ const OnThisPhone = ({ capture, arrival }) => {
   const navigation = useNavigation();
   const signProblem = useSelector((state) => state.outbox.signProblem);
   if (isPreview(capture)) {
-    const open = () => navigation.navigate('Capture', { raceId: capture.raceId });
+    const open = () =>
+      navigation.navigate('Capture', { raceId: capture.raceId, shotId: capture.id });
     return (
       <>
         <Text tone="muted">Its time is kept, but it does not count until you submit it.</Text>
-        <Button kind="secondary" title="Open preview" onPress={open} />
+        <Button
+          kind="secondary"
+          title={isUnnamed(capture) ? 'Name the bird' : 'Open preview'}
+          onPress={open}
+        />
       </>
     );
   }
@@ -86,6 +94,17 @@ const OnThisPhone = ({ capture, arrival }) => {
       </Text>
       <PhotoProgress captureId={capture.id} />
     </>
+  );
+};
+
+const WrongBird = ({ row: { id, raceId, ring, arrival, capture } }) => {
+  const navigation = useNavigation();
+  const canChange = arrival ? !arrival.byHand && !arrival.afterFinal : capture.submitted;
+  const arrivalId = arrival ? id : capture.records[0]?.arrivalId;
+  const title = arrival ? 'Wrong bird?' : 'Change bird';
+  const open = () => navigation.navigate('WrongBird', { raceId, arrivalId });
+  return (
+    canChange && <Button kind="plain" title={title} label={`${title} ${ring}`} onPress={open} />
   );
 };
 
@@ -113,20 +132,26 @@ export const ArrivalCard = ({ row, inRace }) => {
     <Card>
       <Stack gap="xs">
         <Row spread wrap gap="sm">
-          <Text variant="heading">{ring ?? 'An arrival'}</Text>
+          <Text variant="heading">{ring ?? 'A bird'}</Text>
           <StatusPill {...PILLS[arrival?.status ?? localState(row, parked)]} />
         </Row>
-        {Boolean(ring) && (
+        {!capture?.unreadable && (
           <>
-            <Text variant="title">{formatClockTime(ntpTime)}</Text>
+            <Row spread wrap gap="xs">
+              <Text variant="title">{formatClockTime(ntpTime)}</Text>
+              <WrongBird row={row} />
+            </Row>
             <Text variant="small" tone="muted">
-              {inRace ? categoryName : [raceName, categoryName, formatDay(ntpTime)].join(' · ')}
+              {inRace
+                ? categoryName
+                : [raceName, categoryName, formatDay(ntpTime)].filter(Boolean).join(' · ')}
             </Text>
           </>
         )}
       </Stack>
       {arrival && <FlagList flags={arrival.flags} />}
-      {arrival && <Outcome arrival={arrival} settled={!capture} />}
+      {arrival && <ArrivalNotes arrival={arrival} changeTo={capture?.changeTo} />}
+      {arrival && <Outcome arrival={arrival} settled={!capture && !arrival.afterFinal} />}
       {parked ? (
         <>
           <Text tone="bad">{parked}</Text>

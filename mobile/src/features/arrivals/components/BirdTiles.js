@@ -3,25 +3,28 @@ import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Row, Text, Touchable } from '../../../components';
 import { colors, radius, size, space } from '../../../theme/theme';
 import { formatClockTime } from '../../../utils/times';
-import { ringDigits } from '../ringDigits';
 
 const NARROWEST_TILE = 104;
-const TILE_HEIGHT = 72;
-const DIGITS_HEIGHT = 38;
+// With room for a time, so that no tile moves when a bird comes home.
+const TILE_HEIGHT = 80;
+const LABEL_SIZES = { least: 16, most: 32 };
 const SHARE_OF_SCREEN = 0.26;
 // A figure is about this share of its font size wide.
 const FIGURE_WIDTH = 0.64;
 
-const Tile = memo(({ id, ring, clockedAt, picked, width, onPick }) => {
-  const digits = ringDigits(ring);
-  const fontSize = Math.min(32, (width - space.md) / digits.length / FIGURE_WIDTH);
+const Tile = memo(({ id, label, ring, clockedAt, picked, width, onPick }) => {
+  const fitting = (width - space.md) / label.length / FIGURE_WIDTH;
   const time = clockedAt !== null && formatClockTime(clockedAt);
+  const fontSize = Math.max(
+    LABEL_SIZES.least,
+    Math.min(LABEL_SIZES.most - (time ? 8 : 0), fitting),
+  );
   const toneOr = (tone) => (picked ? 'onAccent' : tone);
   return (
     <Touchable
       role="radio"
       aria-checked={picked}
-      label={time ? `${digits}, ${time}, ${ring} is clocked` : `${digits}, ${ring}`}
+      label={time ? `${label}, ${ring}, ${time}, clocked` : `${label}, ${ring}`}
       onPress={() => onPick(id)}
       style={[styles.tile, { width }, time && styles.clocked, picked && styles.picked]}
     >
@@ -30,16 +33,21 @@ const Tile = memo(({ id, ring, clockedAt, picked, width, onPick }) => {
         tone={toneOr(time ? 'muted' : 'text')}
         centered
         allowFontScaling={false}
-        style={{ fontSize, lineHeight: DIGITS_HEIGHT }}
+        style={[styles.line, { fontSize, lineHeight: fontSize * 1.15 }]}
       >
-        {digits}
+        {label}
       </Text>
-      <Row gap="xs" style={styles.line}>
-        {Boolean(time) && <Icon name="check-bold" size={16} tone={toneOr('good')} />}
-        <Text variant="label" tone={toneOr(time ? 'good' : 'muted')} centered style={styles.ring}>
-          {time || ring}
-        </Text>
-      </Row>
+      <Text variant="label" tone={toneOr('muted')} centered style={styles.line}>
+        {ring}
+      </Text>
+      {Boolean(time) && (
+        <Row gap="xs" style={styles.line}>
+          <Icon name="check-bold" size={16} tone={toneOr('good')} />
+          <Text variant="label" tone={toneOr('good')} maxFontSizeMultiplier={1.3}>
+            {time}
+          </Text>
+        </Row>
+      )}
     </Touchable>
   );
 });
@@ -65,8 +73,8 @@ export const BirdTiles = memo(function BirdTiles({ birds, pickedId, onPick }) {
         keyboardShouldPersistTaps="handled"
         columnWrapperStyle={styles.row}
         contentContainerStyle={styles.rows}
-        renderItem={({ item: { id, ring, clockedAt } }) => (
-          <Tile {...{ id, ring, clockedAt, width, onPick }} picked={id === pickedId} />
+        renderItem={({ item: { id, label, ring, clockedAt } }) => (
+          <Tile {...{ id, label, ring, clockedAt, width, onPick }} picked={id === pickedId} />
         )}
         ListEmptyComponent={
           <Text tone="muted" centered style={styles.none}>
@@ -95,6 +103,5 @@ const styles = StyleSheet.create({
   clocked: { borderColor: colors.border, backgroundColor: colors.ground },
   picked: { borderColor: colors.accent, backgroundColor: colors.accent },
   line: { maxWidth: '100%' },
-  ring: { flexShrink: 1, minWidth: 0 },
   none: { minHeight: TILE_HEIGHT, paddingTop: space.xl },
 });

@@ -1,14 +1,19 @@
 import { StyleSheet } from 'react-native';
-import { Icon, Row, Stack, Text } from '../../../components';
+import { Icon, Row, Stack, Text, Touchable } from '../../../components';
 import { colors, radius, space } from '../../../theme/theme';
 import { formatClockTime } from '../../../utils/times';
 import { capitalise } from '../../../utils/words';
-import { timeOf } from '../engine/capture';
+import { isUnnamed, timeOf } from '../engine/capture';
+import { secondAttemptCheck } from '../foresight';
 
-const Banner = ({ icon, title, detail, fill }) => {
+const Banner = ({ icon, title, detail, fill, children }) => {
   const tone = fill ? 'onAccent' : 'text';
   return (
-    <Row role="alert" style={[styles.banner, fill && { backgroundColor: colors[fill] }]}>
+    <Row
+      role="alert"
+      pointerEvents={children ? 'auto' : 'none'}
+      style={[styles.banner, fill && { backgroundColor: colors[fill] }]}
+    >
       <Icon name={icon} size={28} tone={fill ? tone : 'accent'} />
       <Stack gap="none" style={styles.words}>
         <Text
@@ -19,20 +24,26 @@ const Banner = ({ icon, title, detail, fill }) => {
           {title}
         </Text>
         {Boolean(detail) && (
-          <Text variant="label" tone={tone} numberOfLines={2}>
+          <Text variant="label" tone={tone} numberOfLines={3}>
             {detail}
           </Text>
         )}
       </Stack>
+      {children}
     </Row>
   );
 };
 
+const warningOf = (bird) =>
+  bird.shotAt === null
+    ? secondAttemptCheck(bird)?.advice
+    : `The ${formatClockTime(bird.shotAt)} shot is kept. A new one has a later time, and you choose between them.`;
+
 /** What the next press will clock, or else what the last one did. */
-export const CaptureBanner = ({ picked, saved }) => {
-  if (picked && picked.clockedAt !== null) {
-    const detail = `Clocked at ${formatClockTime(picked.clockedAt)}. A second arrival is flagged.`;
-    return <Banner icon="alert-outline" fill="warning" title={picked.ring} detail={detail} />;
+export const CaptureBanner = ({ picked, saved, onWrongBird }) => {
+  const warning = picked && warningOf(picked);
+  if (warning) {
+    return <Banner icon="alert-outline" fill="warning" title={picked.ring} detail={warning} />;
   }
   if (picked) {
     const categories = picked.entries.map(({ categoryName }) => categoryName).join(', ');
@@ -41,9 +52,26 @@ export const CaptureBanner = ({ picked, saved }) => {
   }
   if (saved) {
     const title = `Saved ${formatClockTime(timeOf(saved))}`;
-    return <Banner icon="check-circle" fill="good" title={title} detail={saved.ring} />;
+    const detail = saved.ring ?? 'Name it when you have a moment';
+    return (
+      <Banner icon="check-circle" fill="good" title={title} detail={detail}>
+        {!isUnnamed(saved) && onWrongBird && (
+          <Touchable onPress={() => onWrongBird(saved)} style={styles.action}>
+            <Text variant="label" tone="onAccent" centered maxFontSizeMultiplier={1.3}>
+              Wrong bird?
+            </Text>
+          </Touchable>
+        )}
+      </Banner>
+    );
   }
-  return <Banner icon="gesture-tap" title="Pick the bird that is home" />;
+  return (
+    <Banner
+      icon="camera-outline"
+      title="Shoot now, name it after"
+      detail="Or pick the bird first"
+    />
+  );
 };
 
 const styles = StyleSheet.create({
@@ -54,6 +82,14 @@ const styles = StyleSheet.create({
     paddingVertical: space.xs + 2,
     borderRadius: radius.card,
     backgroundColor: colors.scrim,
+  },
+  action: {
+    justifyContent: 'center',
+    maxWidth: 84,
+    paddingHorizontal: space.sm,
+    borderRadius: radius.sm,
+    borderWidth: 1,
+    borderColor: colors.onAccent,
   },
   words: { flexShrink: 1 },
 });

@@ -2,10 +2,13 @@ import { HOUR } from '@pigeon-race/rules';
 import moment from 'moment';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Icon, IconButton, Row, Stack, Text } from '../../../components';
+import { device } from '../../../services/device';
 import { colors, radius, size, space } from '../../../theme/theme';
 import { formatClockTime } from '../../../utils/times';
 import { clockCheck, placeCheck } from '../checks';
+import { foresee, reportingCheck } from '../foresight';
 import { useLiveStamp } from '../usePhoneState';
 
 const sinceLiberation = (ms) =>
@@ -23,11 +26,18 @@ const Chip = ({ check: { tone, icon, title } }) => (
 );
 
 /** The running clock, and what the shutter would record now. It ticks apart from the tiles. */
-export const CaptureHeader = memo(function CaptureHeader({ race, loft, insetTop, onClose }) {
+export const CaptureHeader = memo(function CaptureHeader({ race, bird, torch, onTorch, onClose }) {
+  const insets = useSafeAreaInsets();
   const { stamp, fix } = useLiveStamp();
+  const checks = [
+    placeCheck(fix, (bird ?? race.birds[0]).loft, race.liberation),
+    clockCheck(stamp),
+    reportingCheck(race),
+    ...foresee({ race, bird, ntpTime: stamp.ntpTime, platform: device.platform }),
+  ];
   return (
-    <Stack gap="sm">
-      <Stack gap="none" style={[styles.bar, { paddingTop: insetTop + space.xs }]}>
+    <Stack gap="sm" pointerEvents="box-none">
+      <Stack gap="none" style={[styles.bar, { paddingTop: insets.top + space.xs }]}>
         <Row gap="none">
           <IconButton icon="close" label="Close camera" onPress={onClose} />
           <Stack gap="none" grow>
@@ -41,12 +51,24 @@ export const CaptureHeader = memo(function CaptureHeader({ race, loft, insetTop,
               {sinceLiberation(stamp.ntpTime - race.startAt)}
             </Text>
           </Stack>
-          <Stack style={styles.balance} />
+          {onTorch ? (
+            <IconButton
+              role="switch"
+              aria-checked={torch}
+              icon={torch ? 'flashlight' : 'flashlight-off'}
+              tone={torch ? 'accent' : 'text'}
+              label="Torch"
+              onPress={onTorch}
+            />
+          ) : (
+            <Stack style={styles.balance} />
+          )}
         </Row>
       </Stack>
-      <Row wrap gap="xs" style={styles.chips}>
-        <Chip check={placeCheck(fix, loft)} />
-        <Chip check={clockCheck(stamp)} />
+      <Row wrap gap="xs" style={styles.chips} pointerEvents="none">
+        {checks.map((check, index) => (
+          <Chip key={index} check={check} />
+        ))}
       </Row>
     </Stack>
   );

@@ -1,10 +1,10 @@
 import { useCallback, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, SearchInput, Stack } from '../../../components';
 import { colors, radius, size, space } from '../../../theme/theme';
 import { useRingSearch } from '../../birds/useRingSearch';
 import { BirdTiles } from './BirdTiles';
-import { ShutterBar } from './ShutterBar';
 
 const SEEN_AT_ONCE = 6;
 
@@ -22,8 +22,12 @@ const RingSearch = ({ birds, onClose, ...tiles }) => {
   );
 };
 
-/** All that the thumb does: pick a bird, then press the shutter. */
-export const CapturePanel = ({ birds, pickedId, onPick, insetBottom, ...shutter }) => {
+/**
+ * All that the thumb does: the tiles of any `birds`, and under them `children(onSearch)`.
+ * `onSearch` is given when there are too many birds to see at once.
+ */
+export const CapturePanel = ({ birds = [], pickedId, onPick, children }) => {
+  const insets = useSafeAreaInsets();
   const [searching, setSearching] = useState(false);
   const pick = useCallback(
     (id) => {
@@ -36,13 +40,13 @@ export const CapturePanel = ({ birds, pickedId, onPick, insetBottom, ...shutter 
   const onSearch = birds.length > SEEN_AT_ONCE ? () => setSearching(true) : undefined;
 
   return (
-    <Stack style={[styles.panel, { paddingBottom: insetBottom + space.md }]}>
+    <Stack style={[styles.panel, { paddingBottom: insets.bottom + space.md }]}>
       {searching ? (
         <RingSearch {...tiles} onClose={() => setSearching(false)} />
       ) : (
         <>
-          <BirdTiles {...tiles} />
-          <ShutterBar birds={birds} onSearch={onSearch} {...shutter} />
+          {birds.length > 0 && <BirdTiles {...tiles} />}
+          {children(onSearch)}
         </>
       )}
     </Stack>

@@ -1,67 +1,59 @@
 import { MINUTE } from '@pigeon-race/rules';
 import { useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
-import { Button, Card, Notice, Stack, Text } from '../../../components';
+import { Button, Card, Stack, Text } from '../../../components';
 import { useResource } from '../../../store/useResource';
-import { useSelectorInView } from '../../../store/useSelectorInView';
 import { countOf } from '../../../utils/words';
 import { enteredRaces } from '../arrivalsSlice';
-import { isPreview } from '../engine/capture';
-import { previewReopened, selectCaptures } from '../outboxSlice';
 import { useClockable } from '../useArrivals';
 import { useWarmGps } from '../usePhoneState';
+import { WaitingShots } from './WaitingShots';
 
-export const ClockArrivalButton = ({ raceId }) => {
+const BUTTONS = {
+  live: { title: 'Clock Arrival', large: true },
+  doubt: { title: 'Clock Arrival', kind: 'secondary' },
+  late: { title: 'Clock a late bird', kind: 'plain' },
+};
+
+const REMARKS = {
+  live: ({ clubName, birds }) => `${clubName} · ${countOf(birds.length, 'bird')} entered`,
+  doubt: () => 'With no signal, this phone cannot be sure whether the race is on.',
+  late: ({ clubName }) => `${clubName} · closed`,
+};
+
+/** `offer` is as `useClockable` gives it. */
+export const ClockArrivalButton = ({ raceId, offer }) => {
   const navigation = useNavigation();
   const open = () => navigation.navigate('Capture', { raceId });
-  return <Button large icon="camera" title="Clock Arrival" onPress={open} />;
+  return <Button icon="camera" onPress={open} {...BUTTONS[offer]} />;
 };
 
-/** An app that was killed in a preview reopens on it, and one left behind stays in plain sight. */
-const UnsubmittedPreviews = () => {
-  const navigation = useNavigation();
-  const dispatch = useDispatch();
-  const toReopen = useSelector((state) => state.outbox.previewToReopen);
-  const previews = useSelectorInView(selectCaptures).filter(isPreview);
-
-  useEffect(() => {
-    if (!toReopen) return;
-    dispatch(previewReopened());
-    navigation.navigate('Capture', { raceId: toReopen.raceId });
-  }, [toReopen, dispatch, navigation]);
-
-  return previews.map(({ id, ring, raceId }) => (
-    <Notice
-      key={id}
-      tone="warning"
-      message={`${ring} was photographed, but not submitted.`}
-      action={{ title: 'Open', onPress: () => navigation.navigate('Capture', { raceId }) }}
-    />
-  ));
-};
+const RaceCard = ({ race, offer }) => (
+  <Card highlighted={offer === 'live'}>
+    <Stack gap="xs">
+      <Text variant={offer === 'live' ? 'title' : 'strong'} numberOfLines={2}>
+        {race.name}
+      </Text>
+      <Text tone="muted">{REMARKS[offer](race)}</Text>
+    </Stack>
+    <ClockArrivalButton raceId={race.id} offer={offer} />
+  </Card>
+);
 
 export const ClockArrivalCards = () => {
   const { data } = useResource(enteredRaces, undefined, { pollMs: MINUTE });
-  const races = useClockable(data?.items ?? []);
-  useWarmGps(races.length > 0);
+  const clockable = useClockable(data?.items ?? []);
+  useWarmGps(clockable.some(({ offer }) => offer === 'live'));
+  const cards = (wanted) =>
+    clockable
+      .filter(({ offer }) => offer === wanted)
+      .map((it) => <RaceCard key={it.race.id} {...it} />);
 
   return (
     <>
-      <UnsubmittedPreviews />
-      {races.map(({ id, name, clubName, birds }) => (
-        <Card key={id} highlighted>
-          <Stack gap="xs">
-            <Text variant="title" numberOfLines={2}>
-              {name}
-            </Text>
-            <Text tone="muted">
-              {clubName} · {countOf(birds.length, 'bird')} entered
-            </Text>
-          </Stack>
-          <ClockArrivalButton raceId={id} />
-        </Card>
-      ))}
+      {cards('live')}
+      <WaitingShots />
+      {cards('doubt')}
+      {cards('late')}
     </>
   );
 };

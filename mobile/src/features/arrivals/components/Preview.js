@@ -1,128 +1,137 @@
-import { formatPosition, stampTime } from '@pigeon-race/rules';
-import { memo } from 'react';
-import { Image, ScrollView, StyleSheet, View } from 'react-native';
-import { useSelector } from 'react-redux';
-import { Button, IconButton, Notice, Row, ScreenFrame, Stack, Text } from '../../../components';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ConfirmDialog, LoadState, Notice, Stack } from '../../../components';
 import { buzz } from '../../../services/device';
+import { AboveKeyboard } from '../../../services/KeyboardScroll';
+import { isPermitted } from '../../../services/permissions';
 import { useCommand } from '../../../store/useCommand';
-import { colors, radius, space } from '../../../theme/theme';
+import { colors, size, space } from '../../../theme/theme';
 import { formatClockTime } from '../../../utils/times';
 import { useSteadyFor } from '../../../utils/useSteady';
-import { capturePlaceCheck, clockCheck, saveFailure, signatureCheck } from '../checks';
-import { discardCapture, submitCapture } from '../clocking';
-import { usePhotoUri } from '../usePhoneState';
-import { CheckRow } from './CheckRow';
+import { saveFailure } from '../checks';
+import { nameCapture, submitCapture } from '../clocking';
+import { isUnnamed, timeOf } from '../engine/capture';
+import { CapturePanel } from './CapturePanel';
+import { PreviewHeading } from './PreviewHeading';
+import { ShotChecks } from './ShotChecks';
+import { ShotPhoto } from './ShotPhoto';
+import { ThumbBar, ThumbButton } from './ThumbBar';
 
-// The second half of a double tap on the shutter must not submit a photo that nobody has seen.
-const DOUBLE_TAP_MS = 300;
+// The second half of a double tap must not act on a photo that nobody has seen.
+const DOUBLE_TAP_MS = 600;
 
-const Photo = ({ capture }) => {
-  const uri = usePhotoUri(capture);
+const timesOf = (captures) => captures.map((it) => formatClockTime(timeOf(it))).join(' and ');
+
+/**
+ * A shot that waits to be named or submitted. Where the shutter was lies only the way back to it,
+ * so a stray press there costs nothing. `onCamera(birdId)` is left out if there is no camera.
+ */
+export const Preview = ({
+  capture,
+  shots,
+  clocking,
+  location,
+  onCamera,
+  onSubmitted,
+  ...heading
+}) => {
+  const { race, birds, past } = clocking;
+  const insets = useSafeAreaInsets();
+  const [changing, setChanging] = useState(false);
+  const [choosing, setChoosing] = useState(false);
+  const name = useCommand(nameCapture);
+  const submit = useCommand(submitCapture);
+  const busy = !useSteadyFor(DOUBLE_TAP_MS) || submit.busy || name.busy;
+
+  const picking = changing || isUnnamed(capture);
+  const birdWithId = (birdId) => birds.find(({ id }) => id === birdId);
+  const rivals = shots.filter(({ id, birdId }) => id !== capture.id && birdId === capture.birdId);
+  const lacking = !capture.fix && !isPermitted(location.state) && location;
+
+  const onPick = async (birdId) => {
+    const { error } = await name.run({ id: capture.id, bird: birdWithId(birdId) });
+    if (!error) setChanging(false);
+  };
+  const onSubmit = async () => {
+    const { error } = await submit.run({ id: capture.id, insteadOf: rivals });
+    setChoosing(false);
+    if (error) return;
+    buzz();
+    onSubmitted(capture);
+  };
+  const toCamera = (icon, words, birdId) =>
+    onCamera && (
+      <ThumbButton {...{ icon, words }} disabled={busy} onPress={() => onCamera(birdId)} />
+    );
+
   return (
-    <View style={styles.photo}>
-      {uri && (
-        <Image
-          source={{ uri }}
-          aria-label={`Photo of ${capture.ring}`}
-          resizeMode="contain"
-          style={StyleSheet.absoluteFill}
+    <View style={[StyleSheet.absoluteFill, styles.ground, { paddingTop: insets.top }]}>
+      <AboveKeyboard>
+        <Stack gap="none" grow style={styles.column}>
+          <PreviewHeading
+            {...{ capture, shots, picking, ...heading }}
+            onChangeBird={() => setChanging(true)}
+          />
+          {picking ? (
+            <Stack grow style={styles.padded}>
+              <ShotPhoto capture={capture} zoomable />
+              {!race && <LoadState resource={past} />}
+            </Stack>
+          ) : (
+            <ShotChecks {...{ capture, rivals, race, lacking }} bird={birdWithId(capture.birdId)} />
+          )}
+          <CapturePanel
+            birds={picking ? birds : undefined}
+            pickedId={capture.birdId}
+            onPick={onPick}
+          >
+            {(onSearch) => (
+              <>
+                <Notice message={saveFailure(submit.error ?? name.error)} />
+                <ThumbBar
+                  left={
+                    picking
+                      ? onSearch && (
+                          <ThumbButton icon="magnify" words="Find a ring" onPress={onSearch} />
+                        )
+                      : toCamera('camera-retake-outline', 'Retake', capture.birdId)
+                  }
+                  middle={toCamera('camera-outline', 'Next bird', null)}
+                  right={
+                    !picking && (
+                      <ThumbButton
+                        kind="primary"
+                        icon="check-bold"
+                        words="Submit"
+                        disabled={busy || Boolean(lacking)}
+                        onPress={rivals.length > 0 ? () => setChoosing(true) : onSubmit}
+                      />
+                    )
+                  }
+                />
+              </>
+            )}
+          </CapturePanel>
+        </Stack>
+      </AboveKeyboard>
+      {choosing && (
+        <ConfirmDialog
+          title={`Keep ${timesOf([capture])}?`}
+          message={`${capture.ring} was also photographed at ${timesOf(rivals)}. That is discarded for good.`}
+          confirmTitle="Yes, submit this one"
+          kind="primary"
+          busy={submit.busy}
+          onConfirm={onSubmit}
+          onClose={() => setChoosing(false)}
         />
       )}
     </View>
   );
 };
 
-/** Submit lies where the shutter was, and Retake, which gives up the time, well away from it. */
-export const Preview = memo(function Preview({ capture, onSubmitted, onRetaken, onClose }) {
-  const signProblem = useSelector((state) => state.outbox.signProblem);
-  const submit = useCommand(submitCapture);
-  const retake = useCommand(discardCapture);
-  const stamp = stampTime(capture.sync, capture.reading);
-  const busy = !useSteadyFor(DOUBLE_TAP_MS) || submit.busy || retake.busy;
-
-  const onSubmit = async () => {
-    const { error } = await submit.run(capture.id);
-    if (error) return;
-    buzz();
-    onSubmitted(capture);
-  };
-  const onRetake = async () => {
-    const { error } = await retake.run(capture.id);
-    if (!error) onRetaken(capture.birdId);
-  };
-
-  const heading = (
-    <Row gap="xs" style={styles.heading}>
-      <IconButton icon="close" label="Close camera" onPress={onClose} />
-      <Stack gap="none" grow>
-        <Text variant="title" role="heading">
-          {capture.ring}
-        </Text>
-        <Text variant="small" tone="muted" numberOfLines={2}>
-          {capture.records.map(({ categoryName }) => categoryName).join(', ')}
-        </Text>
-      </Stack>
-    </Row>
-  );
-  const actions = (
-    <>
-      <Notice message={saveFailure(submit.error ?? retake.error)} />
-      <Row>
-        <Button
-          kind="secondary"
-          title="Retake"
-          disabled={busy}
-          onPress={onRetake}
-          style={styles.action}
-        />
-        <Button
-          grow
-          large
-          icon="check-bold"
-          title="Submit"
-          disabled={busy}
-          onPress={onSubmit}
-          style={styles.action}
-        />
-      </Row>
-    </>
-  );
-
-  return (
-    <View style={StyleSheet.absoluteFill}>
-      <ScreenFrame title={null} toolbar={heading} footer={actions}>
-        <ScrollView tabIndex={0} contentContainerStyle={styles.body}>
-          <Photo capture={capture} />
-          <Row spread wrap gap="xs">
-            <Text tone="muted">Clocked at</Text>
-            <Text variant="display" tone="accent">
-              {formatClockTime(stamp.ntpTime)}
-            </Text>
-          </Row>
-          <CheckRow check={capturePlaceCheck(capture)}>
-            {capture.fix && (
-              <Text variant="small" tone="muted">
-                {formatPosition(capture.fix)}
-              </Text>
-            )}
-          </CheckRow>
-          <CheckRow check={clockCheck(stamp)} />
-          <CheckRow check={signatureCheck(capture, signProblem)} />
-        </ScrollView>
-      </ScreenFrame>
-    </View>
-  );
-});
-
 const styles = StyleSheet.create({
-  heading: { paddingVertical: space.sm, paddingLeft: space.xs, paddingRight: space.lg },
-  body: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.md },
-  photo: {
-    flexGrow: 1,
-    minHeight: 160,
-    overflow: 'hidden',
-    borderRadius: radius.card,
-    backgroundColor: colors.card,
-  },
-  action: { minHeight: 80 },
+  ground: { backgroundColor: colors.ground },
+  column: { alignSelf: 'center', width: '100%', maxWidth: size.column },
+  padded: { paddingHorizontal: space.md, paddingTop: space.sm },
 });

@@ -1,5 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { Button, SectionTitle } from '../../../components';
+import { useKeepAwake } from '../../../services/keepAwake';
 import { useClockable, useRaceClocking } from '../useArrivals';
 import { ArrivalCard } from './ArrivalCard';
 import { ClockArrivalButton } from './ClockArrivalCards';
@@ -11,14 +12,17 @@ const ARRIVALS_SHOWN = 5;
 export const RaceClocking = ({ race: { id, status }, children }) => {
   const navigation = useNavigation();
   const { race, rows } = useRaceClocking(id, { poll: status !== 'open' });
-  const [started] = useClockable(race ? [race] : []);
+  const [clockable] = useClockable(race ? [race] : []);
+  const offer = clockable && (status === 'closed' ? 'late' : clockable.offer);
+  // An iPhone that locks loses the proof of its clock, and any phone loses GPS.
+  useKeepAwake(useIsFocused() && offer === 'live');
   const showAll = () => navigation.popTo('Main', { screen: 'Arrivals' });
 
   return (
     <>
-      {started && <ClockArrivalButton raceId={id} />}
+      {offer && <ClockArrivalButton raceId={id} offer={offer} />}
       {children}
-      {race && <Readiness loft={race.birds[0].loft} />}
+      {race && status !== 'closed' && <Readiness race={race} />}
       {rows.length > 0 && <SectionTitle title="My arrivals" />}
       {rows.slice(0, ARRIVALS_SHOWN).map((row) => (
         <ArrivalCard key={row.id} row={row} inRace />

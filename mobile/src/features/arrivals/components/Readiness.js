@@ -18,18 +18,18 @@ const permissionRow = (name, permission) => ({
 });
 
 /** Whether a bird clocked now, here, on this phone would come out clean, and what to do if not. */
-export const Readiness = ({ loft }) => {
+export const Readiness = ({ race }) => {
   const camera = useCameraPermission();
   const location = useLocationPermission();
   const freeBytes = useFreeBytes();
-  const { stamp, fix } = useLiveStamp();
+  const { stamp, fix, inTouch } = useLiveStamp();
 
   const rows = [
     permissionRow('camera', camera),
     location.state === 'granted'
-      ? { name: 'location', check: placeCheck(fix, loft) }
+      ? { name: 'location', check: placeCheck(fix, race.birds[0].loft, race.liberation) }
       : permissionRow('location', location),
-    { name: 'clock', check: clockCheck(stamp) },
+    { name: 'clock', check: clockCheck(stamp, inTouch) },
     { name: 'storage', check: freeBytes !== null && storageCheck(freeBytes) },
   ];
   const known = rows.filter(({ check }) => check);

@@ -1,58 +1,65 @@
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
-import { Icon, Row, Stack, Text, Touchable } from '../../../components';
+import { Icon, Touchable } from '../../../components';
 import { colors, radius, space } from '../../../theme/theme';
-import { selectSession } from '../../accounts/accountsSlice';
+import { selectIsExpired } from '../../accounts/accountsSlice';
+import { isUnnamed } from '../engine/capture';
 import { selectUnsentCount } from '../outboxSlice';
-
-const SHUTTER = 104;
-
-const Side = ({ icon, tone, words }) => (
-  <Stack gap="xs" style={styles.side}>
-    <Icon name={icon} size={26} tone={tone} />
-    <Text variant="label" centered maxFontSizeMultiplier={1.3}>
-      {words}
-    </Text>
-  </Stack>
-);
+import { SHUTTER, ThumbBar, ThumbButton, ThumbNote } from './ThumbBar';
 
 const Sending = ({ anyClocked }) => {
   const count = useSelector(selectUnsentCount);
-  const expired = useSelector(selectSession).status === 'expired';
-  if (count === 0) return anyClocked && <Side icon="cloud-check" tone="good" words="All sent" />;
+  const expired = useSelector(selectIsExpired);
+  if (count === 0)
+    return anyClocked && <ThumbNote icon="cloud-check" tone="good" words="All sent" />;
   const words = `${count} to send${expired ? ' after you sign in' : ''}`;
-  return <Side icon="cloud-upload-outline" tone="accent" words={words} />;
+  return <ThumbNote icon="cloud-upload-outline" tone="accent" words={words} />;
 };
 
-/** `onSearch` is given when there are too many birds to see at once. */
-export const ShutterBar = ({ birds, disabled, onShutter, onSearch }) => {
+const Waiting = ({ shots, onOpen }) => {
+  const unnamed = shots.filter(isUnnamed);
+  const words = unnamed.length > 0 ? `${unnamed.length} to name` : `${shots.length} to submit`;
+  const open = () => onOpen((unnamed[0] ?? shots[0]).id);
+  return <ThumbButton kind="attention" icon="tag-outline" words={words} onPress={open} />;
+};
+
+/** `shots` are those that wait for the fancier. */
+export const ShutterBar = ({ birds, shots, disabled, onShutter, onSearch, onOpen }) => {
   const home = birds.filter(({ clockedAt }) => clockedAt !== null).length;
   const tally = `${home} of ${birds.length} home`;
   return (
-    <Row gap="sm">
-      <Stack grow>
-        {onSearch ? (
-          <Touchable label={`Find a ring. ${tally}`} onPress={onSearch}>
-            <Side icon="magnify" tone="accent" words={`Find a ring\n${tally}`} />
-          </Touchable>
+    <ThumbBar
+      left={
+        onSearch ? (
+          <ThumbButton
+            icon="magnify"
+            words={`Find a ring\n${tally}`}
+            label={`Find a ring. ${tally}`}
+            onPress={onSearch}
+          />
         ) : (
-          <Side icon="home-import-outline" words={tally} />
-        )}
-      </Stack>
-      <Touchable label="Take photo" disabled={disabled} onPress={onShutter} style={styles.ring}>
-        <View style={[styles.shutter, disabled && styles.idle]}>
-          <Icon name="camera" size={40} tone={disabled ? 'text' : 'onAccent'} />
-        </View>
-      </Touchable>
-      <Stack grow>
-        <Sending anyClocked={home > 0} />
-      </Stack>
-    </Row>
+          <ThumbNote icon="home-import-outline" words={tally} />
+        )
+      }
+      middle={
+        <Touchable label="Take photo" disabled={disabled} onPress={onShutter} style={styles.ring}>
+          <View style={[styles.shutter, disabled && styles.idle]}>
+            <Icon name="camera" size={40} tone={disabled ? 'text' : 'onAccent'} />
+          </View>
+        </Touchable>
+      }
+      right={
+        shots.length > 0 ? (
+          <Waiting shots={shots} onOpen={onOpen} />
+        ) : (
+          <Sending anyClocked={home > 0} />
+        )
+      }
+    />
   );
 };
 
 const styles = StyleSheet.create({
-  side: { alignItems: 'center' },
   ring: {
     width: SHUTTER,
     height: SHUTTER,

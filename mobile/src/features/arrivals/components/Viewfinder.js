@@ -1,105 +1,124 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Notice, Stack } from '../../../components';
 import { CameraView } from '../../../services/camera';
-import { canOpenSettings, openSettings } from '../../../services/device';
+import { buzz, canOpenSettings, openSettings } from '../../../services/device';
 import { AboveKeyboard } from '../../../services/KeyboardScroll';
-import { useCommand } from '../../../store/useCommand';
 import { size, space } from '../../../theme/theme';
 import { PERMISSION_CHECKS, saveFailure } from '../checks';
 import { shoot, warmUpSigner } from '../clocking';
 import { CaptureBanner } from './CaptureBanner';
 import { CaptureHeader } from './CaptureHeader';
 import { CapturePanel } from './CapturePanel';
+import { ShutterBar } from './ShutterBar';
 
 // The picture ends behind the panel, so that its middle is the middle of what can be seen.
 const BEHIND_PANEL = 140;
 
-const CAMERA_FAULT = 'The camera is not working. Close other apps that use it.';
+const TROUBLES = {
+  failed: 'The camera is not working. Close other apps that use it.',
+  interrupted: 'A call or another app has the camera. It comes back when that ends.',
+};
 
-const RoughLocation = () => {
-  const { title, advice } = PERMISSION_CHECKS.location.approximate;
+const LocationNotice = ({ state }) => {
+  if (state === null || state === 'granted') return null;
+  const { title, advice } = PERMISSION_CHECKS.location[state];
+  const meaning = state === 'approximate' ? advice : 'Shots are kept, but cannot be submitted.';
   const action = canOpenSettings && { title: 'Settings', onPress: openSettings };
-  return <Notice tone="warning" message={`${title}. ${advice}`} action={action} />;
+  return <Notice tone="warning" message={`${title}. ${meaning}`} action={action} />;
+};
+
+/** `trouble` is one of TROUBLES, or null. `props` go to the CameraView. */
+const useCamera = () => {
+  const [features, setFeatures] = useState(null);
+  const [trouble, setTrouble] = useState(null);
+  const [attempt, setAttempt] = useState(0);
+  const [torch, setTorch] = useState(false);
+  const toggleTorch = useCallback(() => setTorch((lit) => !lit), []);
+  const become = (found, problem) => {
+    setFeatures(found);
+    setTrouble(problem);
+  };
+  return {
+    attempt,
+    trouble,
+    isRunning: features !== null,
+    onTorch: features?.hasTorch ? toggleTorch : undefined,
+    restart: () => {
+      become(null, null);
+      setAttempt(attempt + 1);
+    },
+    props: {
+      torch,
+      onReady: (found) => become(found, null),
+      onInterrupted: () => become(null, TROUBLES.interrupted),
+      // Not every error stops a camera that has started, so its shutter stays.
+      onError: () => setTrouble(TROUBLES.failed),
+    },
+  };
 };
 
 /** The camera runs for as long as this is mounted, also while it is `covered` by a preview. */
-export const Viewfinder = ({
-  race,
-  birds,
-  picked,
-  saved,
-  rough,
-  covered,
-  onPick,
-  onShot,
-  onClose,
-}) => {
-  const insets = useSafeAreaInsets();
-  const camera = useRef(null);
-  const [attempt, setAttempt] = useState(0);
-  const [started, setStarted] = useState(false);
-  const [fault, setFault] = useState(null);
-  const shutter = useCommand(shoot);
+export const Viewfinder = ({ clocking, shots, picked, saved, location, covered, ...handlers }) => {
+  const { race, birds } = clocking;
+  const { onPick, onShot, onOpen, onWrongBird, onClose } = handlers;
+  const view = useRef(null);
+  const savingPicked = useRef(false);
+  const camera = useCamera();
+  const [failure, setFailure] = useState(null);
 
   useEffect(() => {
     warmUpSigner();
   }, []);
 
-  const onReady = () => {
-    setStarted(true);
-    setFault(null);
-  };
-  const restart = {
-    title: 'Try again',
-    onPress: () => {
-      setStarted(false);
-      setFault(null);
-      setAttempt(attempt + 1);
-    },
-  };
+  // Presses may overlap, except that a picked bird is photographed once.
   const onShutter = async () => {
-    const { error } = await shutter.run({
-      race,
-      bird: picked,
-      takePhoto: camera.current.takePhoto,
-    });
-    if (!error) onShot();
+    if (savingPicked.current) return;
+    savingPicked.current = Boolean(picked);
+    try {
+      const capture = await shoot({ race, bird: picked, takePhoto: view.current.takePhoto });
+      if (!picked) buzz();
+      onShot(capture);
+    } catch (error) {
+      setFailure(error);
+    } finally {
+      if (picked) savingPicked.current = false;
+    }
   };
 
   return (
     <>
-      <CameraView
-        key={attempt}
-        ref={camera}
-        style={styles.camera}
-        onReady={onReady}
-        onError={setFault}
-      />
-      <View style={[styles.controls, covered && styles.covered]}>
+      <CameraView key={camera.attempt} ref={view} style={styles.camera} {...camera.props} />
+      <View style={[styles.controls, covered && styles.covered]} pointerEvents="box-none">
         <AboveKeyboard>
           <CaptureHeader
             race={race}
-            loft={(picked ?? birds[0]).loft}
-            insetTop={insets.top}
+            bird={picked}
+            torch={camera.props.torch}
+            onTorch={camera.onTorch}
             onClose={onClose}
           />
-          <Stack gap="sm" style={styles.messages}>
-            {rough && <RoughLocation />}
-            <Notice message={fault && CAMERA_FAULT} action={restart} />
-            <Notice message={saveFailure(shutter.error)} />
-            <CaptureBanner picked={picked} saved={saved} />
+          <Stack gap="sm" style={styles.messages} pointerEvents="box-none">
+            <LocationNotice state={location.state} />
+            <Notice
+              message={camera.trouble}
+              action={{ title: 'Try again', onPress: camera.restart }}
+            />
+            <Notice
+              message={saveFailure(failure)}
+              action={{ title: 'OK', onPress: () => setFailure(null) }}
+            />
+            <CaptureBanner picked={picked} saved={saved} onWrongBird={onWrongBird} />
           </Stack>
           {!covered && (
-            <CapturePanel
-              birds={birds}
-              pickedId={picked?.id}
-              onPick={onPick}
-              insetBottom={insets.bottom}
-              disabled={!picked || !started || shutter.busy}
-              onShutter={onShutter}
-            />
+            <CapturePanel birds={birds} pickedId={picked?.id} onPick={onPick}>
+              {(onSearch) => (
+                <ShutterBar
+                  {...{ birds, shots, onSearch, onOpen, onShutter }}
+                  disabled={!camera.isRunning}
+                />
+              )}
+            </CapturePanel>
           )}
         </AboveKeyboard>
       </View>

@@ -55,6 +55,9 @@ export const recordsToSend = (capture) =>
 export const hasPhotoToSend = (capture) =>
   !capture.photoSent && !capture.photoRefusal && isWitnessed(capture);
 
+/** A photo that the server cannot open is still the one that was signed, so there is no other. */
+export const isPhotoSettled = (arrival) => Boolean(arrival?.photoKey || arrival?.photoDamaged);
+
 /** The server has all of it, so what is on the phone is only a copy. */
 export const isDelivered = ({ photoSent, changeTo, records }) =>
   Boolean(photoSent) && !changeTo && records.every(({ sent }) => sent);

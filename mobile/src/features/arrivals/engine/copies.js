@@ -1,7 +1,7 @@
 import { DAY, LIMITS, MINUTE } from '@pigeon-race/rules';
 import { ApiError } from '../../../api/ApiError.js';
 import { oneAtATime } from '../../../utils/turns.js';
-import { isDelivered, isWitnessed, timeOf, withRecords } from './capture.js';
+import { isDelivered, isPhotoSettled, isWitnessed, timeOf, withRecords } from './capture.js';
 
 const KEPT_MS = 14 * DAY;
 const COMPARE_EVERY_MS = 10 * MINUTE;
@@ -25,7 +25,7 @@ export const arrivalsHeld = async ({ api, userId }, raceId) => {
 const resending = ({ records, photoSent }, held) => {
   const sent = records.filter((record) => record.sent).map(({ arrivalId }) => arrivalId);
   const lost = sent.filter((id) => !held.has(id));
-  const lacksPhoto = photoSent && sent.some((id) => !held.get(id)?.photoKey);
+  const lacksPhoto = photoSent && sent.some((id) => !isPhotoSettled(held.get(id)));
   if (lost.length === 0 && !lacksPhoto) return null;
   return (capture) =>
     withRecords(

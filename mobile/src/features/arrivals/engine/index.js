@@ -8,7 +8,6 @@ import { createDeviceKey } from './deviceKey.js';
 import { createDisk } from './disk.js';
 import { withBird } from './naming.js';
 import { createOutbox } from './outbox.js';
-import { drawingOnReserve } from './room.js';
 import { createKeyRegistrar } from './sendRecord.js';
 import { pressShutter, reserveSeqs } from './shutter.js';
 import { createSigning } from './sign.js';
@@ -23,13 +22,13 @@ const submitted = (capture) => {
 
 /**
  * Clocking for one user of a phone. `given` is { userId, sessionToken, api, uploadPhoto, storage,
- * keychain, files, device, readClock, watchFixes, later, random, onSync, onTouch, onReceipt,
- * onChange }. `onChange` is given whichever of { captures, upload, readProblem, signProblem,
- * sendProblem } changed. `captures` leaves out the copies of what has been delivered.
+ * keychain, files, device, readClock, watchFixes, keepWorking, later, random, onSync, onTouch,
+ * onReceipt, onChange }. `onChange` is given whichever of { captures, upload, readProblem,
+ * signProblem, sendProblem } changed. `captures` leaves out the copies of what has been delivered.
  */
 export const startClocking = (given) => {
   const running = new AbortController();
-  const base = { ...given, ...drawingOnReserve(given), signal: running.signal };
+  const base = { ...given, signal: running.signal };
   const report = (name) => (value) => given.onChange({ [name]: value });
   const reportProblem = (name) => (error) =>
     report(name)(error && { kind: error.kind, message: error.message });
@@ -39,8 +38,9 @@ export const startClocking = (given) => {
   const disk = createDisk(base, (all) => report('captures')(all.filter((it) => !isDelivered(it))));
   const registrar = createKeyRegistrar(base);
   const context = { ...base, clock, deviceKey, disk, registrar };
-  const { signAll, endWait } = createSigning(context, {
+  const signAll = createSigning(context, {
     onSigned: () => send(),
+    whenSent: async () => whenIdle(),
     onProblem: reportProblem('signProblem'),
   });
   const { send, whenIdle } = createOutbox(
@@ -79,9 +79,6 @@ export const startClocking = (given) => {
     wake: () =>
       Promise.all([clock.sync(), sendStored(), prepareKey(({ key }) => registrar.register(key))]),
 
-    /** Timers and GPS are about to stop, so what was submitted waits no longer for a fix. */
-    pocketed: () => endWait((capture) => capture.submitted).then(whenIdle),
-
     syncClock: clock.sync,
 
     /** A run's first signature takes many times as long as the rest. */
@@ -109,6 +106,7 @@ export const startClocking = (given) => {
     submit: async (id) => {
       const capture = await amend(id, submitted);
       send();
+      whenIdle().then(given.keepWorking?.());
       return capture;
     },
 

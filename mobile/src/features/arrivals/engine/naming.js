@@ -1,5 +1,6 @@
 // A bird is { id, ring, loft, entries: [{ id, categoryName }] }.
 import { v4 as uuid } from 'uuid';
+import { isWitnessed } from './capture.js';
 
 /** The records keep their ids, so the server can never take one shot for two birds. */
 export const named = (capture, { id, ring, loft, entries }) => ({
@@ -36,7 +37,8 @@ export const birdOf = ({ changeTo, birdId, ring, loft, records }) =>
  */
 export const withBird = (capture, bird) => {
   if (!capture.submitted || !capture.key) return named(capture, bird);
-  return { ...capture, changeTo: bird.id === capture.birdId ? null : birdOf(named(capture, bird)) };
+  const isUndone = bird.id === capture.birdId && !isWitnessed(capture);
+  return { ...capture, changeTo: isUndone ? null : birdOf(named(capture, bird)) };
 };
 
 /** Makes the noted change, and keeps what it replaces in case that is still on its way. */

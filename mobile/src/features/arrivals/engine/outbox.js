@@ -1,21 +1,13 @@
-import { MINUTE, SECOND } from '@pigeon-race/rules';
+import { SECOND } from '@pigeon-race/rules';
 import { oneAtATime } from '../../../utils/turns.js';
+import { createBackoff } from './backoff.js';
 import { hasPhotoToSend, isChanging, isWitnessed, recordsToSend } from './capture.js';
 import { reportChange, settleChange } from './sendChange.js';
 import { sendPhoto } from './sendPhoto.js';
 import { sendRecord } from './sendRecord.js';
 
-const FIRST_RETRY_MS = 2 * SECOND;
-const LONGEST_RETRY_MS = MINUTE;
-// Well inside the 10 minutes after which a phone that was online has been slow to upload.
-const LONGEST_RETRY_AFTER_MS = 5 * MINUTE;
 // Half of the 10 s in which the server must witness a time that the phone cannot vouch for.
 const RECORD_PATIENCE_MS = 5 * SECOND;
-
-const retryDelayMs = (failures, { retryAfterMs = 0 }, random) => {
-  const backoffMs = Math.min(FIRST_RETRY_MS * 2 ** (failures - 1), LONGEST_RETRY_MS);
-  return Math.min(retryAfterMs, LONGEST_RETRY_AFTER_MS) + (backoffMs * (1 + random())) / 2;
-};
 
 /** Any other failure would meet the next one too. One with no kind is the phone's own. */
 const mayBeThisOnesFault = ({ kind, status }) => !kind || status === 500 || status === 413;
@@ -31,6 +23,8 @@ const SMALL_SENDS = [
       ? [[capture.id, () => reportChange(context, capture)]]
       : [],
 ];
+
+const firstOf = (failed) => [...failed.values()][0] ?? null;
 
 /** Gives the jobs that failed by their own fault, by name. Those do not hold up the rest. */
 const sendEach = async (jobs, failed = new Map()) => {
@@ -48,30 +42,32 @@ const sendEach = async (jobs, failed = new Map()) => {
  * `onProgress` is given { captureId, share } for a photo, or null.
  */
 export const createOutbox = (context, { onProgress, onProblem }) => {
-  const { disk, later, random, signal } = context;
+  const { disk, later, signal } = context;
   let upload = null;
   let stuck = new Map();
-  let failures = 0;
-  let cancelRetry = null;
   let lastPass = null;
 
-  const tryAgainLater = (failure) => {
-    cancelRetry?.();
-    failures += 1;
-    onProblem(failure);
-    // Without a token there is nothing to try, and signing in sends again.
-    if (failure.kind === 'signedOut' || signal.aborted) return;
-    cancelRetry = later(retryDelayMs(failures, failure, random), send);
+  // Apart, because a server may turn photos away for hours while it still takes records.
+  const [recordRetry, photoRetry] = [0, 1].map(() => createBackoff(context, () => send()));
+  const settle = (retry, failure) => {
+    retry.after(failure);
+    onProblem(recordRetry.failure() ?? photoRetry.failure());
   };
 
   const jobsOf = (kind) => disk.list().flatMap((capture) => kind(context, capture));
 
-  const sendRecords = oneAtATime(async () => {
+  const sendSmall = async () => {
     const failed = new Map();
     for (const kind of SMALL_SENDS) await sendEach(jobsOf(kind), failed);
     stuck = failed;
-    // Its next try does not wait for the photos to end.
-    if (stuck.size > 0) tryAgainLater([...stuck.values()][0]);
+    return firstOf(failed);
+  };
+
+  /** Gives whether the way is clear for photos. */
+  const sendRecords = oneAtATime(async () => {
+    const failure = await sendSmall().catch((error) => error);
+    settle(recordRetry, failure);
+    return !failure || mayBeThisOnesFault(failure);
   });
 
   const shouldGiveWay = () =>
@@ -93,22 +89,11 @@ export const createOutbox = (context, { onProgress, onProblem }) => {
     }
   };
 
-  const sendAll = async () => {
-    await sendRecords();
-    const photos = disk.list().filter(hasPhotoToSend);
-    const [failure] = (await sendEach(photos.map(({ id }) => [id, photoJob(id)]))).values();
-    return failure;
-  };
-
   const pass = oneAtATime(async () => {
-    cancelRetry?.();
-    if (signal.aborted) return;
-    const failure = await sendAll().catch((error) => error);
-    if (failure) tryAgainLater(failure);
-    else if (stuck.size === 0) {
-      failures = 0;
-      onProblem(null);
-    }
+    if (signal.aborted || !(await sendRecords())) return;
+    const photos = disk.list().filter(hasPhotoToSend);
+    const sending = sendEach(photos.map(({ id }) => [id, photoJob(id)]));
+    settle(photoRetry, await sending.then(firstOf, (error) => error));
   });
 
   /**
@@ -119,7 +104,9 @@ export const createOutbox = (context, { onProgress, onProblem }) => {
     const isNews = shouldGiveWay();
     const drop = () => isNews && photo.abort();
     const cancelDrop = later(RECORD_PATIENCE_MS, drop);
-    sendRecords().catch(drop).finally(cancelDrop);
+    sendRecords()
+      .then((isClear) => isClear || drop())
+      .finally(cancelDrop);
   };
 
   const send = () => {
@@ -127,9 +114,6 @@ export const createOutbox = (context, { onProgress, onProblem }) => {
     lastPass = pass();
   };
 
-  signal.addEventListener('abort', () => {
-    cancelRetry?.();
-    upload?.abort();
-  });
+  signal.addEventListener('abort', () => upload?.abort());
   return { send, whenIdle: () => lastPass };
 };

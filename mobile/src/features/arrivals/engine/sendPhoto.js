@@ -9,6 +9,7 @@ export const sendPhoto = async (context, capture, options) => {
   const name = photoNameOf(capture);
   const { arrivalId } = capture.records.find(({ sent }) => sent);
   const mark = (changes) => disk.note(capture.id, (held) => ({ ...held, ...changes }));
+  const delivered = () => mark({ photoSent: true, acknowledgedAt: clock.now() });
 
   // To the network layer, a missing file looks like a lost signal.
   if (!(await files.hasPhoto(name))) return mark({ photoRefusal: LOST });
@@ -17,9 +18,11 @@ export const sendPhoto = async (context, capture, options) => {
     const [path, uri] = [`/arrivals/${arrivalId}/photo`, await files.photoUri(name)];
     const reply = await uploadPhoto('put', path, uri, { ...options, asUser: userId });
     onReceipt(acknowledged(reply, { id: arrivalId, photoKey: capture.photoSha256 }));
-    return await mark({ photoSent: true, acknowledgedAt: clock.now() });
+    return await delivered();
   } catch (error) {
     if (error.kind !== 'refused') throw error;
+    // These are the signed bytes, and the server has noted that they are no picture.
+    if (error.status === 415) return delivered();
     if (error.status !== 404) {
       return mark({ photoRefusal: `The server refused its photo: ${error.message}` });
     }

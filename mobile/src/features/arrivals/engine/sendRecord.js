@@ -1,5 +1,5 @@
 import { ApiError } from '../../../api/ApiError.js';
-import { isWitnessed, recordsToSend, withRecords } from './capture.js';
+import { isPhotoSettled, isWitnessed, recordsToSend, withRecords } from './capture.js';
 import { unchanged } from './naming.js';
 
 /** Whatever stands between phone and server may answer too, so a reply must name what was sent. */
@@ -36,7 +36,7 @@ export const sendRecord = async (context, capture, { arrivalId, record, signatur
     // Its entry is no test, since an admin may have credited it to another bird.
     const arrival = acknowledged(reply, { id: arrivalId, raceId: capture.raceId });
     onReceipt(arrival);
-    const hasPhoto = arrival.photoKey === capture.photoSha256;
+    const hasPhoto = isPhotoSettled(arrival);
     const photo = { photoSent: hasPhoto, ...(hasPhoto && { photoRefusal: null }) };
     await disk.note(capture.id, (held) =>
       marked({ ...held, ...photo, acknowledgedAt: clock.now() }, { sent: true }),

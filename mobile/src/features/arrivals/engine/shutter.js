@@ -36,20 +36,19 @@ const unnamed = ({ userId, device }, race) => ({
  * out, and presses may overlap. If it fails after the exposure, the error has the `ntpTime`.
  */
 export const pressShutter = async (context, { race, bird, takePhoto }) => {
-  const { clock, disk, withRoom } = context;
+  const { clock, disk } = context;
   await clock.ready;
   let stamp;
   let reserving;
-  // A photo that is taken again for want of room keeps the time of the press.
   const onExposure = () => {
-    stamp ??= takeStamp(context, clock.heldSync());
+    stamp = takeStamp(context, clock.heldSync());
     // In order of exposure, since a later photo may be ready first.
-    reserving ??= reserveSeqs(context);
+    reserving = reserveSeqs(context);
     reserving.catch(() => {});
   };
 
   try {
-    const shot = await withRoom(() => takePhoto(onExposure));
+    const shot = await takePhoto(onExposure);
     const capture = { ...unnamed(context, race), ...stamp, ...(await reserving) };
     return await disk.add(bird ? named(capture, bird) : capture, shot);
   } catch (cause) {

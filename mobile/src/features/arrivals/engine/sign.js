@@ -15,12 +15,11 @@ const signed = (capture, { key, sign }) =>
 const isUnfinished = (capture) => capture.awaitingFix || needsSigning(capture);
 
 /**
- * `signAll` signs each named capture as soon as it has a fix or the wait for one has ended, and
- * goes on by itself until none is left. `endWait` ends that wait now for those that `test` picks.
- * Neither rejects.
+ * Gives `signAll`, which signs each named capture as soon as it has a fix or the wait for one has
+ * ended, and goes on by itself until none is left. It never rejects.
  */
-export const createSigning = (context, { onSigned, onProblem }) => {
-  const { disk, deviceKey, readClock, watchFixes, later, signal } = context;
+export const createSigning = (context, { onSigned, whenSent, onProblem }) => {
+  const { disk, deviceKey, readClock, watchFixes, keepWorking, later, signal } = context;
   const fixes = new Map();
   let stopWatching = null;
   let cancelTimer = null;
@@ -36,9 +35,26 @@ export const createSigning = (context, { onSigned, onProblem }) => {
     }
   };
 
+  // It needs no timer, since those stop when GPS does.
+  const endWait = () => {
+    const waiting = awaitingFix().filter(({ id }) => !fixes.has(id));
+    waiting.forEach(({ id }) => fixes.set(id, null));
+    if (waiting.length > 0) signAll();
+  };
+
+  /** The phone may go into a pocket before the fix comes. */
+  const watchGps = () => {
+    const letGo = keepWorking?.();
+    const stop = watchFixes(offerFix, endWait);
+    return () => {
+      stop();
+      whenSent().then(letGo);
+    };
+  };
+
   const followGps = () => {
     const wanted = !signal.aborted && awaitingFix().length > 0;
-    if (wanted) stopWatching ??= watchFixes(offerFix);
+    if (wanted) stopWatching ??= watchGps();
     else {
       stopWatching?.();
       stopWatching = null;
@@ -79,11 +95,5 @@ export const createSigning = (context, { onSigned, onProblem }) => {
     cancelTimer?.();
     followGps();
   });
-
-  const endWait = (test) => {
-    for (const { id } of awaitingFix().filter(test)) fixes.set(id, fixes.get(id) ?? null);
-    return signAll();
-  };
-
-  return { signAll, endWait };
+  return signAll;
 };

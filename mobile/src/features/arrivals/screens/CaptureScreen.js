@@ -1,103 +1,124 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, EmptyState, LoadState, Screen } from '../../../components';
+import { useKeepAwake } from '../../../services/keepAwake';
+import { isPermitted } from '../../../services/permissions';
 import { colors } from '../../../theme/theme';
+import { countOf } from '../../../utils/words';
+import { selectIsExpired } from '../../accounts/accountsSlice';
 import { PERMISSION_CHECKS } from '../checks';
 import { CaptureBanner } from '../components/CaptureBanner';
 import { AllowAction } from '../components/CheckRow';
 import { Preview } from '../components/Preview';
 import { Viewfinder } from '../components/Viewfinder';
-import { isPreview } from '../engine/capture';
-import { selectCaptures } from '../outboxSlice';
+import { isUnnamed } from '../engine/capture';
 import { useRaceClocking } from '../useArrivals';
-import { isAllowed, useCameraPermission, useLocationPermission } from '../usePhoneState';
+import { useCameraPermission, useLocationPermission } from '../usePhoneState';
+import { useShots } from '../useShots';
 
 const CLOSED = {
   icon: 'flag-checkered',
   title: 'Nothing to clock',
-  message: 'This race has closed, or you have no bird in it. What you submitted is still sent.',
+  message: 'This race is over, or you have no bird in it. What you submitted is still sent.',
 };
 
-const Explanation = ({ name, permission }) => {
-  const check = PERMISSION_CHECKS[name][permission.state];
+const NoCamera = ({ camera }) => {
+  const check = PERMISSION_CHECKS.camera[camera.state];
   return (
     check && (
       <EmptyState icon={check.icon} title={check.title} message={check.advice}>
-        <AllowAction name={name} permission={permission} />
+        <AllowAction name="camera" permission={camera} />
       </EmptyState>
     )
   );
 };
 
 /** Why there is no camera. */
-const Obstacle = ({ races, race, lacking, saved, onClose }) => (
+const Obstacle = ({ clocking: { races, race }, camera, shots, saved, onOpen, onClose }) => (
   <Screen
     title="Clock Arrival"
     back={false}
     footer={<Button kind="secondary" title="Close" onPress={onClose} />}
   >
     {saved && <CaptureBanner saved={saved} />}
-    {race && <Explanation {...lacking} />}
+    {shots.length > 0 && (
+      <Button
+        title={`Finish ${countOf(shots.length, 'shot')}`}
+        onPress={() => onOpen(shots[0].id)}
+      />
+    )}
+    {race && <NoCamera camera={camera} />}
     {!race && (races.data ? <EmptyState {...CLOSED} /> : <LoadState resource={races} />)}
   </Screen>
 );
 
 export const CaptureScreen = ({ navigation, route: { params } }) => {
-  const { races, race, birds } = useRaceClocking(params.raceId);
-  const preview = useSelector((state) =>
-    selectCaptures(state).find((capture) => isPreview(capture) && capture.raceId === params.raceId),
-  );
+  const { shots, open, openShot, noteTaken } = useShots(params);
+  const clocking = useRaceClocking(params.raceId, { naming: Boolean(open) });
   const camera = useCameraPermission({ ask: true });
   const location = useLocationPermission({ ask: true });
+  const expired = useSelector(selectIsExpired);
   const [pickedId, setPickedId] = useState(null);
   const [saved, setSaved] = useState(null);
+  const pickedFirst = useRef(null);
+  const hasCamera = Boolean(clocking.race) && isPermitted(camera.state);
+  useKeepAwake();
 
   // A session that expires takes the screens beneath this one with it.
-  const close = useCallback(
+  const onClose = useCallback(
     () =>
       navigation.canGoBack()
         ? navigation.goBack()
         : navigation.replace(navigation.getState().routeNames[0]),
     [navigation],
   );
+  const onPick = useCallback((id) => setPickedId((before) => (before === id ? null : id)), []);
 
-  const lacking = [
-    { name: 'camera', permission: camera },
-    { name: 'location', permission: location },
-  ].find(({ permission }) => !isAllowed(permission.state));
-
-  const onShot = () => {
-    setPickedId(null);
+  const onOpen = (id, birdId = null) => {
+    setPickedId(birdId);
     setSaved(null);
+    openShot(id);
+  };
+  const onShot = (capture) => {
+    noteTaken(capture.id);
+    if (isUnnamed(capture)) return setSaved(capture);
+    pickedFirst.current = capture.id;
+    return onOpen(capture.id);
+  };
+  const onSubmitted = (capture) => {
+    setSaved(capture);
+    // After a bird that was picked first, the camera comes back for the next.
+    if (capture.id !== pickedFirst.current) openShot(shots.find(isUnnamed)?.id);
+  };
+  const onWrongBird = ({ raceId, records }) => {
+    setSaved(null);
+    navigation.navigate('WrongBird', { raceId, arrivalId: records[0].arrivalId });
   };
 
+  const shared = { clocking, shots, location, onOpen, onClose };
   return (
     <View style={styles.screen}>
-      {race && !lacking ? (
+      {hasCamera ? (
         <Viewfinder
-          race={race}
-          birds={birds}
-          picked={birds.find(({ id }) => id === pickedId)}
+          {...shared}
+          picked={clocking.birds.find(({ id }) => id === pickedId)}
           saved={saved}
-          rough={location.state === 'approximate'}
-          covered={Boolean(preview)}
-          onPick={setPickedId}
+          covered={Boolean(open)}
+          onPick={onPick}
           onShot={onShot}
-          onClose={close}
+          onWrongBird={expired ? undefined : onWrongBird}
         />
       ) : (
-        !preview && (
-          <Obstacle races={races} race={race} lacking={lacking} saved={saved} onClose={close} />
-        )
+        !open && <Obstacle {...shared} camera={camera} saved={saved} />
       )}
-      {preview && (
+      {open && (
         <Preview
-          key={preview.id}
-          capture={preview}
-          onSubmitted={setSaved}
-          onRetaken={setPickedId}
-          onClose={close}
+          key={open.id}
+          {...shared}
+          capture={open}
+          onCamera={hasCamera ? (birdId) => onOpen(null, birdId) : undefined}
+          onSubmitted={onSubmitted}
         />
       )}
     </View>

@@ -1,4 +1,5 @@
 import { CaptureScreen } from './CaptureScreen';
+import { WrongBirdScreen } from './WrongBirdScreen';
 
 export const arrivalRoutes = [
   {
@@ -8,4 +9,5 @@ export const arrivalRoutes = [
     // Clocking needs no token, so a 401 never closes the camera.
     stages: ['ready', 'expired'],
   },
+  { name: 'WrongBird', path: 'races/:raceId/arrivals/:arrivalId/bird', component: WrongBirdScreen },
 ];

@@ -15,7 +15,7 @@ import {
 } from '../../../components';
 import { colors, radius, space } from '../../../theme/theme';
 import { ClockArrivalCards } from '../../arrivals/components/ClockArrivalCards';
-import { me, selectSession, signIn, signUp } from '../../accounts/accountsSlice';
+import { me, selectIsExpired, signIn, signUp } from '../../accounts/accountsSlice';
 import { useUnreadSession } from '../../accounts/useUnreadSession';
 
 const MODES = {
@@ -41,7 +41,7 @@ const TABS = Object.entries(MODES).map(([value, { label }]) => ({ value, label }
 
 export const SignInScreen = () => {
   useUnreadSession();
-  const expired = useSelector(selectSession).status === 'expired';
+  const expired = useSelector(selectIsExpired);
   const lastUser = useSelector((state) => (expired ? me.select(state) : undefined));
   const [modeName, setModeName] = useState('signIn');
   const { action, schema, save, autoComplete, hint } = MODES[modeName];

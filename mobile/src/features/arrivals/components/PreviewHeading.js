@@ -1,0 +1,71 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { ConfirmDialog, IconButton, Row, SegmentTabs, Stack, Text } from '../../../components';
+import { useCommand } from '../../../store/useCommand';
+import { space } from '../../../theme/theme';
+import { formatClockTime } from '../../../utils/times';
+import { discardCapture } from '../clocking';
+import { timeOf } from '../engine/capture';
+
+const shownTime = (capture) => formatClockTime(timeOf(capture));
+
+const Discard = ({ capture }) => {
+  const [asking, setAsking] = useState(false);
+  const { run, busy, error } = useCommand(discardCapture);
+  return (
+    <>
+      <IconButton icon="delete-outline" label="Discard shot" onPress={() => setAsking(true)} />
+      {asking && (
+        <ConfirmDialog
+          title={`Discard the time ${shownTime(capture)}?`}
+          message="The photo and its time are deleted for good. A new shot would have a later time."
+          confirmTitle="Yes, discard it"
+          busy={busy}
+          error={error}
+          onConfirm={() => run(capture.id)}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+};
+
+/** Which shot this is, and the way to each of the other `shots`. */
+export const PreviewHeading = ({ capture, shots, picking, onChangeBird, onOpen, onClose }) => (
+  <>
+    <Row gap="none" style={styles.heading}>
+      <IconButton icon="close" label="Close camera" onPress={onClose} />
+      <Stack gap="none" grow style={styles.words}>
+        <Text variant="title" role="heading" maxFontSizeMultiplier={1.3}>
+          {picking ? 'Which bird?' : capture.ring}
+        </Text>
+        <Text variant="small" tone="muted" numberOfLines={2}>
+          {picking
+            ? `Clocked at ${shownTime(capture)}`
+            : capture.records.map(({ categoryName }) => categoryName).join(', ')}
+        </Text>
+      </Stack>
+      {!picking && (
+        <IconButton
+          icon="pencil-outline"
+          tone="accent"
+          label="Change bird"
+          onPress={onChangeBird}
+        />
+      )}
+      <Discard capture={capture} />
+    </Row>
+    {shots.length > 1 && (
+      <SegmentTabs
+        tabs={shots.map((shot) => ({ value: shot.id, label: shownTime(shot) }))}
+        value={capture.id}
+        onChange={onOpen}
+      />
+    )}
+  </>
+);
+
+const styles = StyleSheet.create({
+  heading: { paddingVertical: space.sm, paddingHorizontal: space.xs },
+  words: { paddingHorizontal: space.xs },
+});

@@ -1,0 +1,100 @@
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button, Header, LoadState, Notice, Row, Stack, Text } from '../../../components';
+import { AboveKeyboard } from '../../../services/KeyboardScroll';
+import { useCommand } from '../../../store/useCommand';
+import { colors, size, space } from '../../../theme/theme';
+import { formatClockTime } from '../../../utils/times';
+import { reportWrongBird } from '../arrivalsSlice';
+import { nameCapture } from '../clocking';
+import { CapturePanel } from '../components/CapturePanel';
+import { ShotPhoto } from '../components/ShotPhoto';
+import { useRaceClocking } from '../useArrivals';
+
+const BEFORE_SENDING = {
+  action: 'Change bird',
+  message: 'Pick the bird that it really was. Its time stays the same.',
+};
+const AFTER_SENDING = {
+  action: 'Tell the admin',
+  message:
+    'The server has this arrival, so only an admin can move its time. Pick the bird that it really was. Picking the first bird again takes that back.',
+};
+
+/** A capture keeps its first record's id when its bird is changed, and when it is sent. */
+const rowOf = (rows, arrivalId) =>
+  rows.find(({ id }) => id === arrivalId) ??
+  rows.find(({ capture }) => capture?.records[0]?.arrivalId === arrivalId);
+
+const saidBirdId = ({ capture, arrival, birdId }) =>
+  capture?.changeTo?.id ?? arrival?.claimedBird?.birdId ?? birdId;
+
+export const WrongBirdScreen = ({ navigation, route: { params } }) => {
+  const insets = useSafeAreaInsets();
+  const { race, past, rows, birds } = useRaceClocking(params.raceId, { naming: true });
+  const row = rowOf(rows, params.arrivalId);
+  const [pickedId, setPickedId] = useState(null);
+  // While any of it is on the phone the outbox takes the change, which then needs no signal.
+  const command = useCommand(row?.capture ? nameCapture : reportWrongBird);
+  const { action, message } = row?.arrival ? AFTER_SENDING : BEFORE_SENDING;
+
+  const save = async () => {
+    const bird = birds.find(({ id }) => id === pickedId);
+    const { error } = await command.run({ id: (row.capture ?? row).id, bird });
+    if (!error) navigation.goBack();
+  };
+
+  return (
+    <Stack grow style={[styles.ground, { paddingTop: insets.top }]}>
+      <AboveKeyboard>
+        <Stack gap="none" grow style={styles.column}>
+          <Header
+            title="Which bird was it?"
+            subtitle={row && `${row.ring} at ${formatClockTime(row.ntpTime)}`}
+          />
+          <Stack grow style={styles.body}>
+            <Text variant="small" tone="muted">
+              {row ? message : 'This arrival is not on this phone.'}
+            </Text>
+            {!race && <LoadState resource={past} />}
+            {row?.capture && <ShotPhoto capture={row.capture} zoomable />}
+          </Stack>
+          {row && (
+            <CapturePanel birds={birds} pickedId={pickedId ?? saidBirdId(row)} onPick={setPickedId}>
+              {(onSearch) => (
+                <>
+                  <Notice message={command.error?.message} />
+                  <Row>
+                    {onSearch && (
+                      <Button
+                        kind="secondary"
+                        icon="magnify"
+                        title="Find"
+                        label="Find a ring"
+                        onPress={onSearch}
+                      />
+                    )}
+                    <Button
+                      grow
+                      title={action}
+                      busy={command.busy}
+                      disabled={!pickedId || pickedId === saidBirdId(row)}
+                      onPress={save}
+                    />
+                  </Row>
+                </>
+              )}
+            </CapturePanel>
+          )}
+        </Stack>
+      </AboveKeyboard>
+    </Stack>
+  );
+};
+
+const styles = StyleSheet.create({
+  ground: { backgroundColor: colors.ground },
+  column: { alignSelf: 'center', width: '100%', maxWidth: size.column },
+  body: { paddingHorizontal: space.lg, overflow: 'hidden' },
+});
