@@ -36,4 +36,9 @@ const project = (platform) => ({
   transformIgnorePatterns: [`node_modules/(?!(${UNBUILT_PACKAGES.join('|')}|@expo-google-fonts)/)`],
 });
 
-module.exports = { projects: ['android', 'ios'].map(project), testTimeout: 120_000 };
+module.exports = {
+  projects: ['android', 'ios'].map(project),
+  testTimeout: 120_000,
+  // A test spends about a third of its time waiting on the server or a timer.
+  maxWorkers: '100%',
+};

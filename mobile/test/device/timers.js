@@ -17,7 +17,7 @@ const isCalledByApp = (called) => {
 /** A timer that falls due while the app is out of sight waits until timers run again. */
 export const installTimers = () => {
   const heldBack = new Map();
-  const mayRun = () => phone.mayRunTimers(require('react-native').Platform.OS);
+  let platform;
   const letGo = (timer) => {
     heldBack.get(timer)?.();
     heldBack.delete(timer);
@@ -26,9 +26,11 @@ export const installTimers = () => {
   const stoppable = (start) =>
     Object.assign(function startTimer(run, ms, ...details) {
       if (!isCalledByApp(startTimer)) return start(run, ms, ...details);
+      // Not when it fires, which may be after Jest has stopped loading modules.
+      platform ??= require('react-native').Platform.OS;
       const fire = () => {
         letGo(timer);
-        if (mayRun()) run(...details);
+        if (phone.mayRunTimers(platform)) run(...details);
         else
           heldBack.set(
             timer,
