@@ -1,4 +1,5 @@
-import { press, see } from '../browser.js';
+// These leave shots on the phone, which then reopens on a preview, so this file must sort last.
+import { press, see, shootBird } from '../browser.js';
 
 const shootUnnamed = async (page) => {
   await press(page, 'Take photo');
@@ -9,6 +10,13 @@ const nameShots = async (page) => {
   await shootUnnamed(page);
   await page.getByRole('button', { name: /to name$/ }).click();
   await see(page, 'Which bird?');
+};
+
+const retake = async (page) => {
+  await press(page, 'Retake');
+  await see(page, /shot is kept/);
+  await press(page, 'Take photo');
+  await see(page, /has a later time/);
 };
 
 const pressFirst = (name) => (page) => page.getByRole('button', { name }).first().click();
@@ -23,6 +31,8 @@ export const stopsOf = ({ live, busy = live }, hasBirds) => {
       ['home-unnamed', '/'],
       ['arrivals-unnamed', '/arrivals', pressFirst(/Send now/)],
       ['wrong-bird', '/arrivals', pressFirst(/^Wrong bird/)],
+      ['preview', camera, (page) => shootBird(page, /-/)],
+      ['preview-retaken', camera, retake],
     ],
   };
 };
