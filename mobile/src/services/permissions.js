@@ -8,6 +8,9 @@ import {
   requestMultiple,
 } from 'react-native-permissions';
 import { takeTurns } from '../utils/turns';
+import { isPermitted } from './isPermitted';
+
+export { isPermitted };
 
 const { ANDROID, IOS } = PERMISSIONS;
 
@@ -36,8 +39,6 @@ const answerOf = async (name, results) => {
   const wasRefused = Platform.OS === 'android' && asked.has(name);
   return full === RESULTS.DENIED && !wasRefused ? 'undetermined' : 'denied';
 };
-
-export const isPermitted = (state) => state === 'granted' || state === 'approximate';
 
 /** 'granted', 'denied' or 'undetermined', and for location also 'approximate' or 'off'. */
 const stateOf = async (name, results) => {

@@ -1,3 +1,5 @@
+export { isPermitted } from './isPermitted';
+
 const STATES = { granted: 'granted', prompt: 'undetermined', denied: 'denied' };
 const BROWSER_NAMES = { camera: 'camera', location: 'geolocation' };
 

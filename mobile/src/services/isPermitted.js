@@ -1,0 +1,1 @@
+export const isPermitted = (state) => state === 'granted' || state === 'approximate';
