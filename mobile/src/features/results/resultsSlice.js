@@ -1,12 +1,11 @@
-import { LIMITS } from '@pigeon-race/rules';
 import { getPages } from '../../api/pages';
 import { createResourceSlice } from '../../store/createResourceSlice';
 
 // More than a club's race has, so that all of it can be read offline without being scrolled first.
-const FIRST_ROWS = 200;
+// The API's largest page takes long enough to read in that scrolling would stutter.
+const ROWS_AT_ONCE = 200;
 
-const rowsToFetch = (count) =>
-  count <= FIRST_ROWS ? FIRST_ROWS : Math.ceil(count / LIMITS.pageSize) * LIMITS.pageSize;
+const rowsToFetch = (count) => Math.ceil(count / ROWS_AT_ONCE) * ROWS_AT_ONCE;
 
 export const resultsSlice = createResourceSlice('results', {
   categoryResults: ({ raceId, categoryId }, { count, held }) =>

@@ -58,6 +58,11 @@ export const CategoryResults = ({ raceResource, category, top, ...frame }) => {
     [cardsOf, navigation],
   );
 
+  const renderRow = useCallback(
+    (row) => <ResultRow row={row} mine={row.userId === userId} onOpen={open} />,
+    [userId, open],
+  );
+
   const list = useRef(null);
   useEffect(() => {
     list.current.scrollToOffset({ offset: 0, animated: false });
@@ -79,7 +84,7 @@ export const CategoryResults = ({ raceResource, category, top, ...frame }) => {
             {race && <ExportButtons race={race} />}
           </>
         }
-        renderItem={(row) => <ResultRow row={row} mine={row.userId === userId} onOpen={open} />}
+        renderItem={renderRow}
         empty={emptyOf(race, data)}
       />
       {opened && <WorkingDialog row={opened} onClose={() => setOpenId(null)} />}
