@@ -21,9 +21,20 @@ jest.mock('react-native-nitro-modules', () => mockNative);
 
 const SOURCE = join(__dirname, '../../src');
 
+const statementsOf = (file) =>
+  parseSync(readFileSync(file, 'utf8'), { filename: file }).program.body;
+
+const exportsOf = (file) =>
+  statementsOf(file)
+    .filter(({ type }) => type === 'ExportNamedDeclaration')
+    .flatMap(
+      ({ declaration, specifiers }) => declaration?.declarations ?? declaration ?? specifiers,
+    )
+    .map(({ id, exported }) => (id ?? exported).name);
+
 const importsOf = (file) =>
-  parseSync(readFileSync(file, 'utf8'), { filename: file })
-    .program.body.filter(({ type }) => type === 'ImportDeclaration')
+  statementsOf(file)
+    .filter(({ type }) => type === 'ImportDeclaration')
     .flatMap(({ source, specifiers }) =>
       specifiers
         .filter(({ type }) => type === 'ImportSpecifier')
@@ -53,4 +64,16 @@ test('every name imported from a React Native package is one that it exports', (
   const native = imports.filter(({ from }) => from in MOCKS || /^@?react-na/.test(from));
   expect(native.length).toBeGreaterThan(0);
   expect(native.filter(({ from, name }) => !(name in jest.requireActual(from)))).toEqual([]);
+});
+
+test("each service's twins export all that it does", () => {
+  const files = readdirSync(join(SOURCE, 'services'));
+  const namesIn = (file) => exportsOf(join(SOURCE, 'services', file));
+  const missing = files.flatMap((twin) => {
+    const service = twin.replace(/\.(web|android)\.js$/, '.js');
+    if (service === twin || !files.includes(service)) return [];
+    const held = namesIn(twin);
+    return namesIn(service).flatMap((name) => (held.includes(name) ? [] : `${twin}: ${name}`));
+  });
+  expect(missing).toEqual([]);
 });
