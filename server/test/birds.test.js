@@ -223,3 +223,21 @@ test('a loft cannot gain a ring twice by its separators, and stored twins can be
   await ok(rename(user, second, 'GB-09-J-31667'));
   assert.deepEqual(await parentsOf(user, young), [first.ring, null]);
 });
+
+test('a cancelled race is named so in a history, and counts for nothing', async () => {
+  const day = await raceDay(server);
+  const { admin, fancier, race } = day;
+  const entry = await day.enter();
+  const next = await openRace(admin, day.club, { startAt: at('12:00') });
+  await day.place(entry, '08:20');
+  await ok(admin.post(`/races/${race.id}/cancellation`, { reason: 'Fog' }));
+
+  const [flight] = (await ok(fancier.get(`/birds/${entry.birdId}/history`))).items;
+  assert.deepEqual(
+    [flight.raceStatus, flight.position, flight.velocityMpm],
+    ['cancelled', null, null],
+  );
+  assert.equal((await ok(fancier.get(`/races/${next.id}/suggestions`))).items[0].basis, 'none');
+  assert.equal((await ok(fancier.get('/me/loft-health'))).terms.racing.count, 0);
+  await ok(fancier.delete(`/birds/${entry.birdId}`));
+});

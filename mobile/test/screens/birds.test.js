@@ -111,7 +111,8 @@ test('a future year and one bird as both parents are refused at their fields', a
 
 test('a history says "No result" only once the race is over', async () => {
   const { fancier, birds } = await openLoft({ ring: 'RACER-1' });
-  await ok(enrol(fancier, await openRace(fancier, await createClub(fancier)), birds));
+  const race = await openRace(fancier, await createClub(fancier));
+  await ok(enrol(fancier, race, birds));
   for (const [time, words] of [
     ['06:30', 'Entered, not flown yet'],
     ['08:00', 'Race under way'],
@@ -122,4 +123,7 @@ test('a history says "No result" only once the race is over', async () => {
     await see(words);
     await press('Back');
   }
+  await ok(fancier.post(`/races/${race.id}/cancellation`, { reason: 'Fog' }));
+  await press(/RACER-1/);
+  await see('Race cancelled');
 });

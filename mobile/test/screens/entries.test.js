@@ -144,3 +144,30 @@ test('suggestions give their reasons, best first, and go into enrolment', async 
   await see('1 of 100,000');
   expect(await enteredRings(fancier, race)).toEqual(['TN-3']);
 });
+
+test('a basketed bird says so, and cannot be withdrawn', async () => {
+  const { admin, fancier, race } = await setUpRace();
+  const birds = await addBirds(fancier, 'TN-1', 'TN-2');
+  await ok(enrol(fancier, race, birds));
+  await ok(admin.put(`/races/${race.id}/basketing/${birds[0].id}`, {}));
+  await openRaceAs(fancier);
+  await screen.findByRole('button', { name: /^Withdraw TN-2/ });
+  await see('Basketed');
+  expect(screen.queryByRole('button', { name: /^Withdraw TN-1/ })).toBeNull();
+});
+
+test('enrolling says why it has stopped: closed entries, a postponement or a cancellation', async () => {
+  const { admin, race } = await openEnrolment([{}], 'TN-1');
+  const after = async (call, words) => {
+    await ok(call);
+    await act(async () => phone.setOnline(false));
+    await act(async () => phone.setOnline(true));
+    await see(words);
+  };
+  const path = `/races/${race.id}`;
+  await after(admin.post(`${path}/entries-closure`), /^The race starts .*reopen entries/);
+  const times = { startAt: at('09:00'), endAt: race.endAt, pauses: [], reason: 'Fog' };
+  await after(admin.put(`${path}/times`, times), /^The race has moved to .*reopen entries/);
+  await after(admin.delete(`${path}/entries-closure`), 'Choose birds to enrol');
+  await after(admin.post(`${path}/cancellation`, { reason: 'Fog' }), 'This race is cancelled');
+});

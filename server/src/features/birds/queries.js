@@ -14,7 +14,8 @@ export const birdsOf = (db, ownerId) =>
     .where('deletedAt', 'is', null)
     .orderBy('ring');
 
-const ringKeyIn = (column) => sql`replace(${sql.ref(column)}, '-', '')`;
+/** SQL for what `ringSearchKey` makes of a stored ring. */
+export const ringKeyIn = (column) => sql`replace(${sql.ref(column)}, '-', '')`;
 
 export const birdsWithRingLike = (db, ownerId, searchKey) =>
   birdsOf(db, ownerId).where(contains(ringKeyIn('ring'), searchKey));
@@ -40,7 +41,7 @@ export const updateBird = (trx, birdId, changes) =>
     .returning(FIELDS)
     .executeTakeFirst();
 
-const entriesInRaces = (db) =>
+export const entriesInRaces = (db) =>
   db.selectFrom('entries').innerJoin('races', 'races.id', 'entries.raceId');
 
 export const findActiveEntry = (db, birdId, now) =>
@@ -80,6 +81,7 @@ export const birdsRacedBetween = (db, ownerId, from, to) =>
     entriesInRaces(db)
       .select('birdId')
       .where('userId', '=', ownerId)
+      .where('cancelledAt', 'is', null)
       .where('startAt', '>=', from)
       .where('startAt', '<=', to),
   );

@@ -1,9 +1,8 @@
-import { isResultOfEntry } from '../birds/queries.js';
+import { entriesInRaces, isResultOfEntry } from '../birds/queries.js';
 
 /** One row for each flight, however many categories it flew in. */
 export const flightsOfLoft = (db, userId) =>
-  db
-    .selectFrom('entries')
+  entriesInRaces(db)
     .innerJoin('arrivals', isResultOfEntry)
     .select('entries.birdId')
     .select(({ fn }) => [
@@ -11,6 +10,7 @@ export const flightsOfLoft = (db, userId) =>
       fn.avg('velocityMpm').as('velocityMpm'),
     ])
     .where('entries.userId', '=', userId)
+    .where('cancelledAt', 'is', null)
     .where('velocityMpm', 'is not', null)
     .groupBy(['entries.birdId', 'entries.raceId'])
     .orderBy('entries.raceId')
