@@ -6,13 +6,19 @@ const TRIES = 3;
 // Enough to learn that a held list has not changed, and the whole of most lists if it has.
 const HEAD = 200;
 
+/** A longer list takes more pages if it has changed, and one row is enough to learn that. */
+const firstPageSize = (held) => {
+  if (held?.revision === undefined) return LIMITS.pageSize;
+  return held.items.length > HEAD ? 1 : HEAD;
+};
+
 const readPages = async (path, { params, count, held, mayShift, onProgress }) => {
   const pageAt = (offset, most = LIMITS.pageSize) =>
     api.get(path, {
       params: { ...params, offset, limit: Math.min(count - offset, most) },
     });
 
-  const first = await (held?.revision === undefined ? pageAt(0) : pageAt(0, HEAD));
+  const first = await pageAt(0, firstPageSize(held));
   const unchanged = first.revision !== undefined && first.revision === held?.revision;
   let items = unchanged && held.items.length > first.items.length ? held.items : first.items;
   while (items.length < Math.min(count, first.total)) {

@@ -1,4 +1,4 @@
-import { memo, useDeferredValue } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { KeyboardScroll } from '../services/KeyboardScroll';
 import { EmptyState } from './EmptyState';
@@ -44,6 +44,12 @@ const Separator = memo(
 // A row is drawn again when its screen is, and not each time that scrolling adds another.
 const Item = memo(({ item, render }) => render(item));
 
+/** Rows that are added come after the frame and in short turns, so a tap is answered at once. */
+const useRowsInTurn = (items) => {
+  const count = useDeferredValue(items?.length ?? 0, 0);
+  return useMemo(() => (count < items?.length ? items.slice(0, count) : items), [items, count]);
+};
+
 /**
  * Lists the resource's items, or `items` if given, and pages as it scrolls. `top` scrolls with the
  * list; `empty` is an EmptyState's props; `listProps` go to the FlatList.
@@ -58,15 +64,13 @@ export const ListScreen = ({
   listProps,
   ...frame
 }) => {
-  const hasItems = items?.length > 0;
-  // The first rows are drawn after the frame and in short turns, so a tap is answered at once.
-  const filled = useDeferredValue(hasItems, false);
-  const isEmpty = resource.status === 'ready' && !hasItems;
+  const rows = useRowsInTurn(items);
+  const isEmpty = resource.status === 'ready' && !items?.length;
   return (
     <ScreenFrame {...frame}>
       <FlatList
         tabIndex={0}
-        data={filled ? items : undefined}
+        data={rows}
         keyExtractor={keyOf}
         renderItem={({ item }) => <Item item={item} render={renderItem} />}
         ListHeaderComponent={
@@ -78,13 +82,13 @@ export const ListScreen = ({
         ListHeaderComponentStyle={styles.top}
         ItemSeparatorComponent={Separator}
         ListEmptyComponent={isEmpty && empty ? <EmptyState {...empty} /> : null}
-        onEndReached={filled ? resource.loadMore : undefined}
+        onEndReached={rows?.length > 0 && rows === items ? resource.loadMore : undefined}
         onEndReachedThreshold={1}
         refreshControl={usePullToRefresh(resource.refresh)}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
-        maxToRenderPerBatch={5}
-        windowSize={7}
+        maxToRenderPerBatch={3}
+        windowSize={5}
         {...listProps}
       />
     </ScreenFrame>

@@ -48,26 +48,26 @@ const newestThatFit = (entries) => {
   return Object.fromEntries(kept);
 };
 
-// Immer walks every row of whatever is not frozen.
-const frozen = (entries) => {
+// What has just been read is already stored, and fitted when it was written.
+const asRead = new WeakSet();
+
+const fitted = (entries) => (asRead.has(entries) ? entries : newestThatFit(entries));
+
+const opened = (entries) => {
+  // Immer walks every row of whatever is not frozen.
   Object.values(entries).forEach((data) => freeze(data));
+  asRead.add(entries);
   return entries;
 };
 
-const withinBudget = createTransform(newestThatFit, frozen, { whitelist: ['entries'] });
+const withinBudget = createTransform(fitted, opened, { whitelist: ['entries'] });
 
 /** Left to itself, redux-persist encodes a row twice over, and writes it back at every launch. */
-const openRow = () => {
-  let stored;
-  return {
-    getItem: async (key) => JSON.parse((stored = await cacheStorage.getItem(key))),
-    setItem: async (key, state) => {
-      const text = JSON.stringify(state);
-      if (text === stored) return;
-      stored = undefined;
-      await cacheStorage.setItem(key, text);
-    },
-  };
+const rows = {
+  getItem: async (key) => JSON.parse(await cacheStorage.getItem(key)),
+  setItem: async (key, state) => {
+    if (!asRead.has(state.entries)) await cacheStorage.setItem(key, JSON.stringify(state));
+  },
 };
 
 const AS_IS = { serialize: false, deserialize: false };
@@ -75,6 +75,6 @@ const AS_IS = { serialize: false, deserialize: false };
 /** Keeps a resource slice readable offline. Never for anything that must not be lost. */
 export const cached = ({ name, reducer }) =>
   persistReducer(
-    { key: name, version: 1, storage: openRow(), timeout: 0, transforms: [withinBudget], ...AS_IS },
+    { key: name, version: 1, storage: rows, timeout: 0, transforms: [withinBudget], ...AS_IS },
     reducer,
   );

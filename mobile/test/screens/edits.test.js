@@ -75,6 +75,14 @@ test('a position says how far it lies from the saved loft, and which way', async
   await see('2,909 km south of your saved loft');
 });
 
+test('a position says so when Location is switched off', async () => {
+  await openProfile();
+  await press('Edit profile');
+  phone.locationOn = false;
+  await press('Use where I am now');
+  await see(/^Location is switched off/);
+});
+
 const openLoft = async (...birds) => {
   const user = await signUp(server);
   for (const bird of birds) await addBird(user, bird);

@@ -8,6 +8,7 @@ const DENIED = {
   message: 'Precise location is not allowed. Allow it in Settings, or type the position.',
   action: canOpenSettings ? { title: 'Settings', onPress: openSettings } : undefined,
 };
+const OFF = { message: 'Location is switched off. Switch it on, or type the position.' };
 const NO_FIX = {
   message: 'No good GPS fix came. Step outside and try again, or type the position.',
 };
@@ -36,10 +37,11 @@ export const useLocate = (onPosition) => {
     };
   }, [locating, onPosition]);
 
-  const locate = async () =>
-    setState(
-      (await requestLocationPermission()) === 'granted' ? { locating: true } : { notice: DENIED },
-    );
+  const locate = async () => {
+    const permission = await requestLocationPermission();
+    if (permission === 'granted') setState({ locating: true });
+    else setState({ notice: permission === 'off' ? OFF : DENIED });
+  };
 
   return { locate, locating, notice };
 };
