@@ -16,7 +16,7 @@ const retake = async (page) => {
   await press(page, 'Retake');
   await see(page, /shot is kept/);
   await press(page, 'Take photo');
-  await see(page, /has a later time/);
+  await see(page, /^This shot of/);
 };
 
 const pressFirst = (name) => (page) => page.getByRole('button', { name }).first().click();

@@ -52,7 +52,7 @@ export const CaptureBanner = ({ picked, saved, onWrongBird }) => {
   }
   if (saved) {
     const title = `Saved ${formatClockTime(timeOf(saved))}`;
-    const detail = saved.ring ?? 'Name it when you have a moment';
+    const detail = saved.ring ?? 'Name it afterwards';
     return (
       <Banner icon="check-circle" fill="good" title={title} detail={detail}>
         {!isUnnamed(saved) && onWrongBird && (
@@ -65,13 +65,7 @@ export const CaptureBanner = ({ picked, saved, onWrongBird }) => {
       </Banner>
     );
   }
-  return (
-    <Banner
-      icon="camera-outline"
-      title="Shoot now, name it after"
-      detail="Or pick the bird first"
-    />
-  );
+  return <Banner icon="camera-outline" title="Shoot, or pick a bird" />;
 };
 
 const styles = StyleSheet.create({

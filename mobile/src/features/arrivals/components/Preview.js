@@ -46,7 +46,8 @@ export const Preview = ({
 
   const picking = changing || isUnnamed(capture);
   const birdWithId = (birdId) => birds.find(({ id }) => id === birdId);
-  const rivals = shots.filter(({ id, birdId }) => id !== capture.id && birdId === capture.birdId);
+  const sameBird = shots.filter(({ birdId }) => birdId === capture.birdId);
+  const rivals = sameBird.filter(({ id }) => id !== capture.id);
   const lacking = !capture.fix && !isPermitted(location.state) && location;
 
   const onPick = async (birdId) => {
@@ -70,7 +71,8 @@ export const Preview = ({
       <AboveKeyboard>
         <Stack gap="none" grow style={styles.column}>
           <PreviewHeading
-            {...{ capture, shots, picking, ...heading }}
+            {...{ capture, picking, ...heading }}
+            shots={picking || rivals.length === 0 ? shots : sameBird}
             onChangeBird={() => setChanging(true)}
           />
           {picking ? (

@@ -1,6 +1,15 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { ConfirmDialog, IconButton, Row, SegmentTabs, Stack, Text } from '../../../components';
+import {
+  ConfirmDialog,
+  Icon,
+  IconButton,
+  Row,
+  SegmentTabs,
+  Stack,
+  Text,
+  Touchable,
+} from '../../../components';
 import { useCommand } from '../../../store/useCommand';
 import { space } from '../../../theme/theme';
 import { formatClockTime } from '../../../utils/times';
@@ -9,12 +18,26 @@ import { timeOf } from '../engine/capture';
 
 const shownTime = (capture) => formatClockTime(timeOf(capture));
 
+const Action = ({ icon, words, ...props }) => (
+  <Touchable style={styles.action} {...props}>
+    <Icon name={icon} tone="accent" />
+    <Text variant="caption" maxFontSizeMultiplier={1.3}>
+      {words}
+    </Text>
+  </Touchable>
+);
+
 const Discard = ({ capture }) => {
   const [asking, setAsking] = useState(false);
   const { run, busy, error } = useCommand(discardCapture);
   return (
     <>
-      <IconButton icon="delete-outline" label="Discard shot" onPress={() => setAsking(true)} />
+      <Action
+        icon="delete-outline"
+        words="Discard"
+        label="Discard shot"
+        onPress={() => setAsking(true)}
+      />
       {asking && (
         <ConfirmDialog
           title={`Discard the time ${shownTime(capture)}?`}
@@ -46,12 +69,7 @@ export const PreviewHeading = ({ capture, shots, picking, onChangeBird, onOpen, 
         </Text>
       </Stack>
       {!picking && (
-        <IconButton
-          icon="pencil-outline"
-          tone="accent"
-          label="Change bird"
-          onPress={onChangeBird}
-        />
+        <Action icon="pencil-outline" words="Change" label="Change bird" onPress={onChangeBird} />
       )}
       <Discard capture={capture} />
     </Row>
@@ -67,5 +85,6 @@ export const PreviewHeading = ({ capture, shots, picking, onChangeBird, onOpen, 
 
 const styles = StyleSheet.create({
   heading: { paddingVertical: space.sm, paddingHorizontal: space.xs },
+  action: { alignItems: 'center', justifyContent: 'center', paddingHorizontal: space.xs },
   words: { paddingHorizontal: space.xs },
 });

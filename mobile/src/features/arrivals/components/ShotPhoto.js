@@ -1,25 +1,38 @@
 import { Image, StyleSheet, View } from 'react-native';
+import { photoSource } from '../../../api';
 import { Zoomable } from '../../../components/Zoomable';
+import { RemoteImage } from '../../../services/RemoteImage';
 import { colors, radius } from '../../../theme/theme';
 import { usePhotoUri } from '../usePhoneState';
 
-/** A capture's photo, in whatever room is left. `zoomable` is for reading its ring. */
+const FILL = { resizeMode: 'contain', style: StyleSheet.absoluteFill };
+
+/** It takes whatever room is left. `zoomable` is for reading the ring. */
+const Frame = ({ zoomable, children }) => (
+  <View style={[styles.photo, zoomable && styles.zoomable]}>
+    {zoomable ? <Zoomable>{children}</Zoomable> : children}
+  </View>
+);
+
 export const ShotPhoto = ({ capture, zoomable }) => {
   const uri = usePhotoUri(capture);
-  const image = uri && (
-    <Image
-      source={{ uri }}
-      aria-label={`Photo of ${capture.ring ?? 'a bird to name'}`}
-      resizeMode="contain"
-      style={StyleSheet.absoluteFill}
-    />
-  );
+  const label = `Photo of ${capture.ring ?? 'a bird to name'}`;
   return (
-    <View style={[styles.photo, zoomable && styles.zoomable]}>
-      {zoomable ? <Zoomable>{image}</Zoomable> : image}
-    </View>
+    <Frame zoomable={zoomable}>
+      {uri && <Image source={{ uri }} aria-label={label} {...FILL} />}
+    </Frame>
   );
 };
+
+export const SentPhoto = ({ arrival: { id, ring } }) => (
+  <Frame zoomable>
+    <RemoteImage
+      {...photoSource(`/arrivals/${id}/photo`)}
+      aria-label={`Photo of ${ring}`}
+      {...FILL}
+    />
+  </Frame>
+);
 
 const styles = StyleSheet.create({
   photo: {

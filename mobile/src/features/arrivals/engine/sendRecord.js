@@ -1,5 +1,6 @@
 import { ApiError } from '../../../api/ApiError.js';
 import { isPhotoSettled, isWitnessed, recordsToSend, withRecords } from './capture.js';
+import { arrivalsHeld } from './copies.js';
 import { unchanged } from './naming.js';
 
 /** Whatever stands between phone and server may answer too, so a reply must name what was sent. */
@@ -20,6 +21,12 @@ export const createKeyRegistrar = ({ api, userId, sessionToken }) => {
   };
   return { register, forget: () => registeredWith.clear() };
 };
+
+/** A send from before its bird was changed may have been slow, and have taken the id after all. */
+const firstBirdCameLate = async (context, { id, raceId, before }, arrivalId) =>
+  before?.records.some((it) => it.arrivalId === arrivalId) &&
+  !isWitnessed(context.disk.find(id) ?? { records: [] }) &&
+  (await arrivalsHeld(context, raceId)).has(arrivalId);
 
 /** Resolves once the record is acknowledged or parked, and rejects if it should be tried again. */
 export const sendRecord = async (context, capture, { arrivalId, record, signature }) => {
@@ -43,9 +50,8 @@ export const sendRecord = async (context, capture, { arrivalId, record, signatur
     );
   } catch (error) {
     if (error.kind !== 'refused') throw error;
-    const firstBird = capture.before?.records.some((it) => it.arrivalId === arrivalId);
-    if (error.status === 409 && firstBird && !isWitnessed(disk.find(capture.id) ?? capture)) {
-      // A send from before its bird was changed came late, and came first. The outbox starts over.
+    if (error.status === 409 && (await firstBirdCameLate(context, capture, arrivalId))) {
+      // The outbox starts over, and reports the change.
       await disk.note(capture.id, unchanged);
       throw error;
     }

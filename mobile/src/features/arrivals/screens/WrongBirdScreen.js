@@ -9,7 +9,7 @@ import { formatClockTime } from '../../../utils/times';
 import { reportWrongBird } from '../arrivalsSlice';
 import { nameCapture } from '../clocking';
 import { CapturePanel } from '../components/CapturePanel';
-import { ShotPhoto } from '../components/ShotPhoto';
+import { SentPhoto, ShotPhoto } from '../components/ShotPhoto';
 import { useRaceClocking } from '../useArrivals';
 
 const BEFORE_SENDING = {
@@ -59,6 +59,7 @@ export const WrongBirdScreen = ({ navigation, route: { params } }) => {
             </Text>
             {!race && <LoadState resource={past} />}
             {row?.capture && <ShotPhoto capture={row.capture} zoomable />}
+            {!row?.capture && row?.arrival.photoKey && <SentPhoto arrival={row.arrival} />}
           </Stack>
           {row && (
             <CapturePanel birds={birds} pickedId={pickedId ?? saidBirdId(row)} onPick={setPickedId}>
