@@ -63,6 +63,18 @@ test('a fault of the disk is never blamed on the photo', async (t) => {
   assert.equal((await sharp((await photos.readThumbnail(key)).body).metadata()).width, 640);
 });
 
+test("a photo's size is read rightly wherever its first chunk ends", async (t) => {
+  const { photos } = await openStore(t);
+  const jpeg = newPhoto();
+  jpeg.writeUInt32BE(0x2710_2710, jpeg.indexOf(Buffer.of(0xff, 0xc0)) + 5);
+  const png = await drawing(40, 30).png().toBuffer();
+  for (let end = 1; end < png.length; end += 7) {
+    const save = (bytes, at) => photos.save([bytes.subarray(0, at), bytes.subarray(at)], () => {});
+    await assert.rejects(save(jpeg, end * 2), /100,000,000 pixels/);
+    assert.equal(await save(png, end), hash('sha256', png));
+  }
+});
+
 test('the key is checked before the bytes are refused as no photo', async (t) => {
   const { photos } = await openStore(t);
   const seen = [];

@@ -47,7 +47,8 @@ export const writeDurably = async (path, chunks, onChunk) => {
 export const readStart = async (path, length) => {
   const file = await open(path);
   const reading = file.read({ buffer: Buffer.alloc(length) });
-  return (await reading.finally(() => file.close())).buffer;
+  const { buffer, bytesRead } = await reading.finally(() => file.close());
+  return buffer.subarray(0, bytesRead);
 };
 
 export const sha256OfFile = async (path) => {

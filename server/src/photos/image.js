@@ -9,7 +9,10 @@ import { damaged, notAPhoto, tooManyPixels } from './refusals.js';
 
 const JPEG_QUALITY = 80;
 const SIGNATURES = { 'image/jpeg': 'ffd8ff', 'image/png': '89504e470d0a1a0a' };
-export const SIGNATURE_BYTES = 8;
+const SIGNATURE_BYTES = 8;
+
+/** Nearly every header ends within this much of its file. */
+export const START_BYTES = 64 * 1024;
 
 // A plain JPEG of any size is decoded at a fraction of it. A PNG is decoded in full rows, and a
 // progressive JPEG or an interlaced PNG is held whole.
@@ -22,22 +25,27 @@ export const DAMAGED_EXIT_CODE = 65;
 // Each photo is decoded once, so a cache would only hold memory and open files.
 sharp.cache(false);
 
-export const imageTypeOf = (start) =>
-  Object.keys(SIGNATURES).find((type) => start.toString('hex').startsWith(SIGNATURES[type]));
+export const imageTypeOf = (start) => {
+  const signature = start.toString('hex', 0, SIGNATURE_BYTES);
+  return Object.keys(SIGNATURES).find((type) => signature.startsWith(SIGNATURES[type]));
+};
 
 /** A fault of the machine says nothing about the photo. */
 const blamingPhoto = (refusal) => (error) => {
   throw /memory/i.test(error.message) ? error : refusal();
 };
 
-const metadataOf = (image) => sharp(image, { failOn: 'none', limitInputPixels: false }).metadata();
+/** The signature keeps every other kind of file from sharp's parsers. */
+const metadataOf = async (bytes) => {
+  if (!imageTypeOf(bytes)) throw notAPhoto();
+  const reading = sharp(bytes, { failOn: 'none', limitInputPixels: false }).metadata();
+  return reading.catch(blamingPhoto(notAPhoto));
+};
 
-/** Gives { pixels, isHeavy, isTooLargeToDecode }. `start` keeps every other kind of file from sharp's parsers. */
+/** Gives { pixels, isHeavy, isTooLargeToDecode }. It reads the file only if `start` is too short. */
 export const readHeader = async (path, start) => {
-  if (!imageTypeOf(start)) throw notAPhoto();
-  // sharp does not tell a bad file from one that it could not open, but readFile does.
-  const { format, width, height, isProgressive } = await metadataOf(path).catch(async () =>
-    metadataOf(await readFile(path)).catch(blamingPhoto(notAPhoto)),
+  const { format, width, height, isProgressive } = await metadataOf(start).catch(async () =>
+    metadataOf(await readFile(path)),
   );
   const pixels = width * height;
   if (pixels > LIMITS.photoPixels) throw tooManyPixels(pixels);

@@ -5,7 +5,7 @@ import { dirname, join } from 'node:path';
 import { DAY } from '#rules';
 import { notFound } from '../http/errors.js';
 import { readStart, sharedSync, syncToDisk, unlessMissing, writeDurably } from './disk.js';
-import { DECODING_LIMITS, imageTypeOf, readHeader, shrink, SIGNATURE_BYTES } from './image.js';
+import { DECODING_LIMITS, imageTypeOf, readHeader, shrink, START_BYTES } from './image.js';
 import { tooLargeToDecode } from './refusals.js';
 import { createReserve } from './reserve.js';
 import { createThumbnails } from './thumbnails.js';
@@ -23,7 +23,7 @@ const sweep = async (folder) => {
 const readImage = async (path) => {
   const file = await stat(path).catch(unlessMissing);
   if (!file) throw notFound('photo');
-  const type = imageTypeOf(await readStart(path, SIGNATURE_BYTES)) ?? 'application/octet-stream';
+  const type = imageTypeOf(await readStart(path, START_BYTES)) ?? 'application/octet-stream';
   return { type, size: file.size, body: createReadStream(path) };
 };
 
@@ -41,16 +41,14 @@ export const openPhotoStore = async (folder, { reserveMb } = {}) => {
   const spool = async (chunks, use) => {
     const path = join(incoming, randomUUID());
     const hash = createHash('sha256');
-    let start = Buffer.alloc(0);
+    let start;
     try {
       await writeDurably(path, chunks, (chunk) => {
         hash.update(chunk);
-        if (start.length < SIGNATURE_BYTES) {
-          start = Buffer.concat([start, chunk.subarray(0, SIGNATURE_BYTES)]);
-        }
+        start ??= chunk;
         return reserve.take(chunk.length);
       });
-      return await use({ path, start, key: hash.digest('hex') });
+      return await use({ path, start: start ?? Buffer.alloc(0), key: hash.digest('hex') });
     } catch (error) {
       await rm(path, { force: true });
       throw error;

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { LRUCache } from 'lru-cache';
 import { notFound } from '../http/errors.js';
 import { readStart, unlessMissing } from './disk.js';
-import { readHeader, shrink, SIGNATURE_BYTES } from './image.js';
+import { readHeader, shrink, START_BYTES } from './image.js';
 import { damaged, isFaultOfPhoto } from './refusals.js';
 
 const THUMBNAIL = { longestSide: 640, forReview: true };
@@ -16,7 +16,7 @@ export const createThumbnails = ({ originalOf, thumbnailOf, write }) => {
 
   const make = async (key) => {
     const path = originalOf(key);
-    const start = await readStart(path, SIGNATURE_BYTES).catch(unlessMissing);
+    const start = await readStart(path, START_BYTES).catch(unlessMissing);
     if (!start) throw notFound('photo');
     try {
       const header = await readHeader(path, start);
