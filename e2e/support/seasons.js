@@ -1,4 +1,4 @@
-import { ADMIN, FANCIER } from '../../server/src/demo/people.js';
+import { ADMIN, FANCIER, RIVALS } from '../../server/src/demo/people.js';
 import { addSampleSeason } from '../../server/src/demo/season.js';
 import {
   addBird,
@@ -14,11 +14,14 @@ import {
 } from '../../server/test/support/api.js';
 import { DAY, HOUR } from '#rules';
 
-// Each gives { fancier, admin, club, open, live, closed }, all of it sample data.
+// Each gives { fancier, admin, club, open, live, closed }, all of it sample data. One with birds
+// also gives a `waiting` arrival of `live`, which is basketed and sealed.
 
 const LONG_NAME =
   'Sample Fancier Venkatanarasimharajuvaripeta-Müller of the Eastern Coastal Federation';
 const TAMIL_NAME = 'மாதிரி புறா வளர்ப்பாளர் செந்தில்குமரன்';
+
+const LONG_SEAL = 'WWWW-2027-MMMMM-4821';
 
 const signedIn = async (server, { login }) => {
   const { token, user } = await ok(
@@ -53,7 +56,9 @@ const empty = async (server) => {
 const typical = async (server) => {
   await addSampleSeason(server.context);
   const [fancier, admin] = [await signedIn(server, FANCIER), await signedIn(server, ADMIN)];
-  return withRaces({ fancier, admin }, (await ok(admin.get('/me/clubs'))).items[0]);
+  const season = await withRaces({ fancier, admin }, (await ok(admin.get('/me/clubs'))).items[0]);
+  const [waiting] = (await ok(admin.get(`/races/${season.live.id}/review`))).items;
+  return { ...season, waiting };
 };
 
 const crowded = async (server) => {
@@ -67,6 +72,7 @@ const crowded = async (server) => {
       .set({ displayName: LONG_NAME })
       .where('id', '=', fancier.id)
       .execute();
+    await trx.updateTable('basketings').set({ seal: LONG_SEAL }).execute();
     await trx
       .updateTable('clubs')
       .set({ name: `Sample ${TAMIL_NAME} and District Homing Society` })
@@ -91,7 +97,7 @@ const crowded = async (server) => {
     'இளம் புறாக்கள்',
     'Yearlings',
     'Nominated pairs',
-  ].map((name) => ({ name }));
+  ].map((name, index) => ({ name, colour: ['#FF8A65', '#81C784', '#BA68C8', '#F06292'][index] }));
   const open = await ok(
     admin.put(`/races/${season.open.id}`, await widened(admin, season.open, categories)),
   );
@@ -101,8 +107,20 @@ const crowded = async (server) => {
   server.set({ fixedTime: second.startAt - HOUR });
   const busy = await openRace(admin, club, second);
   await ok(enrol(fancier, busy, birds));
+  await basketOddly(server, season, busy, birds);
   server.reset();
   return { ...season, busy };
+};
+
+/** A loft half basketed, and beside it a pin that moved far away and a ring entered twice. */
+const basketOddly = async (server, { admin }, race, birds) => {
+  for (const { id } of birds.slice(0, 20)) {
+    await ok(admin.put(`/races/${race.id}/basketing/${id}`, { seal: LONG_SEAL }));
+  }
+  const mover = await signedIn(server, RIVALS[0]);
+  const profile = { displayName: LONG_NAME, loftName: TAMIL_NAME, loft: { lat: 13.9, lng: 80.1 } };
+  await ok(mover.put('/me', profile));
+  await ok(enrol(mover, race, [await addBird(mover, { ring: birds[0].ring })]));
 };
 
 const widened = async (admin, { id }, categories) => {
