@@ -161,7 +161,7 @@ test('a ring entered twice and an outlying distance show, and a loft is found by
 
   await fill({ 'Search by fancier or loft': 'outlier' });
   await waitFor(() => expect(screen.queryByText('Sample Fancier')).toBeNull());
-  await see("Its distance is far from the other lofts'");
+  await see('Its distance is unlike the others');
 });
 
 test('a moved pin shows how far, and one tap confirms it', async () => {

@@ -66,7 +66,7 @@ test("each card says whether its place holds on the server's time", async () => 
 });
 
 test('a damaged photo says so, and is approved only as a missing one', async () => {
-  const cutOff = newPhoto().subarray(0, 200);
+  const cutOff = newPhoto().subarray(0, -40);
   const arrival = await day.arrive(await day.enter(), '08:20', { photo: cutOff });
   await openReview();
 

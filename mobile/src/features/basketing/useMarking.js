@@ -4,9 +4,9 @@ import { basketBird } from './basketingSlice';
 
 /**
  * The bird in the marker's hand. A tick is sent at once, and the seal is asked for without waiting,
- * so a tick that fails is remembered in `failures` however far the marker has gone on.
+ * so a tick that fails stays in `problem` however far the marker has gone on.
  */
-export const useMarking = (raceId) => {
+export const useMarking = (raceId, birds) => {
   const dispatch = useDispatch();
   const [inHand, setInHand] = useState(null);
   const [failures, setFailures] = useState({});
@@ -22,5 +22,10 @@ export const useMarking = (raceId) => {
     [dispatch, raceId],
   );
 
-  return { inHand, failures, tick, take: setInHand };
+  const missed = birds.filter(({ birdId, basketed }) => !basketed && failures[birdId]);
+  const problem =
+    missed.length > 0 &&
+    `Not basketed: ${missed.map(({ ring }) => ring).join(', ')}. ${failures[missed[0].birdId]}`;
+
+  return { inHand, problem, tick, take: setInHand };
 };

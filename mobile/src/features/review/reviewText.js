@@ -1,4 +1,10 @@
-import { formatCount, formatDuration, formatVelocity, SECOND } from '@pigeon-race/rules';
+import {
+  formatCount,
+  formatDuration,
+  formatMetres,
+  formatVelocity,
+  SECOND,
+} from '@pigeon-race/rules';
 import moment from 'moment';
 import { formatClockTime } from '../../utils/times';
 
@@ -10,6 +16,9 @@ export const witnessText = ({ ntpTime, receivedAt, byHand }) => {
   if (Math.abs(delayMs) <= SECOND) return 'Received within 1 s';
   return `Received ${roughly(delayMs)} ${delayMs > 0 ? 'later' : 'before this time'}`;
 };
+
+export const whereText = ({ fix, metresFromLoft }) =>
+  fix ? `${formatMetres(metresFromLoft)} from the loft` : 'No position';
 
 export const placeText = ({ status, position, positionIfApproved }) => {
   if (position) return `Position ${formatCount(position)}`;

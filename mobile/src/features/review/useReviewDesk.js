@@ -31,10 +31,10 @@ export const useReviewDesk = (raceId, cards, onDecided) => {
   );
 
   const settled = data && settledAs(data);
-  const hasSeals = data?.basketing === 'sealed';
+  const hasBasketing = Boolean(data?.basketing);
   const shared = useMemo(
-    () => ({ onOpen, onOutcome, locked: Boolean(settled), hasSeals }),
-    [onOpen, onOutcome, settled, hasSeals],
+    () => ({ onOpen, onOutcome, locked: Boolean(settled), hasBasketing }),
+    [onOpen, onOutcome, settled, hasBasketing],
   );
 
   return {

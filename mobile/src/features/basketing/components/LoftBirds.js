@@ -29,7 +29,7 @@ export const LoftBirds = ({ race, userId }) => {
   const resource = useResource(loftBirds, { raceId, userId }, { pollMs: RACE_POLL_MS });
   const birds = resource.data?.items ?? [];
   const { found, searching, searchProps } = useRingSearch(resource.data?.items);
-  const { inHand, failures, tick, take } = useMarking(raceId);
+  const { inHand, problem, tick, take } = useMarking(raceId, birds);
   const [typingSeal, setTypingSeal] = useState(false);
   const [unticking, setUnticking] = useState(null);
   const ringField = useRef(null);
@@ -37,7 +37,6 @@ export const LoftBirds = ({ race, userId }) => {
   const [loft] = birds;
   const tally = tallyOf(birds);
   const frozen = typingSeal || Boolean(settledAs(race));
-  const unsaved = birds.filter(({ birdId, basketed }) => !basketed && failures[birdId]);
 
   const takeOnlyMatch = () => {
     // `found` may lag a key behind.
@@ -62,29 +61,13 @@ export const LoftBirds = ({ race, userId }) => {
         title={loft?.ownerName ?? 'Basketing'}
         subtitle={loft && tallyText(tally)}
         toolbar={
-          <Stack gap="sm" style={styles.fields}>
+          <Stack style={styles.search}>
             <SearchInput
               {...searchProps}
               {...MARKER_KEYBOARD}
               ref={ringField}
               label="Find a ring by a few digits"
               onSubmitEditing={takeOnlyMatch}
-            />
-            {inHand && (
-              <SealForm
-                key={inHand.birdId}
-                raceId={raceId}
-                bird={inHand}
-                onTyping={setTypingSeal}
-                onSaved={nextBird}
-                onClose={nextBird}
-              />
-            )}
-            <Notice
-              message={
-                unsaved.length > 0 &&
-                `Not basketed: ${unsaved.map(({ ring }) => ring).join(', ')}. ${failures[unsaved[0].birdId]}`
-              }
             />
           </Stack>
         }
@@ -106,6 +89,23 @@ export const LoftBirds = ({ race, userId }) => {
         )}
         listProps={{ keyboardShouldPersistTaps: 'always' }}
         empty={loft ? NO_MATCH : NOBODY_ENTERED}
+        // Under the list, so that a tick moves no row under the thumb.
+        footer={
+          (inHand || problem) && (
+            <>
+              <Notice message={problem} />
+              {inHand && (
+                <SealForm
+                  key={inHand.birdId}
+                  raceId={raceId}
+                  bird={inHand}
+                  onTyping={setTypingSeal}
+                  onDone={nextBird}
+                />
+              )}
+            </>
+          )
+        }
       />
       {unticking && (
         <UntickDialog
@@ -120,5 +120,5 @@ export const LoftBirds = ({ race, userId }) => {
 };
 
 const styles = StyleSheet.create({
-  fields: { paddingHorizontal: space.lg, paddingBottom: space.xs },
+  search: { paddingHorizontal: space.lg, paddingBottom: space.sm },
 });

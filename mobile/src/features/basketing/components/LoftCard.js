@@ -30,7 +30,7 @@ export const LoftCard = memo(({ raceId, loft, locked }) => {
           <Mark
             icon="map-marker-distance"
             tone="warning"
-            label="Its distance is far from the other lofts'"
+            label="Its distance is unlike the others"
           />
         )}
       </ListCard>

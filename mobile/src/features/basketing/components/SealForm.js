@@ -15,13 +15,13 @@ import { MARKER_KEYBOARD } from '../keyboard';
  * The typed seal lives only here, and goes with this form. Saving also baskets the bird, in case
  * its tick did not get through.
  */
-export const SealForm = ({ raceId, bird, onTyping, onSaved, onClose }) => {
+export const SealForm = ({ raceId, bird, onTyping, onDone }) => {
   const { userId, birdId, ring, sealed } = bird;
   const form = useSchemaForm({
     schema: sealSchema,
     defaultValues: { seal: '' },
     save: ({ seal }) => basketBird({ raceId, userId, birdId, seal }),
-    onSaved,
+    onSaved: onDone,
   });
   const { unsaved, saving } = form;
   useEffect(() => {
@@ -52,7 +52,7 @@ export const SealForm = ({ raceId, bird, onTyping, onSaved, onClose }) => {
               busy={saving}
               onPress={submit}
             />
-            <IconButton icon="close" tone="muted" label="Cancel the seal" onPress={onClose} />
+            <IconButton icon="close" tone="muted" label="Cancel the seal" onPress={onDone} />
           </>
         }
       />

@@ -1,6 +1,7 @@
 import { FLAG_LIMITS, formatMetres, formatPosition } from '@pigeon-race/rules';
 import { Dialog, Fact, PinMap, Stack, Text } from '../../../components';
 import { colors } from '../../../theme/theme';
+import { whereText } from '../reviewText';
 
 const isNear = ({ fix, metresFromLoft }) => fix !== null && metresFromLoft <= FLAG_LIMITS.fromLoftM;
 
@@ -19,7 +20,7 @@ export const PlaceMap = ({ card, ...map }) => {
 export const PlaceFacts = ({ card }) => (
   <Stack gap="none">
     <Text variant="strong" tone={toneOf(card)}>
-      {card.fix ? `${formatMetres(card.metresFromLoft)} from the loft` : 'No position'}
+      {whereText(card)}
     </Text>
     {card.fix && (
       <Text variant="small" tone="muted">

@@ -10,9 +10,9 @@ const hiddenBecause = ({ photoKey }) =>
 
 /** The number that the photo must show. */
 export const Seal = ({ card }) => {
-  const { hasSeals } = useDesk();
+  const { hasBasketing } = useDesk();
   if (!card.sealed) {
-    return hasSeals && <Mark icon="lock-off-outline" tone="warning" label="No seal recorded" />;
+    return hasBasketing && <Mark icon="lock-off-outline" tone="muted" label="No seal recorded" />;
   }
   if (card.seal === null) return <Mark icon="lock" tone="info" label={hiddenBecause(card)} />;
   return (

@@ -3,7 +3,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { Mark, Row, Stack, Text } from '../../../components';
 import { colors, size, space } from '../../../theme/theme';
 import { formatClockTime } from '../../../utils/times';
-import { absenceOf, placeText, receiptMark, witnessText } from '../reviewText';
+import { absenceOf, placeText, receiptMark, whereText, witnessText } from '../reviewText';
 import { CreditLink } from './CardLinks';
 import { Decisions } from './Decisions';
 import { FullPhoto } from './FullPhoto';
@@ -16,23 +16,28 @@ export const ViewerPage = ({ card, layoutKey }) => {
   const [seen, setSeen] = useState(false);
   const hasPhoto = card.photoKey !== null;
   const receipt = receiptMark(card);
-  const summary = [formatClockTime(card.ntpTime), card.categoryName, placeText(card)];
+  const summary = [
+    formatClockTime(card.ntpTime),
+    whereText(card),
+    card.categoryName,
+    placeText(card),
+  ];
 
   return (
     <>
-      <Row style={[styles.column, styles.numbers]}>
-        <Stack gap="none" style={styles.ring}>
+      <Row wrap spread gap="xs" style={[styles.column, styles.numbers]}>
+        <Stack gap="none" style={styles.number}>
           <Text variant="small" tone="muted">
             Entered ring
           </Text>
           <Text variant="title" role="heading">
             {card.ring}
           </Text>
-          <Text variant="small" tone="muted" numberOfLines={1}>
+          <Text variant="small" tone="muted" numberOfLines={1} style={styles.owner}>
             {card.ownerName}
           </Text>
         </Stack>
-        <View style={styles.seal}>
+        <View style={styles.number}>
           <Seal card={card} />
         </View>
       </Row>
@@ -66,9 +71,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     paddingVertical: space.sm,
   },
-  numbers: { alignItems: 'flex-start', justifyContent: 'space-between', paddingTop: 0 },
-  ring: { flexShrink: 1 },
-  seal: { maxWidth: '48%' },
+  numbers: { alignItems: 'flex-start', paddingTop: 0 },
+  number: { maxWidth: '100%' },
+  owner: { maxWidth: 180 },
   photo: { flex: 1, minHeight: 120, backgroundColor: colors.card },
   absent: { alignItems: 'center', justifyContent: 'center' },
   facts: { flexGrow: 0, maxHeight: '26%' },

@@ -1,6 +1,8 @@
 import { formatCount } from '@pigeon-race/rules';
 import { useMemo, useState } from 'react';
-import { ListScreen, Notice, SearchInput, SegmentTabs } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { ListScreen, Notice, SearchInput, SegmentTabs, Stack } from '../../../components';
+import { space } from '../../../theme/theme';
 import { useServerSearch } from '../../../utils/useServerSearch';
 import { capitalise } from '../../../utils/words';
 import { Desk, SettledNotice } from '../components/Desk';
@@ -70,18 +72,20 @@ export const ReviewScreen = ({ navigation, route }) => {
         resource={queue}
         items={rows}
         top={
-          <>
+          <Stack style={styles.top}>
             <SearchInput label="Search by ring or owner" {...searchProps} />
             <SettledNotice desk={desk} />
-          </>
+          </Stack>
         }
         renderItem={({ card, layoutKey }) => (
           <ReviewCard card={card} layoutKey={`${layoutKey} ${surroundings}`} />
         )}
-        listProps={{ initialNumToRender: 2, maxToRenderPerBatch: 1 }}
+        listProps={{ initialNumToRender: 2, maxToRenderPerBatch: 1, windowSize: 3 }}
         empty={search ? NO_MATCH : { ...EMPTY[state], action: results }}
         footer={desk.notice && <Notice {...desk.notice} />}
       />
     </Desk>
   );
 };
+
+const styles = StyleSheet.create({ top: { paddingTop: space.md } });
