@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Row } from '../../../components';
 
@@ -15,7 +16,7 @@ const offeredFor = ({ myRole, status }) => {
   return myRole === 'admin' && status === 'closed' ? [...FILES, TEXT] : [TEXT];
 };
 
-export const ExportButtons = ({ race }) => {
+export const ExportButtons = memo(({ race }) => {
   const navigation = useNavigation();
   const offered = offeredFor(race);
   return (
@@ -34,6 +35,6 @@ export const ExportButtons = ({ race }) => {
       </Row>
     )
   );
-};
+});
 
 const styles = StyleSheet.create({ button: { minWidth: '45%' } });

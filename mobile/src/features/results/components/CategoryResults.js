@@ -4,6 +4,7 @@ import { useSelector } from 'react-redux';
 import { ListScreen } from '../../../components';
 import { selectSession } from '../../accounts/accountsSlice';
 import { ExportButtons } from '../../documents/components/ExportButtons';
+import { onPodium } from '../podium';
 import { useCategoryResults } from '../useCategoryResults';
 import { Podium } from './Podium';
 import { RaceNotes } from './RaceNotes';
@@ -64,8 +65,11 @@ export const CategoryResults = ({ raceResource, category, top, ...frame }) => {
   );
 
   const list = useRef(null);
+  const shownId = useRef(null);
   useEffect(() => {
-    list.current.scrollToOffset({ offset: 0, animated: false });
+    // Scrolling forces a layout, which a list that is only now opening can do without.
+    if (shownId.current) list.current.scrollToOffset({ offset: 0, animated: false });
+    shownId.current = category?.id;
   }, [category?.id]);
 
   return (
@@ -74,12 +78,14 @@ export const CategoryResults = ({ raceResource, category, top, ...frame }) => {
         {...frame}
         resource={race ? results : raceResource}
         keyOf={lineOf}
-        listProps={{ ref: list, windowSize: 5 }}
+        listProps={{ ref: list }}
         top={
           <>
             {top}
             {data && <ResultsSummary race={race} results={data} onReview={review} />}
-            {data?.total > 0 && <Podium rows={data.items} colour={category.colour} onOpen={open} />}
+            {data?.total > 0 && (
+              <Podium rows={onPodium(data.items)} colour={category.colour} onOpen={open} />
+            )}
             {race && <RaceNotes race={race} />}
             {race && <ExportButtons race={race} />}
           </>

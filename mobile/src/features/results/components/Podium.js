@@ -1,5 +1,7 @@
 import { formatCount, formatVelocity } from '@pigeon-race/rules';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { shallowEqual } from 'react-redux';
 import { Icon, Mark, PlaceBadge, Row, Stack, Text, Touchable } from '../../../components';
 import { radius, space } from '../../../theme/theme';
 import { podiumSteps } from '../podium';
@@ -40,12 +42,19 @@ const Step = ({ position, rows, colour, onOpen }) => (
   </Stack>
 );
 
-export const Podium = ({ rows, colour, onOpen }) => (
-  <Row gap="xs" role="group" aria-label="Podium" style={styles.podium}>
-    {podiumSteps(rows).map((step) => (
-      <Step key={step.position} {...step} colour={colour} onOpen={onOpen} />
-    ))}
-  </Row>
+// Each further page of the result gives a new list of the same leaders.
+const isSame = ({ rows, ...before }, { rows: next, ...after }) =>
+  shallowEqual(rows, next) && shallowEqual(before, after);
+
+export const Podium = memo(
+  ({ rows, colour, onOpen }) => (
+    <Row gap="xs" role="group" aria-label="Podium" style={styles.podium}>
+      {podiumSteps(rows).map((step) => (
+        <Step key={step.position} {...step} colour={colour} onOpen={onOpen} />
+      ))}
+    </Row>
+  ),
+  isSame,
 );
 
 const styles = StyleSheet.create({
