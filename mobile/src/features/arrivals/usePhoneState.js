@@ -6,6 +6,7 @@ import { readClock } from '../../services/clock';
 import { freeBytes, photoUri } from '../../services/files';
 import { onForeground } from '../../services/lifecycle';
 import { locationPermission, requestLocationPermission, watchFixes } from '../../services/location';
+import { isPermitted } from '../../services/permissions';
 import { selectInTouch } from '../time/timeSlice';
 import { useStamp } from '../time/useNow';
 import { syncClock } from './clocking';
@@ -25,8 +26,6 @@ const useReading = (read, readFirst = read) => {
   }, [read, readFirst]);
   return [value, setValue];
 };
-
-export const isPermitted = (state) => state === 'granted' || state === 'approximate';
 
 const permissionHook = (check, request) => {
   // Android prompts again after a first refusal. Where the system will not, this answers at once.

@@ -1,3 +1,4 @@
+import { startTransition } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Icon, Touchable } from '../../../components';
@@ -19,7 +20,8 @@ const Sending = ({ anyClocked }) => {
 const Waiting = ({ shots, onOpen }) => {
   const unnamed = shots.filter(isUnnamed);
   const words = unnamed.length > 0 ? `${unnamed.length} to name` : `${shots.length} to submit`;
-  const open = () => onOpen((unnamed[0] ?? shots[0]).id);
+  // A second set of tiles is a lot to draw in one turn.
+  const open = () => startTransition(() => onOpen((unnamed[0] ?? shots[0]).id));
   return <ThumbButton kind="attention" icon="tag-outline" words={words} onPress={open} />;
 };
 

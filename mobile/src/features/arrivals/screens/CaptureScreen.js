@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, EmptyState, LoadState, Screen } from '../../../components';
 import { useKeepAwake } from '../../../services/keepAwake';
+import { isPermitted } from '../../../services/permissions';
 import { colors } from '../../../theme/theme';
 import { countOf } from '../../../utils/words';
 import { selectIsExpired } from '../../accounts/accountsSlice';
@@ -13,7 +14,7 @@ import { Preview } from '../components/Preview';
 import { Viewfinder } from '../components/Viewfinder';
 import { isUnnamed } from '../engine/capture';
 import { useRaceClocking } from '../useArrivals';
-import { isPermitted, useCameraPermission, useLocationPermission } from '../usePhoneState';
+import { useCameraPermission, useLocationPermission } from '../usePhoneState';
 import { useShots } from '../useShots';
 
 const CLOSED = {
