@@ -12,19 +12,28 @@ import {
   View,
 } from 'react-native';
 
+const askTime = (value, onPicked) =>
+  DateTimePickerAndroid.open({
+    mode: 'time',
+    is24Hour: true,
+    value,
+    onValueChange: (_event, time) => onPicked(time),
+  });
+
 /** Android has no picker for both at once. */
-const askDateThenTime = (value, onPicked) => {
-  const askTime = (_event, date) =>
-    DateTimePickerAndroid.open({
-      mode: 'time',
-      is24Hour: true,
-      value: date,
-      onValueChange: (_timeEvent, time) => onPicked(time),
-    });
-  DateTimePickerAndroid.open({ mode: 'date', value, onValueChange: askTime });
+const askDateThenTime = (value, onPicked) =>
+  DateTimePickerAndroid.open({
+    mode: 'date',
+    value,
+    onValueChange: (_event, date) => askTime(date, onPicked),
+  });
+
+const MODES = {
+  datetime: { ask: askDateThenTime, spoken: 'LLL' },
+  time: { ask: askTime, spoken: 'LT' },
 };
 
-const WheelSheet = ({ initial, onPicked, onClose }) => {
+const WheelSheet = ({ mode, initial, onPicked, onClose }) => {
   const [draft, setDraft] = useState(initial);
   return (
     <Modal transparent animationType="fade" onRequestClose={onClose}>
@@ -35,7 +44,7 @@ const WheelSheet = ({ initial, onPicked, onClose }) => {
             <Button title="Done" onPress={() => onPicked(draft)} />
           </View>
           <DateTimePicker
-            mode="datetime"
+            mode={mode}
             display="spinner"
             themeVariant="dark"
             style={styles.wheel}
@@ -48,7 +57,8 @@ const WheelSheet = ({ initial, onPicked, onClose }) => {
   );
 };
 
-export const DateTimeInput = ({ value, onChange, label, children }) => {
+/** With `mode` "time" it asks for the time of day alone, and keeps the date of `value`. */
+export const DateTimeInput = ({ mode = 'datetime', value, onChange, label, children }) => {
   const [wheelStart, setWheelStart] = useState(null);
   const onPicked = (date) => {
     setWheelStart(null);
@@ -58,7 +68,7 @@ export const DateTimeInput = ({ value, onChange, label, children }) => {
   const open = () => {
     Keyboard.dismiss();
     const start = new Date(value ?? Date.now());
-    if (Platform.OS === 'android') askDateThenTime(start, onPicked);
+    if (Platform.OS === 'android') MODES[mode].ask(start, onPicked);
     else setWheelStart(start);
   };
 
@@ -67,14 +77,19 @@ export const DateTimeInput = ({ value, onChange, label, children }) => {
       <Pressable
         role="button"
         aria-label={label}
-        aria-valuetext={value ? moment(value).format('LLL') : 'Not set'}
+        aria-valuetext={value ? moment(value).format(MODES[mode].spoken) : 'Not set'}
         onPress={open}
         style={({ pressed }) => pressed && styles.pressed}
       >
         {children}
       </Pressable>
       {wheelStart && (
-        <WheelSheet initial={wheelStart} onPicked={onPicked} onClose={() => setWheelStart(null)} />
+        <WheelSheet
+          mode={mode}
+          initial={wheelStart}
+          onPicked={onPicked}
+          onClose={() => setWheelStart(null)}
+        />
       )}
     </>
   );

@@ -7,7 +7,7 @@ export const pickDateTime = async (label, ms, index = 0) => {
   fireEvent.press(screen.getAllByRole('button', { name: label })[index]);
   if (Platform.OS === 'android') {
     await act(async () => phone.dialog.confirm(ms));
-    await act(async () => phone.dialog.confirm(ms));
+    await act(async () => phone.dialog?.confirm(ms));
   } else {
     fireEvent(screen.getByTestId('date wheel'), 'valueChange', {}, new Date(ms));
     await act(async () => fireEvent.press(screen.getByText('Done')));

@@ -1,4 +1,4 @@
-import { LIMITS } from '@pigeon-race/rules';
+import { DAY, LIMITS } from '@pigeon-race/rules';
 import { fireEvent } from '@testing-library/react-native';
 import { SWATCHES, unusedColour } from '../../src/features/races/categoryColours';
 import {
@@ -164,4 +164,63 @@ test('a draft is deleted after a question', async () => {
   await press('Delete draft');
   await press('Yes, delete');
   await see('No races yet');
+});
+
+test('a race is copied as a new draft, with its categories and ladders', async () => {
+  const { admin, club, race } = await setUpRace({
+    reportWithinMin: 15,
+    categories: [{ pointsLadder: [30, 20, 10] }, { name: 'Young birds', colour: '#4d9fff' }],
+  });
+  await openRaceAs(admin);
+  await press('Copy race');
+  await fill({ 'Race name': 'Sample Derby', 'Liberation point': '11.5, 79.5' });
+  await pickDateTime('Start', at('07:00') + 7 * DAY);
+  await pickDateTime('End', at('18:00') + 7 * DAY);
+  await press('Save race');
+  await see('Draft');
+  const copy = await newestRace(admin, club);
+  expect(copy).toMatchObject({
+    name: 'Sample Derby',
+    reportWithinMin: 15,
+    categories: [{ pointsLadder: [30, 20, 10] }, { name: 'Young birds' }],
+  });
+  expect(copy.categories[0].id).not.toBe(race.categories[0].id);
+  expect((await storedRace(admin, race)).name).toBe('Sample Race');
+});
+
+test('a rising ladder is asked about, once', async () => {
+  const saved = await fillNewRace({ 'Points ladder': '2, 5, 10' });
+  await press('Save race');
+  await see(/^In Old birds, a slower bird would get more points/);
+  await press('Change it');
+  await press('Save race');
+  await press('Save as it is');
+  await press('Edit race');
+  await fill({ 'Report within (minutes)': '10' });
+  await press('Save race');
+  await see('10 min');
+  expect((await saved()).categories[0].pointsLadder).toEqual([2, 5, 10]);
+});
+
+test('the form says where the point lies from my loft', async () => {
+  await fillNewRace();
+  await see('100 km south of your loft');
+});
+
+test("an open form undoes neither another admin's date nor their category", async () => {
+  const { admin, race } = await setUpRace();
+  await openRaceAs(admin);
+  await press('Edit race');
+  await fill({ 'Race name': 'Sample Derby', 'Total limit': '50' });
+  const theirs = { startAt: at('07:00') + DAY, endAt: at('18:00') + DAY };
+  const categories = [...race.categories, raceBody(TWO_CATEGORIES).categories[1]];
+  await act(() => ok(admin.put(`/races/${race.id}`, { ...race, ...theirs, categories })));
+  await see(/This was changed elsewhere/);
+  await press('Save race');
+  await see('0 of 50');
+  expect(await storedRace(admin, race)).toMatchObject({
+    ...theirs,
+    name: 'Sample Derby',
+    categories: [{ maxTotal: 50 }, { name: 'Young birds' }],
+  });
 });

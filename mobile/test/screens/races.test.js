@@ -1,3 +1,4 @@
+import { DAY } from '@pigeon-race/rules';
 import {
   act,
   at,
@@ -5,6 +6,7 @@ import {
   fill,
   ok,
   openApp,
+  openAppAs,
   openRace,
   openTab,
   phone,
@@ -13,6 +15,8 @@ import {
   raceBody,
   screen,
   see,
+  server,
+  switchPhone,
   timeIs,
   within,
 } from '../support';
@@ -25,7 +29,7 @@ const firstAction = () => screen.getAllByRole('button')[1];
 const saveTimes = async (reason) => {
   await fill({ Reason: reason });
   await press('Save times');
-  await see(/^Corrected by Sample Admin/);
+  await see(/^By Sample Admin/);
 };
 
 test('the list leads with the race in the air, and hides drafts from members', async () => {
@@ -98,7 +102,7 @@ test('a member sees a pause and a correction come by themselves, and has no cont
     await day.control('pause', '08:30');
   });
   await see('Paused');
-  await see('Fog at the release');
+  await see('“Fog at the release”');
   expect(button(/Resume|Close race|Correct times|Review arrivals|Enrol birds/)).toBeNull();
 });
 
@@ -184,4 +188,57 @@ test('a race that ended while paused asks its admin when flying resumed', async 
   await saveTimes('Forgot to resume');
   expect(screen.queryByText(/results are provisional/)).toBeNull();
   expect((await storedRace(day.admin, day.race)).pausedMs).toBe(600_000);
+});
+
+test('a race edited to tomorrow says on Home that it moved, and is in the log', async () => {
+  const day = await setUpRace();
+  await day.enter();
+  await openRaceAs(day.admin);
+  await press('Edit race');
+  await pickDateTime('Start', at('07:00') + DAY);
+  await pickDateTime('End', at('18:00') + DAY);
+  await press('Save race');
+  await see('Postponed');
+  await press('Race log');
+  await see('Race rescheduled');
+
+  switchPhone();
+  await openAppAs(day.fancier);
+  await see('Postponed');
+  await see(/^It moved from Sun 7 Mar/);
+});
+
+test('entries are closed for basketing and reopened, and the race and its log say so', async () => {
+  const day = await setUpRace();
+  const { birdId, ring } = await day.enter();
+  await openRaceAs(day.admin);
+  await press('Close entries');
+  await press('Yes, close entries');
+  await see('Entries closed');
+  expect(button('Enrol birds')).toBeNull();
+  await act(() => ok(day.admin.put(`/races/${day.race.id}/basketing/${birdId}`, { seal: '71' })));
+  await press('Reopen entries');
+  await see('Open');
+  await see('Basketed and sealed');
+  await press('Race log');
+  for (const text of ['Entries closed', `${ring} basketed and sealed`, 'Entries reopened']) {
+    await see(text);
+  }
+});
+
+test("the log names a decision's category", async () => {
+  const day = await setUpRace();
+  await day.place(await day.enter(), '08:20');
+  await timeIs(at('09:00'));
+  await openRaceAs(day.admin);
+  await press('Race log');
+  await see(/^Old birds · Sample Admin/);
+});
+
+test('an admin is warned while the server has lost NTP', async () => {
+  const { admin } = await setUpRace();
+  await openRaceAs(admin);
+  expect(screen.queryByText(/lost its time source/)).toBeNull();
+  await act(() => server.set({ lostNtp: true }));
+  await see(/lost its time source.*did not answer/);
 });

@@ -1,19 +1,37 @@
-import moment from 'moment';
-import { formatClockTime } from '../../utils/times';
+import { formatInstant } from '../../utils/times';
+import { capitalise, countOf } from '../../utils/words';
+import { describeCorrection, isCorrection } from '../races/raceText';
 
-export const formatLogTime = (time) => moment(time).format('D MMM YYYY, HH:mm:ss');
+const ofArrival = ({ ring, action }) => [`${ring} ${action}`];
 
-const formatPause = ({ from, to }) =>
-  `${formatLogTime(from)} to ${to === null ? 'not resumed' : formatClockTime(to)}`;
-
-const TIMES = {
-  Start: ({ startAt }) => formatLogTime(startAt),
-  End: ({ endAt }) => formatLogTime(endAt),
-  Pauses: ({ pauses }) => pauses.map(formatPause).join('; ') || 'none',
+const LINES = {
+  approved: ofArrival,
+  confirmed: ofArrival,
+  rejected: ofArrival,
+  reversed: ofArrival,
+  'made final': () => ['Result made final'],
+  'entries closed': ({ action }) => [capitalise(action)],
+  'entries reopened': ({ action }) => [capitalise(action)],
+  basketed: ({ ring, detail: { ownerName, birds, sealed } }) => [
+    `${ring ?? countOf(birds, 'bird')} basketed${sealed ? ' and sealed' : ''}`,
+    `Loft of ${ownerName}`,
+  ],
+  unbasketed: ({ ring }) => [`${ring} taken out of the basket`],
+  'loft confirmed': ({ detail }) => [`Moved loft of ${detail.ownerName} confirmed`],
+  'wrong bird reported': ({ ring, detail: { claimedRing } }) =>
+    claimedRing !== ring
+      ? [`${ring} reported as the wrong bird`, `Its owner says that it was ${claimedRing}`]
+      : [`Report on ${ring} taken back`],
 };
 
-/** What a correction changed, each as { name, was, now }. */
-export const changesOf = ({ before, after }) =>
-  Object.entries(TIMES)
-    .map(([name, read]) => ({ name, was: read(before), now: read(after) }))
-    .filter(({ was, now }) => was !== now);
+const wordsOf = (line) => {
+  if (isCorrection(line)) return describeCorrection(line);
+  const [title, ...changes] = LINES[line.action]?.(line) ?? [`Race ${line.action}`];
+  return { title, changes };
+};
+
+/** `{ title, subtitle, changes }`, where `changes` is a list. */
+export const describeLine = (line) => ({
+  ...wordsOf(line),
+  subtitle: [line.categoryName, line.byName, formatInstant(line.at)].filter(Boolean).join(' · '),
+});

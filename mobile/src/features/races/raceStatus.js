@@ -5,6 +5,14 @@
 export const statusAt = ({ status, startAt }, now) =>
   status === 'open' && now >= startAt ? 'live' : status;
 
+/** The status as people are told it. "Open" is only for a race that takes entries. */
+export const stageOf = ({ status, finalAt, movedFrom, startAt, enrolmentOpen }) => {
+  if (finalAt) return 'final';
+  if (status !== 'open') return status;
+  if (movedFrom && movedFrom < startAt) return 'postponed';
+  return enrolmentOpen === false ? 'entriesClosed' : 'open';
+};
+
 export const isFlying = ({ status }) => status === 'live' || status === 'paused';
 
 export const isPublished = ({ status }) => status !== 'draft';
@@ -13,5 +21,5 @@ export const isPublished = ({ status }) => status !== 'draft';
 export const inListOrder = (races) => [
   ...races.filter(isFlying),
   ...races.filter(({ status }) => status === 'open' || status === 'draft').reverse(),
-  ...races.filter(({ status }) => status === 'closed'),
+  ...races.filter(({ status }) => status === 'closed' || status === 'cancelled'),
 ];

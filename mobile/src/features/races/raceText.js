@@ -7,6 +7,7 @@ import {
   formatInstant,
   formatTimeSince,
 } from '../../utils/times';
+import { countOf } from '../../utils/words';
 
 // Plain strings, so that the race screen, the log, the results and the PDF all say the same.
 
@@ -39,6 +40,10 @@ export const missingNightText = ({ nightsMissing }) =>
   nightsMissing
     ? 'This race spans a night, but no hours of darkness are set, so they count as flying time.'
     : null;
+
+/** Null unless the race is still to come, and its start has moved. */
+export const movedText = ({ status, movedFrom }) =>
+  status === 'open' && movedFrom ? `It moved from ${formatDayAndTime(movedFrom)}.` : null;
 
 const BASKETING = { sealed: 'Basketed and sealed', basketed: 'Basketed' };
 
@@ -99,6 +104,12 @@ const CORRECTIONS = {
   cancelled: () => ['Race called off'],
   reopened: ({ detail }) => [UNDONE[detail.undid]],
 };
+
+/** A race comes with only its latest corrections. */
+export const earlierCorrectionsText = ({ corrections, correctionCount }) =>
+  correctionCount > corrections.length
+    ? `The race's log has ${countOf(correctionCount - corrections.length, 'earlier correction')}.`
+    : null;
 
 export const isCorrection = ({ action }) => action in CORRECTIONS;
 

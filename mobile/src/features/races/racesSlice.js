@@ -14,7 +14,7 @@ export const racesSlice = createResourceSlice('races', {
 export const { race, clubRaces, waitingCount } = racesSlice.resources;
 
 /** Keeps the reply at once, so that a lost signal does not hide the change. */
-const changeRace = (type, send) =>
+export const changeRace = (type, send) =>
   createCommand(`races/${type}`, async (argument, { dispatch }) => {
     const saved = await send(argument);
     dispatch(race.put(saved.id, saved));
@@ -27,13 +27,14 @@ export const publishRace = control('publish');
 export const pauseRace = control('pause');
 export const resumeRace = control('resume');
 export const closeRace = control('close');
+export const closeEntries = control('entries-closure');
+
+export const reopenEntries = changeRace('reopenEntries', (raceId) =>
+  api.delete(`/races/${raceId}/entries-closure`),
+);
 
 export const saveRace = changeRace('save', ({ clubId, raceId, setup }) =>
   raceId ? api.put(`/races/${raceId}`, setup) : api.post(`/clubs/${clubId}/races`, setup),
-);
-
-export const correctTimes = changeRace('correct', ({ raceId, times }) =>
-  api.put(`/races/${raceId}/times`, times),
 );
 
 export const deleteDraft = createCommand('races/delete', (raceId) =>

@@ -1,41 +1,45 @@
 import { memo } from 'react';
-import { ListCard, Stack, Text } from '../../../components';
-import { changesOf, formatLogTime } from '../logText';
+import { ListCard, Text } from '../../../components';
+import { describeLine } from '../logText';
 
-const ACTIONS = {
-  published: { icon: 'calendar-check', iconTone: 'info' },
-  paused: { icon: 'pause-circle-outline', iconTone: 'warning' },
-  resumed: { icon: 'play-circle-outline', iconTone: 'good' },
-  closed: { icon: 'flag-checkered', iconTone: 'muted' },
-  corrected: { icon: 'clock-edit-outline', iconTone: 'info', subject: 'Times' },
-  approved: { icon: 'check-circle-outline', iconTone: 'good' },
-  confirmed: { icon: 'check-all', iconTone: 'good' },
-  rejected: { icon: 'close-circle-outline', iconTone: 'bad' },
-  reversed: { icon: 'undo', iconTone: 'warning' },
+const ICONS = {
+  published: ['calendar-check', 'info'],
+  edited: ['pencil-outline', 'info'],
+  'entries closed': ['lock-outline', 'muted'],
+  'entries reopened': ['lock-open-variant-outline', 'info'],
+  basketed: ['basket-outline', 'good'],
+  unbasketed: ['basket-off-outline', 'warning'],
+  'loft confirmed': ['map-marker-check-outline', 'good'],
+  paused: ['pause-circle-outline', 'warning'],
+  resumed: ['play-circle-outline', 'good'],
+  closed: ['flag-checkered', 'muted'],
+  approved: ['check-circle-outline', 'good'],
+  confirmed: ['check-all', 'good'],
+  rejected: ['close-circle-outline', 'bad'],
+  reversed: ['undo', 'warning'],
+  'wrong bird reported': ['swap-horizontal', 'warning'],
+  corrected: ['clock-edit-outline', 'info'],
+  rescheduled: ['calendar-arrow-right', 'info'],
+  'liberation moved': ['map-marker-distance', 'info'],
+  'loft corrected': ['home-edit-outline', 'info'],
+  'entered by hand': ['pencil-plus-outline', 'info'],
+  credited: ['swap-horizontal', 'info'],
+  cancelled: ['cancel', 'bad'],
+  'made final': ['seal-variant', 'good'],
+  reopened: ['undo', 'warning'],
 };
 
-const Change = ({ name, was, now }) => (
-  <Stack gap="none">
-    <Text variant="label">
-      {name}: {now}
-    </Text>
-    <Text variant="small" tone="muted">
-      Was {was}
-    </Text>
-  </Stack>
-);
-
-export const LogLine = memo(({ line: { at, byName, action, ring, reason, detail } }) => {
-  const { subject = ring ?? 'Race', ...look } = ACTIONS[action] ?? {};
+export const LogLine = memo(({ line }) => {
+  const [icon, iconTone] = ICONS[line.action] ?? [];
+  const { title, subtitle, changes } = describeLine(line);
   return (
-    <ListCard
-      {...look}
-      title={`${subject} ${action}`}
-      subtitle={`${byName} · ${formatLogTime(at)}`}
-    >
-      {Boolean(reason) && <Text>{reason}</Text>}
-      {action === 'corrected' &&
-        changesOf(detail).map((change) => <Change key={change.name} {...change} />)}
+    <ListCard icon={icon} iconTone={iconTone} title={title} subtitle={subtitle}>
+      {changes.map((change) => (
+        <Text key={change} variant="small">
+          {change}
+        </Text>
+      ))}
+      {Boolean(line.reason) && <Text>{line.reason}</Text>}
     </ListCard>
   );
 });

@@ -2,7 +2,7 @@ import { useFormState } from 'react-hook-form';
 import { LeaveGuard, Notice, SubmitButton } from '../../../components';
 
 /** A wrong date cannot take the focus, and may be several screens above the button. */
-export const LongFormEnd = ({ form, title }) => {
+export const LongFormEnd = ({ form, ...button }) => {
   const { errors } = useFormState({ control: form.control });
   return (
     <>
@@ -11,7 +11,7 @@ export const LongFormEnd = ({ form, title }) => {
           Object.keys(errors).length > 0 && 'Not saved. See the messages under the fields above.'
         }
       />
-      <SubmitButton form={form} title={title} />
+      <SubmitButton form={form} {...button} />
       <LeaveGuard form={form} />
     </>
   );

@@ -4,7 +4,7 @@ import { Button, Notice } from '../../../components';
 import { useCommand } from '../../../store/useCommand';
 import { useResource } from '../../../store/useResource';
 import { actionsFor } from '../raceActions';
-import { pauseRace, publishRace, resumeRace, waitingCount } from '../racesSlice';
+import { pauseRace, publishRace, reopenEntries, resumeRace, waitingCount } from '../racesSlice';
 import { isPublished } from '../raceStatus';
 import { RACE_POLL_MS } from '../useRace';
 
@@ -12,6 +12,12 @@ const ACTIONS = {
   publish: { title: 'Publish', icon: 'bullhorn-outline', command: publishRace },
   pause: { title: 'Pause', icon: 'pause', command: pauseRace },
   resume: { title: 'Resume', icon: 'play', command: resumeRace },
+  reopenEntries: {
+    title: 'Reopen entries',
+    icon: 'lock-open-variant-outline',
+    kind: 'secondary',
+    command: reopenEntries,
+  },
   sayWhenResumed: { title: 'When did flying resume?', icon: 'clock-edit-outline', to: 'RaceTimes' },
   enrol: { title: 'Enrol birds', icon: 'bird', to: 'Enrol' },
   suggest: { title: 'Suggest birds', icon: 'lightbulb-outline', to: 'Suggestions' },
@@ -40,7 +46,7 @@ export const RaceActions = ({ race, clocking }) => {
 
   return actionsFor(race, waiting).map((name, index) => {
     const { to, ...action } = ACTIONS[name];
-    const button = { ...action, kind: index === 0 && !clocking ? 'primary' : 'secondary' };
+    const button = { kind: index === 0 && !clocking ? 'primary' : 'secondary', ...action };
     if (name === 'review' && waiting > 0) button.title += ` (${formatCount(waiting)})`;
     return to ? (
       <Button key={name} {...button} onPress={() => navigation.navigate(to, { raceId: race.id })} />

@@ -1,26 +1,42 @@
 import { useNavigation } from '@react-navigation/native';
 import { Button, ConfirmButton, SectionTitle } from '../../../components';
-import { closeRace, deleteDraft } from '../racesSlice';
+import { closeEntries, closeRace, deleteDraft } from '../racesSlice';
 import { isFlying, isPublished } from '../raceStatus';
 
 export const RaceAdmin = ({ race }) => {
   const navigation = useNavigation();
   const published = isPublished(race);
-  const link = (to, title, icon) => (
+  const link = (to, title, icon, params = { raceId: race.id }) => (
     <Button
       kind="secondary"
       title={title}
       icon={icon}
-      onPress={() => navigation.navigate(to, { raceId: race.id })}
+      onPress={() => navigation.navigate(to, params)}
     />
   );
 
   return (
     <>
       <SectionTitle title="For admins" />
-      {(!published || race.enrolmentOpen) && link('RaceForm', 'Edit race', 'pencil-outline')}
-      {published && link('RaceTimes', 'Correct times', 'clock-edit-outline')}
+      {(!published || race.status === 'open') && link('RaceForm', 'Edit race', 'pencil-outline')}
+      {published && link('Basketing', 'Basketing', 'basket-outline')}
       {published && link('RaceLog', 'Race log', 'history')}
+      {link('RaceForm', 'Copy race', 'content-copy', { copyId: race.id })}
+      {race.enrolmentOpen && (
+        <ConfirmButton
+          kind="secondary"
+          title="Close entries"
+          icon="lock-outline"
+          command={closeEntries}
+          argument={race.id}
+          question={{
+            title: 'Close entries now?',
+            message: 'Nobody can then enter or withdraw a bird, unless you reopen them.',
+            confirmTitle: 'Yes, close entries',
+            kind: 'primary',
+          }}
+        />
+      )}
       {isFlying(race) && (
         <ConfirmButton
           title="Close race"
@@ -30,7 +46,7 @@ export const RaceAdmin = ({ race }) => {
           question={{
             title: 'Close this race?',
             message:
-              'Flying ends now, and it cannot be reopened. Birds that are already clocked can still be sent and reviewed.',
+              'Flying ends now. Birds that are already clocked can still be sent and reviewed.',
             confirmTitle: 'Yes, close',
           }}
         />

@@ -6,19 +6,28 @@ import {
   FormScreen,
   PositionField,
   TextField,
-  useSchemaForm,
+  useRecordForm,
 } from '../../../components';
-import { NEW_RACE, setupOf } from '../raceSetup';
+import { useResource } from '../../../store/useResource';
+import { me } from '../../accounts/accountsSlice';
+import { setupOf } from '../raceSetup';
 import { saveRace } from '../racesSlice';
 import { CategoryFields } from './CategoryFields';
-import { LongFormEnd } from './LongFormEnd';
+import { NightFields } from './NightFields';
+import { SaveRaceButton } from './SaveRaceButton';
 
-export const RaceForm = ({ clubId, race }) => {
+const LOCKED =
+  'Birds are entered at their distance from it. To change it, use "Move the liberation point" on the race.';
+
+export const RaceForm = ({ title, clubId, race, blank }) => {
   const navigation = useNavigation();
-  const form = useSchemaForm({
+  const { data: user } = useResource(me);
+  const form = useRecordForm({
     schema: raceSchema,
-    defaultValues: race ? setupOf(race) : NEW_RACE,
-    save: (setup) => saveRace({ clubId, raceId: race?.id, setup }),
+    record: race,
+    blank,
+    valuesOf: setupOf,
+    save: (setup, raceId) => saveRace({ clubId, raceId, setup }),
     onSaved: ({ id }) => navigation.popTo('Race', { raceId: id }),
   });
   const enteredIds = (race?.categories ?? [])
@@ -34,15 +43,16 @@ export const RaceForm = ({ clubId, race }) => {
   }, [lockedPoint, setValue]);
 
   return (
-    <FormScreen title={race ? 'Edit race' : 'New race'}>
+    <FormScreen title={title}>
       <TextField form={form} name="name" label="Race name" icon="flag-checkered" />
       <PositionField
         form={form}
         name="liberation"
         label="Liberation point"
         pinLabel="Liberation"
+        reference={{ position: user?.loft, name: 'your loft' }}
         editable={!locked}
-        hint={locked ? 'Locked, because birds are entered at their distance from it.' : undefined}
+        hint={locked ? LOCKED : undefined}
       />
       <DateTimeField
         form={form}
@@ -56,8 +66,17 @@ export const RaceForm = ({ clubId, race }) => {
         label="End"
         hint="Birds clocked after this are flagged."
       />
+      <NightFields form={form} saved={race?.nights} />
+      <TextField
+        form={form}
+        name="reportWithinMin"
+        label="Report within (minutes)"
+        icon="timer-sand"
+        hint="A phone that had a signal, and sent its bird later than this, is flagged."
+        inputMode="numeric"
+      />
       <CategoryFields form={form} enteredIds={enteredIds} />
-      <LongFormEnd form={form} title="Save race" />
+      <SaveRaceButton form={form} saved={race?.categories} />
     </FormScreen>
   );
 };

@@ -3,6 +3,7 @@ import { StatusPill } from '../../../components';
 const PILLS = {
   draft: { label: 'Draft', icon: 'pencil-outline', tone: 'muted' },
   open: { label: 'Open', icon: 'calendar-check', tone: 'info' },
+  entriesClosed: { label: 'Entries closed', icon: 'lock-outline', tone: 'info' },
   live: { label: 'Live', icon: 'access-point', tone: 'good' },
   paused: { label: 'Paused', icon: 'pause', tone: 'warning' },
   closed: { label: 'Closed', icon: 'flag-checkered', tone: 'muted' },

@@ -1,16 +1,12 @@
-import { formatDuration, SECOND } from '@pigeon-race/rules';
-import { Card, Fact, SectionTitle, Stack, Text } from '../../../components';
-import { formatClockTime, formatDay, formatDayAndTime } from '../../../utils/times';
+import { formatDuration, MINUTE } from '@pigeon-race/rules';
+import { Card, Fact, SectionTitle } from '../../../components';
+import { formatDayAndTime } from '../../../utils/times';
+import { describeNight, describePause } from '../raceText';
+import { FirstFew } from './FirstFew';
 
-const describePause = ({ from, to }, { startAt }) => {
-  const timeOf = (time) =>
-    formatDay(time) === formatDay(startAt)
-      ? formatClockTime(time)
-      : `${formatDay(time)}, ${formatClockTime(time)}`;
-  if (to === null) return `${timeOf(from)}, not resumed`;
-  const lengthMs = Math.round((to - from) / SECOND) * SECOND;
-  return `${timeOf(from)} to ${timeOf(to)}\n${formatDuration(lengthMs)}`;
-};
+const Span = ({ label, hours, length }) => (
+  <Fact label={label} value={[hours, length].filter(Boolean).join('\n')} />
+);
 
 export const TimesCard = ({ race }) => (
   <>
@@ -19,17 +15,15 @@ export const TimesCard = ({ race }) => (
       <Fact label="Start" value={formatDayAndTime(race.startAt)} />
       <Fact label="End" value={formatDayAndTime(race.endAt)} />
       {race.closedAt !== null && <Fact label="Closed at" value={formatDayAndTime(race.closedAt)} />}
+      <FirstFew items={race.nights ?? []} noun="night">
+        {(night) => <Span key={night.from} label="Night" {...describeNight(night)} />}
+      </FirstFew>
       {race.pauses.map((pause) => (
-        <Fact key={pause.from} label="Pause" value={describePause(pause, race)} />
+        <Span key={pause.from} label="Pause" {...describePause(pause, race)} />
       ))}
-      {race.corrections.map(({ at, byName, reason }, index) => (
-        <Stack key={index} gap="none">
-          <Text variant="small" tone="muted">
-            Corrected by {byName}, {formatDayAndTime(at)}
-          </Text>
-          <Text>{reason}</Text>
-        </Stack>
-      ))}
+      {race.reportWithinMin > 0 && (
+        <Fact label="Report within" value={formatDuration(race.reportWithinMin * MINUTE)} />
+      )}
     </Card>
   </>
 );

@@ -1,29 +1,16 @@
 import { SECOND } from '@pigeon-race/rules';
 import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
-import { Button, ListCard, ListScreen } from '../../../components';
+import { Button, ListScreen } from '../../../components';
 import { useResource } from '../../../store/useResource';
-import { formatDayAndTime } from '../../../utils/times';
 import { useNow } from '../../time/useNow';
-import { RaceStatusPill } from '../components/RaceStatusPill';
+import { RaceListCard } from '../components/RaceListCard';
 import { clubRaces } from '../racesSlice';
 import { inListOrder, statusAt } from '../raceStatus';
 
 const REFRESH_MS = 30 * SECOND;
 
-const RaceCard = memo(function RaceCard({ race, status }) {
-  const navigation = useNavigation();
-  return (
-    <ListCard
-      title={race.name}
-      subtitle={formatDayAndTime(race.startAt)}
-      highlighted={status === 'live'}
-      onPress={() => navigation.navigate('Race', { raceId: race.id })}
-    >
-      <RaceStatusPill status={status} />
-    </ListCard>
-  );
-});
+const RaceCard = memo((props) => <RaceListCard {...props} highlighted={props.status === 'live'} />);
 
 export const RacesTab = ({ club }) => {
   const navigation = useNavigation();
