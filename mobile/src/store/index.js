@@ -21,6 +21,7 @@ import { suggestionsSlice } from '../features/suggestions/suggestionsSlice';
 import { timeSlice } from '../features/time/timeSlice';
 import { basketingSlice } from '../features/basketing/basketingSlice';
 import { chatRaceSlice } from '../features/chat/chatRaceSlice';
+import { correctionsSlice } from '../features/corrections/correctionsSlice';
 import { cached } from './cached';
 import { requestsSlice } from './requestsSlice';
 
@@ -53,6 +54,7 @@ const MEMORY_SLICES = [
   suggestionsSlice,
   chatQueueSlice,
   basketingSlice,
+  correctionsSlice,
 ];
 
 export const createAppStore = () =>
