@@ -74,7 +74,7 @@ export const useRecordForm = ({
 
   // A clash is left for the save to meet, so that nobody overwrites a change without being told.
   const follow = useEffectEvent(() => {
-    if (!record || !seen.current || record.version === seen.current.version) return;
+    if (form.saving || !record || !seen.current || record.version === seen.current.version) return;
     const { values, clashes } = mergedWith(record);
     if (clashes.length > 0) return;
     if (form.unsaved && !readsAlike(values, form.getValues())) setNews(TAKEN_UP);

@@ -21,12 +21,13 @@ export const getUser = async ({ db }, userId) => presentUser(await findUser(db, 
 export const saveProfile = ({ db }, userId, profile) =>
   db.write(async (trx) => {
     const { displayName, loftName, loft } = profile;
-    const before = await lockRow(trx, 'users', userId);
-    refuseIfStale(presentUser(before), profile);
+    const before = await findUser(trx, 'id', userId);
     // Results and review cards show these names.
     if (before.displayName !== displayName || before.loftName !== loftName) {
       await bumpRevisionsOfOwner(trx, userId);
     }
+    // The user is locked after their races, as in enrolment, or the two could deadlock.
+    refuseIfStale(presentUser(await lockRow(trx, 'users', userId)), profile);
     const changes = { displayName, loftName, loftLat: loft.lat, loftLng: loft.lng };
     return presentUser(await updateUser(trx, userId, changes));
   });

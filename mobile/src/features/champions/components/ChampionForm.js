@@ -1,6 +1,7 @@
 import { championSchema } from '@pigeon-race/rules';
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
+import { v4 as uuid } from 'uuid';
 import {
   Button,
   ConfirmButton,
@@ -18,9 +19,6 @@ import { choosePhoto, deleteChampion, saveChampion } from '../championsSlice';
 import { ChampionPhoto, ChosenPhoto } from './ChampionPhoto';
 
 const NEW_CHAMPION = { fancierName: '', achievement: '', raceId: null, photoKey: '' };
-
-// A chosen photo gets its real key when it is uploaded, on saving.
-const KEY_TO_COME = 'to come';
 
 export const ChampionForm = ({ clubId, champion }) => {
   const navigation = useNavigation();
@@ -46,7 +44,8 @@ export const ChampionForm = ({ clubId, champion }) => {
     const { value } = await picker.run();
     if (!value) return;
     setPhoto(value);
-    photoKey.onChange(KEY_TO_COME);
+    // A chosen photo gets its real key when it is uploaded, on saving.
+    photoKey.onChange(uuid());
   };
 
   return (
