@@ -3,7 +3,6 @@ import {
   claimFlags,
   clockFlags,
   courseOf,
-  decodeRecord,
   flightOf,
   inFlagOrder,
   PHOTO_MISSING_FLAG,
@@ -58,11 +57,7 @@ const recordFlags = (race, arrival, record) => {
 };
 
 /** The stored columns that follow from the facts. `arrival` comes with those of `withEntryFacts`. */
-export const judge = (
-  race,
-  arrival,
-  record = !isByHand(arrival) && decodeRecord(arrival.record),
-) => {
+export const judge = (race, arrival, record = !isByHand(arrival) && JSON.parse(arrival.record)) => {
   const course = courseOf(race, categoryOf(race, arrival));
   const { distanceM, ntpTime } = arrival;
   const flags = [

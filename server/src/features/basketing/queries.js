@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { contains } from '../../db/contains.js';
-import { ringEnteredTwice, ringKeyOf, withBasketing } from '../entries/queries.js';
+import { ringKeyIn } from '../birds/queries.js';
+import { ringEnteredTwice, withBasketing } from '../entries/queries.js';
 
 // Whether a bird is sealed leaves these queries. Its seal never does.
 
@@ -25,7 +26,7 @@ export const enteredBirds = (db, raceId, { userId, birdId, ringKey }) =>
     .select([isSealed.as('sealed'), ringEnteredTwice.as('ringEnteredTwice')])
     .$if(Boolean(userId), (query) => query.where('entries.userId', '=', userId))
     .$if(Boolean(birdId), (query) => query.where('entries.birdId', '=', birdId))
-    .$if(Boolean(ringKey), (query) => query.where(contains(ringKeyOf('entries'), ringKey)))
+    .$if(Boolean(ringKey), (query) => query.where(contains(ringKeyIn('entries.ring'), ringKey)))
     .orderBy(sql`lower("displayName")`)
     .orderBy('entries.userId')
     .orderBy('ring')

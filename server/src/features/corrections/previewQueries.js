@@ -1,3 +1,5 @@
+import { positionOf } from '../ranking/queries.js';
+
 /** The approved arrivals, and `alsoId` as if it were one. */
 export const flightsToRank = (db, raceId, alsoId) =>
   db
@@ -16,4 +18,14 @@ export const birdsOfEntries = (db, ids) =>
     .innerJoin('categories', 'categories.id', 'entries.categoryId')
     .select(['entries.id', 'categories.name as categoryName', 'ring', 'displayName as ownerName'])
     .where('entries.id', 'in', ['', ...ids])
+    .execute();
+
+/** The places that these entries, and these arrivals, hold now. */
+export const placesHeld = (db, entryIds, arrivalIds) =>
+  db
+    .selectFrom('arrivals')
+    .select(['entryId as id', 'velocityMpm', positionOf.as('position')])
+    .where(({ eb, or }) =>
+      or([eb('entryId', 'in', ['', ...entryIds]), eb('id', 'in', ['', ...arrivalIds])]),
+    )
     .execute();

@@ -1,15 +1,13 @@
 import { sql } from 'kysely';
 import { LATE_CLOCKING_MS } from '#rules';
+import { ringKeyIn } from '../birds/queries.js';
 import { notClosedAt } from '../races/queries.js';
 
 // SQLite takes 32,766 values in one statement.
 const ROWS_PER_STATEMENT = 500;
 
-/** A ring without its separators, as the index "entriesOfRing" has it. */
-export const ringKeyOf = (table) => sql`replace(${sql.table(table)}.ring, '-', '')`;
-
 export const ringEnteredTwice = sql`case when exists (select 1 from entries as other
-  where other."raceId" = entries."raceId" and ${ringKeyOf('other')} = ${ringKeyOf('entries')}
+  where other."raceId" = entries."raceId" and ${ringKeyIn('other.ring')} = ${ringKeyIn('entries.ring')}
     and other."userId" != entries."userId") then 1 else 0 end`;
 
 export const withBasketing = (query) =>

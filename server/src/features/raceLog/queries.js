@@ -27,15 +27,16 @@ const linesOf = (db, raceId) =>
 
 const shown = (lines) =>
   lines
-    .innerJoin('users', 'users.id', 'log.userId')
-    .select(['log.id', 'at', 'displayName as byName', 'action', 'ring', 'reason', 'detail']);
+    .select(['log.id', 'at', 'action', 'ring', 'reason', 'detail'])
+    .select(sql`(select "displayName" from users where users.id = log."userId")`.as('byName'));
 
 /** Edits that move no time are logged only for the audit. */
 export const shownLog = (db, raceId, arrivalId) =>
   shown(linesOf(db, raceId))
-    .leftJoin('arrivals', 'arrivals.id', 'log.arrivalId')
-    .leftJoin('categories', 'categories.id', 'arrivals.categoryId')
-    .select('categories.name as categoryName')
+    .select(
+      sql`(select name from arrivals join categories on categories.id = arrivals."categoryId"
+        where arrivals.id = log."arrivalId")`.as('categoryName'),
+    )
     .where('action', '!=', 'edited')
     .$if(Boolean(arrivalId), (query) => query.where('arrivalId', '=', arrivalId));
 

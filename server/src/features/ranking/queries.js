@@ -1,27 +1,36 @@
 import { sql } from 'kysely';
 import { prepared, preparedRow } from '../../db/index.js';
 
-/** One more than the approved arrivals that are ahead. Two counts, so that each is one range of the index. */
-const positionAt = ({ categoryId, velocityMpm, ntpTime }) => {
+const NO_BIRD_SO_FAST = sql.lit(1e15);
+
+/** The approved arrivals ahead of a flight: those `faster`, up to a speed, and those as fast but `earlier`. */
+const rivalsAhead = ({ categoryId, velocityMpm, ntpTime, upToMpm }) => {
   const count = (condition) => sql`(select count(*) from arrivals as rival
     where rival."categoryId" = ${categoryId} and rival.status = 'approved' and ${condition})`;
-  return sql`1 + ${count(sql`rival."velocityMpm" > ${velocityMpm}`)}
-    + ${count(sql`rival."velocityMpm" = ${velocityMpm} and rival."ntpTime" < ${ntpTime}`)}`;
+  const speed = sql.ref('rival.velocityMpm');
+  return {
+    faster: count(
+      sql`${speed} > ${velocityMpm} and ${speed} <= coalesce(cast(${upToMpm} as double precision), ${NO_BIRD_SO_FAST})`,
+    ),
+    earlier: count(sql`${speed} = ${velocityMpm} and rival."ntpTime" < ${ntpTime}`),
+  };
 };
+
+export const countRivalsAhead = preparedRow((db, flight) =>
+  db.selectNoFrom(Object.entries(rivalsAhead(flight)).map(([name, count]) => count.as(name))),
+);
 
 const isPlaced = sql`arrivals.status = 'approved' and arrivals."velocityMpm" is not null`;
 
-/** The position of a row of `arrivals`, or null. */
-export const positionOf = sql`case when ${isPlaced} then ${positionAt({
+const aheadOfRow = rivalsAhead({
   categoryId: sql.ref('arrivals.categoryId'),
   velocityMpm: sql.ref('arrivals.velocityMpm'),
   ntpTime: sql.ref('arrivals.ntpTime'),
-})} end`;
+  upToMpm: sql.lit(null),
+});
 
-/** The `position` that a flight, { categoryId, velocityMpm, ntpTime }, has or would have. */
-export const findPosition = preparedRow((db, flight) =>
-  db.selectNoFrom(positionAt(flight).as('position')),
-);
+/** The position of a row of `arrivals`, or null. */
+export const positionOf = sql`case when ${isPlaced} then 1 + ${aheadOfRow.faster} + ${aheadOfRow.earlier} end`;
 
 const placedIn = (db, categoryId) =>
   db.selectFrom('arrivals').where('categoryId', '=', categoryId).where(isPlaced);

@@ -4,11 +4,12 @@ import { loftOf } from '../accounts/loft.js';
 import { categoryOf, hasPhoto, isByHand } from '../arrivals/judging.js';
 import { readJudged } from '../arrivals/judgingService.js';
 import { checkPhoto } from '../arrivals/photoService.js';
+import { findPhotoOf } from '../arrivals/queries.js';
 import { pressOf } from '../arrivals/service.js';
 import { arrivalView } from '../arrivals/view.js';
 import { entrantsWithNames } from '../entries/queries.js';
 import { isNamed } from '../entries/service.js';
-import { findPosition } from '../ranking/queries.js';
+import { positionsOf } from '../ranking/service.js';
 import * as queries from './queries.js';
 
 export const REVIEW_STATES = Object.keys(queries.QUEUES);
@@ -16,13 +17,6 @@ export const REVIEW_STATES = Object.keys(queries.QUEUES);
 const PHOTO_CHECK_MS = 100;
 const MOST_OWNERS_FOUND = 1000;
 const NO_RECORD = { fix: null, offsetMs: null, platform: null, deviceModel: null };
-
-/** An entry has one place, so its own approved arrival would have to make way. */
-const positionOf = async (trx, flight, attempts) => {
-  if (flight.velocityMpm === null) return null;
-  const isOwnAhead = (own) => own.status === 'approved' && compareFlights(own, flight) < 0;
-  return (await findPosition(trx, flight)).position - attempts.filter(isOwnAhead).length;
-};
 
 /** A bird cannot have been clocked later than the server had its record. */
 const timedAtReceipt = (race, arrival) => {
@@ -41,14 +35,20 @@ const samePhotoAs = async (trx, race, arrival) =>
       return { id, categoryName: categoryOf(race, twin).name, status, rejectReason };
     });
 
-const cardOf = async (trx, race, id, viewerId) => {
-  const arrival = await queries.findCardRow(trx, { id });
+const cardOf = async (trx, race, { arrival, atReceipt }, positions, viewerId) => {
   const others = arrival.attemptCount > 1 ? await queries.otherAttemptsOf(trx, arrival) : [];
+  // An entry has one place, so its own approved arrival would have to make way.
+  const positionOf = (flight) => {
+    const isAhead = (own) => own.status === 'approved' && compareFlights(own, flight) < 0;
+    return positions.has(flight)
+      ? positions.get(flight) - [arrival, ...others].filter(isAhead).length
+      : null;
+  };
   const { fix, reading, offsetMs, platform, deviceModel } = isByHand(arrival)
     ? NO_RECORD
     : decodeRecord(arrival.record);
   const loft = loftOf(arrival);
-  const position = await positionOf(trx, arrival, others);
+  const position = positionOf(arrival);
   return {
     ...arrivalView(race, arrival, arrival.status === 'approved' ? position : null),
     userId: arrival.userId,
@@ -65,10 +65,7 @@ const cardOf = async (trx, race, id, viewerId) => {
     sealed: arrival.seal !== null,
     seal: hasPhoto(arrival) && arrival.userId !== viewerId ? arrival.seal : null,
     positionIfApproved: position,
-    positionIfTimedAtReceipt: await positionOf(trx, timedAtReceipt(race, arrival), [
-      arrival,
-      ...others,
-    ]),
+    positionIfTimedAtReceipt: positionOf(atReceipt),
     needsConfirmation: arrival.needsConfirmation === 1,
     decision: arrival.decidedBy && { at: arrival.decidedAt, byName: arrival.adminName },
     attemptCount: arrival.attemptCount,
@@ -78,8 +75,19 @@ const cardOf = async (trx, race, id, viewerId) => {
   };
 };
 
+const cardsOf = async (trx, race, ids, viewerId) => {
+  const [flights, cards] = [[], []];
+  for (const id of ids) {
+    const arrival = await queries.findCardRow(trx, { id });
+    flights.push({ arrival, atReceipt: timedAtReceipt(race, arrival) });
+  }
+  const positions = await positionsOf(trx, flights.flatMap(Object.values));
+  for (const each of flights) cards.push(await cardOf(trx, race, each, positions, viewerId));
+  return cards;
+};
+
 export const readCard = ({ db }, { raceId, userId }, id) =>
-  readJudged(db, raceId, (trx, race) => cardOf(trx, race, id, userId));
+  readJudged(db, raceId, async (trx, race) => (await cardsOf(trx, race, [id], userId))[0]);
 
 const searchFor = async (db, raceId, text) => {
   const owners = (await entrantsWithNames(db, raceId)).filter((user) => isNamed(user, text));
@@ -89,30 +97,38 @@ const searchFor = async (db, raceId, text) => {
   };
 };
 
-/** From the top, for as long as a reply can wait. An approval checks its own photo in any case. */
-const checkPhotos = (context, arrivals) => {
+/**
+ * Whether any card's photo turns out to be damaged. It looks from the top, for as long as a reply
+ * can wait. An approval checks its own photo in any case.
+ */
+const findsDamage = async (context, cards) => {
   let isLate = false;
-  const checkEach = async () => {
-    for (const arrival of arrivals) if (!isLate) await checkPhoto(context, arrival);
-  };
   const timeUp = sleep(PHOTO_CHECK_MS, null, { ref: false }).then(() => (isLate = true));
-  return Promise.race([
-    checkEach().catch((err) => context.logger.error({ err }, 'Could not check a photo')),
-    timeUp,
-  ]);
+  let found = false;
+  for (const { id, photoKey } of cards.filter((card) => card.photoKey)) {
+    if (isLate) break;
+    if (await Promise.race([context.photos.isReadable(photoKey), timeUp])) continue;
+    await checkPhoto(context, await findPhotoOf(context.db, { id }));
+    found = true;
+  }
+  return found;
 };
 
 export const readQueue = async (context, { raceId, userId }, query) => {
   const { db } = context;
   const search = query.search && (await searchFor(db, raceId, query.search));
-  const pageIn = (trx) =>
-    queries.queuePage(queries.arrivalsUnderReview(trx, raceId, search), query);
-  if (query.state !== 'decided') await checkPhotos(context, await pageIn(db));
-
-  return readJudged(db, raceId, async (trx, race) => {
-    const items = [];
-    for (const { id } of await pageIn(trx)) items.push(await cardOf(trx, race, id, userId));
-    const counts = await queries.countQueues(queries.arrivalsUnderReview(trx, raceId, search));
-    return { items, total: counts[query.state], counts, revision: race.revision };
-  });
+  const read = () =>
+    readJudged(db, raceId, async (trx, race) => {
+      const arrivals = queries.arrivalsUnderReview(trx, raceId, search);
+      const ids = await queries.queuePage(trx, arrivals, raceId, query);
+      const counts = await queries.countQueues(arrivals);
+      return {
+        items: await cardsOf(trx, race, ids, userId),
+        total: counts[query.state],
+        counts,
+        revision: race.revision,
+      };
+    });
+  const page = await read();
+  return query.state !== 'decided' && (await findsDamage(context, page.items)) ? read() : page;
 };

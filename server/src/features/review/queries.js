@@ -2,7 +2,8 @@ import { sql } from 'kysely';
 import { contains } from '../../db/contains.js';
 import { prepared, preparedRow } from '../../db/index.js';
 import { isWaiting, selectArrivals } from '../arrivals/queries.js';
-import { ringKeyOf, withBasketing } from '../entries/queries.js';
+import { ringKeyIn } from '../birds/queries.js';
+import { withBasketing } from '../entries/queries.js';
 
 const ATTEMPTS_SHOWN = 5;
 
@@ -56,7 +57,7 @@ export const arrivalsUnderReview = (db, raceId, search) => {
     .where('raceId', '=', raceId)
     .where(({ eb, or }) =>
       or([
-        contains(ringKeyOf('entries'), search.ringKey),
+        contains(ringKeyIn('entries.ring'), search.ringKey),
         eb('userId', 'in', ['', ...search.userIds]),
       ]),
     );
@@ -72,13 +73,18 @@ export const countQueues = (arrivals) =>
     )
     .executeTakeFirst();
 
-export const queuePage = (arrivals, { state, limit, offset }) =>
-  arrivals
-    .select(['id', 'userId', 'raceId', 'photoSha256', 'photoAt', 'photoDamaged'])
-    .where(QUEUES[state])
-    .orderBy(sql`coalesce("velocityMpm", -1)`, 'desc')
-    .orderBy('ntpTime')
-    .orderBy('receiptNumber')
+/** Sorts on the index alone, and only then looks at the rows for their ids. */
+export const queuePage = async (db, arrivals, raceId, { state, limit, offset }) => {
+  const inOrder = (query) =>
+    query
+      .orderBy(sql`coalesce("velocityMpm", -1)`, 'desc')
+      .orderBy('ntpTime')
+      .orderBy('receiptNumber');
+  const page = inOrder(arrivals.select('receiptNumber').where(QUEUES[state]))
     .limit(limit)
-    .offset(offset)
-    .execute();
+    .offset(offset);
+  const rows = await inOrder(
+    arrivalsUnderReview(db, raceId).select('id').where('receiptNumber', 'in', page),
+  ).execute();
+  return rows.map(({ id }) => id);
+};
