@@ -133,7 +133,7 @@ test('a record that comes during slow requests goes ahead of those that wait', a
 
 test('a thumbnail for review goes ahead of the champion photos that wait', async () => {
   const day = await raceDay(server);
-  const capture = await witness(day);
+  const capture = await witness(day, await drawing(2000, 1500).png().toBuffer());
   await ok(day.phone.sendPhoto(capture));
   const large = await drawing(10_000, 5000).jpeg().toBuffer();
   let finished = 0;

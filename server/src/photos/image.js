@@ -14,7 +14,7 @@ const SIGNATURE_BYTES = 8;
 /** Nearly every header ends within this much of its file. */
 export const START_BYTES = 64 * 1024;
 
-// A plain JPEG of any size is decoded at a fraction of it. A PNG is decoded in full rows, and a
+// A plain JPEG of any size gives a thumbnail from a fraction of it. A PNG is decoded in full rows, and a
 // progressive JPEG or an interlaced PNG is held whole.
 export const DECODING_LIMITS = { progressivePixels: 13_000_000, pngWidth: 16_000 };
 const MOST_LIGHT_PIXELS = 2_000_000;
@@ -42,7 +42,7 @@ const metadataOf = async (bytes) => {
   return reading.catch(blamingPhoto(notAPhoto));
 };
 
-/** Gives { pixels, isHeavy, isTooLargeToDecode }. It reads the file only if `start` is too short. */
+/** Gives { pixels, isPlainJpeg, isTooLargeToDecode }. It reads the file only if `start` is too short. */
 export const readHeader = async (path, start) => {
   const { format, width, height, isProgressive } = await metadataOf(start).catch(async () =>
     metadataOf(await readFile(path)),
@@ -52,21 +52,26 @@ export const readHeader = async (path, start) => {
   const isPng = format === 'png';
   return {
     pixels,
-    isHeavy: (isPng || isProgressive) && pixels > MOST_LIGHT_PIXELS,
+    isPlainJpeg: !isPng && !isProgressive,
     isTooLargeToDecode:
       (isProgressive && pixels > DECODING_LIMITS.progressivePixels) ||
       (isPng && width > DECODING_LIMITS.pngWidth),
   };
 };
 
-/** An upright JPEG with no EXIF data. A decoder's mere warning passes, but a missing end does not. */
-export const shrinkHere = async (path, longestSide) =>
-  sharp(await readFile(path), { failOn: 'error', limitInputPixels: LIMITS.photoPixels })
+const toJpeg = (image, longestSide) =>
+  sharp(image, { failOn: 'error', limitInputPixels: LIMITS.photoPixels })
     .rotate()
     .resize(longestSide, longestSide, { fit: 'inside', withoutEnlargement: true })
     .jpeg({ quality: JPEG_QUALITY })
-    .toBuffer()
-    .catch(blamingPhoto(damaged));
+    .toBuffer();
+
+/** An upright JPEG with no EXIF data. A decoder's mere warning passes, but a missing end does not. */
+export const shrinkHere = (path, longestSide) =>
+  // sharp does not tell a bad file from one that it could not read, but readFile does.
+  toJpeg(path, longestSide).catch(async () =>
+    toJpeg(await readFile(path), longestSide).catch(blamingPhoto(damaged)),
+  );
 
 const shrinkApart = async (path, longestSide) => {
   const options = { encoding: 'buffer', maxBuffer: LIMITS.photoBytes, timeout: MINUTE };
@@ -84,8 +89,9 @@ const [light, heavy] = [shrinkHere, shrinkApart].map((decode) => ({
 }));
 
 /** One light and one heavy photo at a time: those for review first, and of those the smallest. */
-export const shrink = (path, { pixels, isHeavy }, { longestSide, forReview }) => {
-  const { queue, decode } = isHeavy ? heavy : light;
+export const shrink = (path, { pixels, isPlainJpeg }, { longestSide, forReview }) => {
+  const isLight = pixels <= MOST_LIGHT_PIXELS || (isPlainJpeg && forReview);
+  const { queue, decode } = isLight ? light : heavy;
   const priority = (forReview ? LIMITS.photoPixels : 0) - pixels;
   return queue.add(() => decode(path, longestSide), { priority });
 };
