@@ -233,7 +233,7 @@ test('a result is made final once all is decided, and then only that can be undo
   await openAt('19:00', day);
   await press('Make the result final');
   await press('Yes, make it final');
-  await see(/undecided|to be decided|review/);
+  await see('Decide every arrival first: 1 still waiting.');
   await act(() => ok(day.approve(arrival)));
   await press('Yes, make it final');
   await see('Final');

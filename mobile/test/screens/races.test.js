@@ -18,6 +18,7 @@ import {
   server,
   switchPhone,
   timeIs,
+  waitFor,
   within,
 } from '../support';
 import { openRaceAs, openRacesAs, setUpRace, storedRace } from '../support/races';
@@ -50,16 +51,17 @@ test('the list leads with the race in the air, and hides drafts from members', a
 test('a race picker starts on the next race, then the live one, then the last flown', async () => {
   const { admin, club } = await setUpRace();
   await openRace(admin, club, { name: 'Trial', startAt: at('09:00'), endAt: at('10:00') });
-  const seeChosen = async (time, name) => {
+  const seeChosen = async (time, closedCount, name) => {
     await timeIs(at(time));
     await openTab('Races');
+    await waitFor(() => expect(screen.queryAllByText('Closed')).toHaveLength(closedCount));
     await openTab('Leaderboard');
     await within(await screen.findByTestId('select Race')).findByText(new RegExp(`^${name} ·`));
   };
   await openRacesAs(admin);
-  await seeChosen('06:30', 'Sample Race');
-  await seeChosen('11:00', 'Sample Race');
-  await seeChosen('19:00', 'Trial');
+  await seeChosen('06:30', 0, 'Sample Race');
+  await seeChosen('11:00', 1, 'Sample Race');
+  await seeChosen('19:00', 2, 'Trial');
 });
 
 test('an admin pauses, resumes and, after a question, closes', async () => {

@@ -1,19 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { ListCard, Text } from '../../../components';
 import { formatDayAndTime } from '../../../utils/times';
-import { stageOf } from '../raceStatus';
+import { useFromNow } from '../../time/useNow';
+import { stageOf, statusAt } from '../raceStatus';
 import { movedText } from '../raceText';
 import { RaceStatusPill } from './RaceStatusPill';
 
-/** `status` is the race's by the clock, which may be ahead of the server's last word. */
-export const RaceListCard = ({ race: told, status, ...card }) => {
+export const RaceListCard = memo(function RaceListCard({ race: told, highlightLive, ...card }) {
   const navigation = useNavigation();
+  const status = useFromNow((now) => statusAt(told, now));
   const race = { ...told, status };
   const moved = movedText(race);
   return (
     <ListCard
       title={race.name}
       subtitle={formatDayAndTime(race.startAt)}
+      highlighted={highlightLive && status === 'live'}
       onPress={() => navigation.navigate('Race', { raceId: race.id })}
       {...card}
     >
@@ -21,4 +24,4 @@ export const RaceListCard = ({ race: told, status, ...card }) => {
       <RaceStatusPill status={stageOf(race)} />
     </ListCard>
   );
-};
+});

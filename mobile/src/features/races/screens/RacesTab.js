@@ -1,21 +1,16 @@
 import { SECOND } from '@pigeon-race/rules';
 import { useNavigation } from '@react-navigation/native';
-import { memo } from 'react';
 import { Button, ListScreen } from '../../../components';
 import { useResource } from '../../../store/useResource';
-import { useNow } from '../../time/useNow';
 import { RaceListCard } from '../components/RaceListCard';
 import { clubRaces } from '../racesSlice';
-import { inListOrder, statusAt } from '../raceStatus';
+import { inListOrder } from '../raceStatus';
 
 const REFRESH_MS = 30 * SECOND;
-
-const RaceCard = memo((props) => <RaceListCard {...props} highlighted={props.status === 'live'} />);
 
 export const RacesTab = ({ club }) => {
   const navigation = useNavigation();
   const races = useResource(clubRaces, club.id, { pollMs: REFRESH_MS });
-  const now = useNow(REFRESH_MS);
   const isAdmin = club.membership?.role === 'admin';
 
   return (
@@ -31,7 +26,7 @@ export const RacesTab = ({ club }) => {
           />
         )
       }
-      renderItem={(race) => <RaceCard race={race} status={statusAt(race, now)} />}
+      renderItem={(race) => <RaceListCard race={race} highlightLive />}
       empty={{
         icon: 'flag-checkered',
         title: 'No races yet',
