@@ -37,13 +37,13 @@ export const stopsOf = ({ open, live, closed }, hasBirds) => ({
     ['liberation', `/races/${live.id}/liberation`],
     ['loft-pin-choice', `/races/${live.id}/loft-pin`],
     ['hand-time-choice', `/races/${live.id}/hand-time`],
-    ['wrong-bird-choice', `/races/${live.id}/wrong-bird`],
+    ['wrong-bird-choice', `/races/${live.id}/credit`],
     ...(hasBirds
       ? [
           ['correction-preview', `/races/${live.id}/liberation`, previewMove],
           ['loft-pin', `/races/${live.id}/loft-pin`, choose(/\d m$/)],
           ['hand-time', `/races/${live.id}/hand-time`, choose(/TN-/)],
-          ['credit', `/races/${live.id}/wrong-bird`, creditAnother],
+          ['credit', `/races/${live.id}/credit`, creditAnother],
         ]
       : []),
   ],

@@ -38,7 +38,7 @@ const WRONG_BIRD = {
   title: 'Wrong bird named',
   when: 'Credit the arrival to the bird in the photo',
   icon: 'swap-horizontal',
-  to: 'WrongBird',
+  to: 'ChooseCredit',
 };
 const CANCEL = {
   title: 'Call the race off',

@@ -11,7 +11,7 @@ export const correctionRoutes = [
   ['Liberation', 'liberation', 'Move the liberation point', LiberationForm],
   ['LoftPin', 'loft-pin', "Correct a loft's pin", LoftPin],
   ['HandTime', 'hand-time', 'Enter a time by hand', HandTime],
-  ['WrongBird', 'wrong-bird', 'Wrong bird named', ArrivalChooser],
+  ['ChooseCredit', 'credit', 'Wrong bird named', ArrivalChooser],
   ['Credit', 'credit/:arrivalId', 'Credit another bird', Credit],
 ].map(([name, path, title, Body]) => ({
   name,
