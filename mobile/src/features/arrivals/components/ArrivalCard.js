@@ -102,7 +102,7 @@ const WrongBird = ({ row: { id, raceId, ring, arrival, capture } }) => {
   const canChange = arrival ? !arrival.byHand && !arrival.afterFinal : capture.submitted;
   const arrivalId = arrival ? id : capture.records[0]?.arrivalId;
   const title = arrival ? 'Wrong bird?' : 'Change bird';
-  const open = () => navigation.navigate('WrongBird', { raceId, arrivalId });
+  const open = () => navigation.navigate('ChangeBird', { raceId, arrivalId });
   return (
     canChange && <Button kind="plain" title={title} label={`${title} ${ring}`} onPress={open} />
   );

@@ -93,7 +93,7 @@ export const CaptureScreen = ({ navigation, route: { params } }) => {
   };
   const onWrongBird = ({ raceId, records }) => {
     setSaved(null);
-    navigation.navigate('WrongBird', { raceId, arrivalId: records[0].arrivalId });
+    navigation.navigate('ChangeBird', { raceId, arrivalId: records[0].arrivalId });
   };
 
   const shared = { clocking, shots, location, onOpen, onClose };

@@ -9,5 +9,9 @@ export const arrivalRoutes = [
     // Clocking needs no token, so a 401 never closes the camera.
     stages: ['ready', 'expired'],
   },
-  { name: 'WrongBird', path: 'races/:raceId/arrivals/:arrivalId/bird', component: WrongBirdScreen },
+  {
+    name: 'ChangeBird',
+    path: 'races/:raceId/arrivals/:arrivalId/bird',
+    component: WrongBirdScreen,
+  },
 ];
