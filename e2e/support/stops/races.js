@@ -6,8 +6,22 @@ const scrollTo = (name) => (page) =>
 
 const choose = (name) => (page) => page.getByRole('button', { name }).first().click();
 
+const inDays = (days) => new Date(Date.now() + days * DAY).toISOString().slice(0, 16);
+
+const postpone = async (page) => {
+  await press(page, /Postpone/);
+  await page.getByLabel('New start').fill(inDays(8));
+  await page.getByLabel('New end').fill(inDays(10));
+  await page.getByLabel('Reason').fill('Sample reason: storms along the coast');
+  await press(page, 'Postpone the race');
+  await scrollTo('Corrections')(page);
+  await page
+    .getByText(/^It moved from/)
+    .last()
+    .scrollIntoViewIfNeeded();
+};
+
 const spanNights = async (page) => {
-  const inDays = (days) => new Date(Date.now() + days * DAY).toISOString().slice(0, 16);
   await page.getByLabel('End', { exact: true }).fill(inDays(3));
   await page.getByLabel('Dark from').first().fill('19:00');
   await scrollTo('Nights')(page);
@@ -30,10 +44,12 @@ export const stopsOf = ({ open, live, closed }, hasBirds) => ({
   admin: [
     ['put-right', `/races/${live.id}`, scrollTo('Put something right')],
     ['race-open-admin', `/races/${open.id}`, scrollTo('For admins')],
-    ['call-off', `/races/${live.id}`, (page) => press(page, 'Call the race off')],
+    ['call-off', `/races/${live.id}`, (page) => press(page, /Call the race off/)],
     ['race-copy', `/race-form?copyId=${closed.id}`],
     ['nights', `/races/${live.id}/times`, spanNights],
     ['postpone', `/races/${open.id}/postpone`],
+    ['race-postponed', `/races/${open.id}`, postpone],
+    ['race-corrections', `/races/${open.id}`, scrollTo('Times')],
     ['liberation', `/races/${live.id}/liberation`],
     ['loft-pin-choice', `/races/${live.id}/loft-pin`],
     ['hand-time-choice', `/races/${live.id}/hand-time`],

@@ -120,7 +120,7 @@ test('a night set afterwards gives the race to the bird that was home next morni
 
   await openRaceAs(day.admin);
   await see(/no hours of darkness are set/);
-  await press('Correct times');
+  await press(/Correct times/);
   await tick(SWITCH);
   await pickDateTime('Dark from', at('19:00'));
   await pickDateTime('Dark until', at('06:00'));
@@ -142,7 +142,7 @@ test('a night set afterwards gives the race to the bird that was home next morni
 test('a postponed race keeps its hours of darkness, on its new night', async () => {
   const day = await setUpRace({ endAt: at('12:00') + DAY, nights: [night(0)] });
   await openRaceAs(day.admin);
-  await press('Postpone');
+  await press(/Postpone/);
   await pickDateTime('New start', at('07:00') + 7 * DAY);
   await fill({ Reason: 'Storms' });
   await press('Postpone the race');
@@ -157,7 +157,7 @@ test('an end that is brought back into a night leaves that night deducted', asyn
   const day = await setUpRace({ endAt: at('12:00') + DAY, nights: [night(0)] });
   await timeIs(at('20:00'));
   await openRaceAs(day.admin);
-  await press('Correct times');
+  await press(/Correct times/);
   await pickDateTime('End', at('23:00'));
   await fill({ Reason: 'Every bird is home' });
   await press('Save times');

@@ -53,7 +53,8 @@ test('a race picker starts on the next race, then the live one, then the last fl
   await openRace(admin, club, { name: 'Trial', startAt: at('09:00'), endAt: at('10:00') });
   const seeChosen = async (time, closedCount, name) => {
     await timeIs(at(time));
-    await openTab('Races');
+    await press('Back');
+    await press(/Sample Club/);
     await waitFor(() => expect(screen.queryAllByText('Closed')).toHaveLength(closedCount));
     await openTab('Leaderboard');
     await within(await screen.findByTestId('select Race')).findByText(new RegExp(`^${name} ·`));
@@ -128,7 +129,7 @@ test('a correction needs a reason, and leaves untouched times exact', async () =
   await day.control('resume', '08:40:01.999');
   await timeIs(at('09:00'));
   await openRaceAs(day.admin);
-  await press('Correct times');
+  await press(/Correct times/);
   await see(/^Recorded at \d\d:\d\d:27\.$/);
   await pickDateTime('Start', at('07:25'));
   await press('Save times');
@@ -147,7 +148,7 @@ test('pauses are removed and added, and one in the future is refused at its fiel
   await day.control('resume', '07:40');
   await timeIs(at('09:00'));
   await openRaceAs(day.admin);
-  await press('Correct times');
+  await press(/Correct times/);
   await press('Add a pause');
   await press('Remove pause 1');
   await pickDateTime('Paused at', at('08:30'));
@@ -166,7 +167,7 @@ test('a pause made elsewhere joins an open correction, and is not wiped by it', 
   const day = await setUpRace();
   await timeIs(at('08:00'));
   await openRaceAs(day.admin);
-  await press('Correct times');
+  await press(/Correct times/);
   await pickDateTime('Start', at('07:25'));
   await act(() => day.control('pause', '08:30'));
   await see(/The times changed while you were here/);
@@ -234,7 +235,7 @@ test("the log names a decision's category", async () => {
   await timeIs(at('09:00'));
   await openRaceAs(day.admin);
   await press('Race log');
-  await see(/^Old birds · Sample Admin/);
+  await see('Category: Old birds');
 });
 
 test('an admin is warned while the server has lost NTP', async () => {

@@ -6,7 +6,7 @@ import { cancelRace, makeFinal, reopenRace } from './correctionsSlice';
 
 const TIMES = {
   title: 'Correct times',
-  when: 'A late release, a pause, a night or the end',
+  when: 'A late release, pauses, nights, the end',
   icon: 'clock-edit-outline',
   to: 'RaceTimes',
 };

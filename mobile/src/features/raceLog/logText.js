@@ -31,7 +31,11 @@ const wordsOf = (line) => {
 };
 
 /** `{ title, subtitle, changes }`, where `changes` is a list. */
-export const describeLine = (line) => ({
-  ...wordsOf(line),
-  subtitle: [line.categoryName, line.byName, formatInstant(line.at)].filter(Boolean).join(' · '),
-});
+export const describeLine = (line) => {
+  const { title, changes } = wordsOf(line);
+  return {
+    title,
+    subtitle: `${line.byName} · ${formatInstant(line.at)}`,
+    changes: line.categoryName ? [`Category: ${line.categoryName}`, ...changes] : changes,
+  };
+};

@@ -4,7 +4,8 @@ import { useServerSearch } from '../../../utils/useServerSearch';
 
 /**
  * A correction's first step: finding its loft, bird or arrival in a list that takes `search`.
- * `cardOf` gives an item's ListCard props, and `children` go above the list.
+ * `cardOf` gives an item's ListCard props, `offers` says whether it can be chosen, and `children`
+ * go above the list.
  */
 export const Chooser = ({
   list,
@@ -12,6 +13,7 @@ export const Chooser = ({
   question,
   searchLabel,
   cardOf,
+  offers = () => true,
   onChoose,
   children,
   ...screen
@@ -21,6 +23,7 @@ export const Chooser = ({
   return (
     <ListScreen
       resource={resource}
+      items={resource.data?.items.filter(offers)}
       top={
         <>
           <Text variant="heading">{question}</Text>

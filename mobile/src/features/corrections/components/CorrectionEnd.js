@@ -9,7 +9,7 @@ export const CorrectionEnd = ({ form, title }) => (
     <ReasonField form={form} />
     <LongFormEnd form={form} title={title} />
     <Text variant="small" tone="muted" centered>
-      If any leading place would change, you see it before this is saved.
+      If leading places would change, you see them first.
     </Text>
     {form.changes && (
       <PreviewDialog changes={form.changes} onSave={form.submit} onClose={form.dismissChanges} />

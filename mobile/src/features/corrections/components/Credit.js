@@ -41,6 +41,7 @@ export const ArrivalChooser = ({ title, race }) => {
       list={arrivalCards}
       argument={{ raceId: race.id, state }}
       searchLabel="Search by ring or fancier"
+      offers={({ byHand }) => !byHand}
       cardOf={(arrival) => cardOf(race, arrival)}
       onChoose={({ id }) => navigation.replace('Credit', { raceId: race.id, arrivalId: id })}
     >
@@ -88,6 +89,7 @@ export const Credit = ({ title, race, arrivalId, birdId }) => {
       title={title}
       race={race}
       userId={arrival.userId}
+      offers={(other) => other.birdId !== arrival.birdId}
       question={`Which bird was it, if not ${arrival.ring}?`}
       onChoose={setChosen}
     />

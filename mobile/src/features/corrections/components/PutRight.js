@@ -33,7 +33,6 @@ export const PutRight = ({ race }) => {
       {remediesFor(race).map((remedy) => (
         <ListCard
           key={remedy.title}
-          label={remedy.title}
           icon={remedy.icon}
           title={remedy.title}
           subtitle={remedy.when}
