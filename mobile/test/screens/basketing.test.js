@@ -144,7 +144,7 @@ test('entries are closed, and reopened', async () => {
   await meanwhile(refused(enrol(day.fancier, day.race, late), 409));
 
   await press('Reopen entries');
-  await see('Members can still enrol birds.');
+  await see('Entries are open.');
   await meanwhile(ok(enrol(day.fancier, day.race, late)));
   await see('0 of 4 basketed · 0 sealed');
 });

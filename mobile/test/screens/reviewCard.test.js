@@ -86,7 +86,7 @@ test('a hand entry names its witness, and is approved in one tap', async () => {
   );
   await openReview();
 
-  await seeOn(arrival, 'Witness: Sample Witness');
+  await seeOn(arrival, /Sample Witness/);
   await seeOn(arrival, 'Entered by hand, with no photo');
   await pressOn(arrival, 'Approve');
   await see(`${arrival.ring} approved: 1250.000 m/min, position 1`);

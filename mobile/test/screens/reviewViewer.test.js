@@ -82,6 +82,13 @@ test('the next card cannot be approved before its photo has been seen for a mome
   expect(await decided()).toEqual([[first.ring, 'approved']]);
 });
 
+test('flags that may not all fit are counted', async () => {
+  const fix = { ...northOf(LOFT, 1000), accuracyM: 140, ageMs: 500, mocked: true };
+  const arrival = await day.arrive(await day.enter(), '08:20', { fix });
+  await openViewerOn(arrival);
+  expect((await viewerOn(arrival)).getByText('3 flags')).toBeVisible();
+});
+
 test('a card can be passed over, and comes round again after the last', async () => {
   const [first, second, third] = await arriveAt('08:20', '08:30', '08:40');
   await openViewerOn(first);

@@ -11,7 +11,7 @@ import { formatClockTime } from '../../utils/times';
 const roughly = (ms) => formatDuration(Math.round(ms / SECOND) * SECOND);
 
 export const witnessText = ({ ntpTime, receivedAt, byHand }) => {
-  if (byHand) return `Witness: ${byHand.witness}`;
+  if (byHand) return 'Timed by a witness';
   const delayMs = receivedAt - ntpTime;
   if (Math.abs(delayMs) <= SECOND) return 'Received within 1 s';
   return `Received ${roughly(delayMs)} ${delayMs > 0 ? 'later' : 'before this time'}`;

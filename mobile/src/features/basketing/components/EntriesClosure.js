@@ -6,7 +6,7 @@ import { closeEntries, reopenEntries } from '../basketingSlice';
 const OPEN = {
   command: closeEntries,
   icon: 'lock-open-variant-outline',
-  message: 'Members can still enrol birds.',
+  message: 'Entries are open.',
   title: 'Close entries',
 };
 

@@ -50,6 +50,12 @@ export const ViewerPage = ({ card, layoutKey }) => {
       </View>
       <ScrollView tabIndex={0} style={styles.facts} contentContainerStyle={styles.column}>
         <Stack gap="xs">
+          {/* The last of them may be out of sight. */}
+          {card.flags.length > 2 && (
+            <Text variant="strong" tone="warning">
+              {card.flags.length} flags
+            </Text>
+          )}
           <Remarks card={card} />
           {card.claimedBird && <CreditLink card={card} />}
           <Text variant="label">{summary.filter(Boolean).join(' · ')}</Text>
