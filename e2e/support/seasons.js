@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { ADMIN, FANCIER, RIVALS } from '../../server/src/demo/people.js';
 import { addSampleSeason } from '../../server/src/demo/season.js';
 import {
@@ -12,7 +13,7 @@ import {
   raceBody,
   signUp,
 } from '../../server/test/support/api.js';
-import { DAY, HOUR } from '#rules';
+import { DAY, HOUR, MINUTE } from '#rules';
 
 // Each gives { fancier, admin, club, open, live, closed }, all of it sample data. One with birds
 // also gives a `waiting` arrival of `live`, which is basketed and sealed.
@@ -109,7 +110,7 @@ const crowded = async (server) => {
   await ok(enrol(fancier, busy, birds));
   await basketOddly(server, season, busy, birds);
   server.reset();
-  return { ...season, busy };
+  return { ...season, busy, byHand: await enterByHand(season) };
 };
 
 /** A loft half basketed, and beside it a pin that moved far away and a ring entered twice. */
@@ -121,6 +122,12 @@ const basketOddly = async (server, { admin }, race, birds) => {
   const profile = { displayName: LONG_NAME, loftName: TAMIL_NAME, loft: { lat: 13.9, lng: 80.1 } };
   await ok(mover.put('/me', profile));
   await ok(enrol(mover, race, [await addBird(mover, { ring: birds[0].ring })]));
+};
+
+const enterByHand = async ({ admin, fancier, live }) => {
+  const entry = (await ok(fancier.get(`/races/${live.id}/entries`))).items.at(-1);
+  const typed = { ntpTime: Date.now() - MINUTE, witness: LONG_NAME, reason: 'Flat battery' };
+  return ok(admin.post(`/entries/${entry.id}/manual-arrival`, { id: randomUUID(), ...typed }));
 };
 
 const widened = async (admin, { id }, categories) => {

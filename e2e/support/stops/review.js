@@ -21,7 +21,7 @@ const typeSeal = async (page) => {
   await page.getByLabel(/^Seal of/).fill('4821');
 };
 
-export const stopsOf = ({ fancier, open, live, waiting, busy = live }, hasBirds) => ({
+export const stopsOf = ({ fancier, open, live, waiting, byHand, busy = live }, hasBirds) => ({
   admin: [
     ['basketing', `/races/${open.id}/basketing`],
     ...(hasBirds
@@ -34,5 +34,6 @@ export const stopsOf = ({ fancier, open, live, waiting, busy = live }, hasBirds)
           ['review-viewer-next', `/races/${live.id}/review`, nextInViewer],
         ]
       : []),
+    ...(byHand ? [['review-by-hand', `/races/${live.id}/review/${byHand.id}`]] : []),
   ],
 });
