@@ -2,7 +2,6 @@ import { api } from '../../api';
 import { getPages } from '../../api/pages';
 import { createCommand } from '../../store/createCommand';
 import { createResourceSlice } from '../../store/createResourceSlice';
-import { race } from '../races/racesSlice';
 
 /** Never cached: its lofts are the positions of other people's homes. */
 export const basketingSlice = createResourceSlice('basketing', {
@@ -51,11 +50,3 @@ export const confirmPin = changeBirds('confirmPin', async (loft) => {
   await api.post(`${loftPath(loft)}/confirmation`);
   return (bird) => ({ ...bird, movedM: null });
 });
-
-const changeClosure = (type, method) =>
-  createCommand(`basketing/${type}`, async (raceId, { dispatch }) => {
-    dispatch(race.put(raceId, await api[method](`/races/${raceId}/entries-closure`)));
-  });
-
-export const closeEntries = changeClosure('closeEntries', 'post');
-export const reopenEntries = changeClosure('reopenEntries', 'delete');

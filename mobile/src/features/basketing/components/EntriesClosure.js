@@ -1,7 +1,7 @@
 import { Notice } from '../../../components';
 import { useCommand } from '../../../store/useCommand';
 import { useSteady } from '../../../utils/useSteady';
-import { closeEntries, reopenEntries } from '../basketingSlice';
+import { closeEntries, reopenEntries } from '../../races/racesSlice';
 
 const OPEN = {
   command: closeEntries,
