@@ -1,9 +1,22 @@
 import { DAY, MINUTE } from '@pigeon-race/rules';
-import { act, at, closeApp, ok, openApp, phone, see, server, timeIs, waitFor } from '../support';
+import {
+  act,
+  at,
+  closeApp,
+  ok,
+  openApp,
+  phone,
+  press,
+  see,
+  server,
+  timeIs,
+  waitFor,
+} from '../support';
 import {
   clockBird,
   clockedBirds,
   openCameraAt,
+  pickBird,
   readyToClock,
   RING,
   setOnline,
@@ -33,6 +46,26 @@ test('an approved arrival is sent again to a server restored from an older backu
   await openApp();
   expect(await clockedBirds(day, 1)).toEqual([`${RING} 08:20:00`]);
   expect(await day.received()).toMatchObject([{ id: arrival.id, photoKey: arrival.photoKey }]);
+});
+
+test.each([
+  ['before its record', 'TN-24-0118 08:20:00'],
+  ['before the report', `${RING} 08:20:00 wrong bird reported`],
+])('a wrong bird is not forgotten by a server restored to %s', async (when, outcome) => {
+  const day = await readyToClock({ rings: [RING, 'TN-24-0118'] });
+  if (when === 'before its record') await server.backUp();
+  await deliver(day);
+  if (when === 'before the report') await server.backUp();
+  await press('Wrong bird?');
+  await pickBird('TN-24-0118');
+  await press('Tell the admin');
+  await waitFor(() => expect(storedCaptures()[0].reported).not.toBeNull());
+  closeApp();
+
+  await server.restore();
+  await timeStandsAt('09:00');
+  await act((await openApp()).wake);
+  expect(await clockedBirds(day, 1)).toEqual([outcome]);
 });
 
 test('a copy is kept for 14 days, and then until the server shows that it has the original', async () => {

@@ -12,6 +12,8 @@ import {
 
 const RINGS = ['TN-24-0101', 'TN-24-0102', 'TN-24-0103'];
 
+const sends = (calls) => calls.filter((kind) => kind !== 'key');
+
 const hang = ({ signal }) =>
   new Promise((_, reject) => signal.addEventListener('abort', () => reject(signal.reason)));
 
@@ -36,7 +38,7 @@ const clockDuringPhoto = async (answerRecord) => {
   await clockBird('08:20', RINGS[0]);
   await clockBird('08:21', RINGS[1]);
   await setOnline(true);
-  await waitFor(() => expect(calls).toEqual(['record', 'record', 'photo']));
+  await waitFor(() => expect(sends(calls)).toEqual(['record', 'record', 'photo']));
 
   await press('Close camera');
   await see('The server has the times. Sending photos.');
@@ -51,7 +53,7 @@ test('every record goes before any photo, and a new one goes beside a photo in f
   await waitFor(async () => expect(await day.review.cards()).toHaveLength(3));
   photo.finish();
   await day.received(3);
-  expect(calls.slice(3)).toEqual(['record', 'photo', 'photo']);
+  expect(sends(calls).slice(3)).toEqual(['record', 'photo', 'photo']);
 });
 
 test.each([
@@ -60,7 +62,7 @@ test.each([
 ])('a photo in flight is stopped for a record that %s', async (_, answerRecord, records) => {
   const { day, calls } = await clockDuringPhoto(answerRecord);
   await day.received(3);
-  expect(calls.slice(3)).toEqual([...records, 'photo', 'photo', 'photo']);
+  expect(sends(calls).slice(3)).toEqual([...records, 'photo', 'photo', 'photo']);
 });
 
 test.each([
@@ -113,7 +115,7 @@ test('a record that the server has forgotten, as after a restore, is sent again'
   await openCameraAt('08:19');
   await clockBird('08:20', RINGS[0]);
   await day.received(1);
-  expect(calls).toEqual(['record', 'photo', 'record', 'photo']);
+  expect(calls).toEqual(['key', 'record', 'photo', 'key', 'record', 'photo']);
 });
 
 const failure = (status, message, headers) =>

@@ -11,22 +11,23 @@ import { startStandIn } from './standIn.js';
 const options = JSON.parse(process.argv[2] ?? '{}');
 let starting = startStandIn(options);
 let backup = null;
+const folders = [];
 
 const stop = async () => {
   await (await starting).close();
-  if (backup) await removeFolder(backup.folder);
+  await Promise.all(folders.map(removeFolder));
   process.exit();
 };
 process.once('disconnect', stop).once('SIGTERM', stop);
 
 const backUp = async ({ context }) => {
-  const folder = await newFolder();
-  backup = { folder, file: await context.db.copyInto(folder) };
+  folders.push(await newFolder());
+  backup = await context.db.copyInto(folders.at(-1));
 };
 
 const restore = async ({ url, close }) => {
   await close();
-  const db = await openDatabase({ file: backup.file });
+  const db = await openDatabase({ file: backup });
   return startStandIn({ ...options, db, port: Number(new URL(url).port) });
 };
 

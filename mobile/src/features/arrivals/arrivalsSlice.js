@@ -2,7 +2,6 @@ import { createSlice } from '@reduxjs/toolkit';
 import { api } from '../../api';
 import { getPages } from '../../api/pages';
 import { userKnown } from '../../store/actions';
-import { createCommand } from '../../store/createCommand';
 import { createResourceSlice } from '../../store/createResourceSlice';
 import { forClocking } from './forClocking';
 
@@ -49,10 +48,3 @@ export const receiptsSlice = createSlice({
 export const { receiptCame } = receiptsSlice.actions;
 
 export const selectReceipts = (state) => state.receipts.items;
-
-export const reportWrongBird = createCommand(
-  'arrivals/wrongBird',
-  async ({ id, bird }, { dispatch }) => {
-    dispatch(receiptCame(await api.post(`/arrivals/${id}/wrong-bird`, { birdId: bird.id })));
-  },
-);

@@ -8,7 +8,7 @@ import { watchFixes } from '../../services/location';
 import { keepWorking } from '../../services/pocket';
 import { holdReserve } from '../../services/reserve';
 import { storage } from '../../services/storage';
-import { createRequest } from '../../store/createCommand';
+import { createCommand, createRequest } from '../../store/createCommand';
 import { later } from '../../utils/later';
 import { heldSession } from '../accounts/session';
 import { clockSynced, serverTried } from '../time/timeSlice';
@@ -89,3 +89,8 @@ export const submitCapture = createRequest('arrivals/submit', async ({ id, inste
 export const discardCapture = createRequest('arrivals/discard', (id) => engine.discard(id));
 
 export const retryCapture = createRequest('arrivals/retry', (id) => engine.retry(id));
+
+export const reportWrongBird = createCommand('arrivals/wrongBird', async ({ id, bird }, thunk) => {
+  thunk.dispatch(receiptCame(await api.post(`/arrivals/${id}/wrong-bird`, { birdId: bird.id })));
+  await engine.noteReport(id, bird);
+});

@@ -3,7 +3,7 @@
 //
 //   { version, id, userId, raceId, raceName, platform, deviceModel, photoSha256,
 //     reading, sync, fix, awaitingFix, firstSeq, seqCount,
-//     birdId, ring, loft, key, changeTo, before,
+//     birdId, ring, loft, key, changeTo, before, reported,
 //     submitted, photoSent, photoRefusal, acknowledgedAt,
 //     records: [{ arrivalId, entryId, categoryName, seq, record, signature, sent, refusal }] }
 //
@@ -21,6 +21,7 @@ const fromFormat1 = (capture) =>
     seqCount: capture.records.length,
     changeTo: null,
     before: null,
+    reported: null,
     acknowledgedAt: null,
   };
 

@@ -21,17 +21,25 @@ export const arrivalsHeld = async ({ api, userId }, raceId) => {
   return held;
 };
 
+/** Once an admin has credited it to any bird, there is no more to say. */
+const lacksReport = ({ birdId, reported, changeTo }, arrival = { birdId }) =>
+  Boolean(reported) &&
+  !changeTo &&
+  arrival.birdId === birdId &&
+  (arrival.claimedBird?.birdId ?? birdId) !== reported.id;
+
 /** Gives the change that has the outbox send what the server lacks, or null if it lacks nothing. */
-const resending = ({ records, photoSent }, held) => {
-  const sent = records.filter((record) => record.sent).map(({ arrivalId }) => arrivalId);
+const resending = (capture, held) => {
+  const sent = capture.records.filter((record) => record.sent).map(({ arrivalId }) => arrivalId);
   const lost = sent.filter((id) => !held.has(id));
-  const lacksPhoto = photoSent && sent.some((id) => !isPhotoSettled(held.get(id)));
-  if (lost.length === 0 && !lacksPhoto) return null;
-  return (capture) =>
-    withRecords(
-      { ...capture, photoSent: false },
-      ({ arrivalId }) => lost.includes(arrivalId) && { sent: false },
-    );
+  const lacksPhoto = capture.photoSent && sent.some((id) => !isPhotoSettled(held.get(id)));
+  const untold = lacksReport(capture, held.get(sent[0]));
+  if (lost.length === 0 && !lacksPhoto && !untold) return null;
+  return (it) => ({
+    ...withRecords(it, ({ arrivalId }) => lost.includes(arrivalId) && { sent: false }),
+    photoSent: it.photoSent && !lacksPhoto,
+    changeTo: it.changeTo ?? (untold ? it.reported : null),
+  });
 };
 
 /**
@@ -55,7 +63,7 @@ export const createCopies = (context, { onLost }) => {
       const resend = resending(capture, held);
       if (resend) {
         anyLost = true;
-        // Its key may be lost too, and a record that comes before its key is flagged for good.
+        // Its key may be lost too.
         registrar.forget();
         await disk.note(capture.id, resend);
       } else if (isOld(capture)) await disk.remove(capture.id);

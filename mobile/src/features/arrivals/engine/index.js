@@ -110,6 +110,14 @@ export const startClocking = (given) => {
       return capture;
     },
 
+    /** The server was told of a wrong bird directly. A copy must say so again after a restore. */
+    noteReport: async (arrivalId, reported) => {
+      const copy = disk
+        .list()
+        .find(({ records }) => records.some((it) => it.arrivalId === arrivalId));
+      if (copy) await disk.note(copy.id, (held) => ({ ...held, reported }));
+    },
+
     discard: disk.remove,
 
     retry: async (id) => {

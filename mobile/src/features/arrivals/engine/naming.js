@@ -10,6 +10,7 @@ export const named = (capture, { id, ring, loft, entries }) => ({
   loft,
   key: null,
   changeTo: null,
+  reported: null,
   records: entries.map(({ id: entryId, categoryName }, index) => ({
     arrivalId: capture.records[index]?.arrivalId ?? uuid(),
     entryId,

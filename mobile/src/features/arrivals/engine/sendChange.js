@@ -26,6 +26,7 @@ export const settleChange = async (context, { id, raceId }) => {
 export const reportChange = async (context, { id, changeTo, records }) => {
   const { api, userId, disk, onReceipt } = context;
   const { arrivalId } = records.find(({ sent }) => sent);
+  let reported = changeTo;
   try {
     const path = `/arrivals/${arrivalId}/wrong-bird`;
     const reply = await api.post(path, { birdId: changeTo.id }, { asUser: userId });
@@ -33,6 +34,8 @@ export const reportChange = async (context, { id, changeTo, records }) => {
   } catch (error) {
     // Its card then shows the first bird and no report, and trying from there gives the reason.
     if (error.kind !== 'refused') throw error;
+    reported = null;
   }
-  await disk.note(id, (it) => (it.changeTo?.id === changeTo.id ? { ...it, changeTo: null } : it));
+  const stillToSay = (it) => (it.changeTo?.id === changeTo.id ? null : it.changeTo);
+  await disk.note(id, (it) => ({ ...it, reported, changeTo: stillToSay(it) }));
 };

@@ -1,7 +1,10 @@
+import { elapsedMs, SECOND } from '@pigeon-race/rules';
 import { ApiError } from '../../../api/ApiError.js';
 import { isPhotoSettled, isWitnessed, recordsToSend, withRecords } from './capture.js';
 import { arrivalsHeld } from './copies.js';
 import { unchanged } from './naming.js';
+
+const QUICKEST_RESTORE_MS = 30 * SECOND;
 
 /** Whatever stands between phone and server may answer too, so a reply must name what was sent. */
 export const acknowledged = (reply, expected) => {
@@ -10,16 +13,20 @@ export const acknowledged = (reply, expected) => {
   return reply;
 };
 
-/** The server ties each session to its key, so a key is registered again in every new session. */
-export const createKeyRegistrar = ({ api, userId, sessionToken }) => {
-  const registeredWith = new Map();
+/**
+ * A record that comes before its key is flagged for good. So a key is registered again in every new
+ * session, which the server ties to it, and whenever the server could have been restored meanwhile.
+ */
+export const createKeyRegistrar = ({ api, userId, sessionToken, readClock }) => {
+  const registered = new Map();
   const register = async ({ id, publicKey }) => {
-    const token = sessionToken();
-    if (token && registeredWith.get(id) === token) return;
+    const [token, reading, last] = [sessionToken(), readClock(), registered.get(id)];
+    const isFresh = last && Math.abs(elapsedMs(last.reading, reading)) < QUICKEST_RESTORE_MS;
+    if (isFresh && token && last.token === token) return;
     acknowledged(await api.put(`/keys/${id}`, { publicKey }, { asUser: userId }), { id });
-    registeredWith.set(id, token);
+    registered.set(id, { token, reading });
   };
-  return { register, forget: () => registeredWith.clear() };
+  return { register, forget: () => registered.clear() };
 };
 
 /** A send from before its bird was changed may have been slow, and have taken the id after all. */

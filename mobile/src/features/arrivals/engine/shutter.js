@@ -24,6 +24,7 @@ const unnamed = ({ userId, device }, race) => ({
   key: null,
   changeTo: null,
   before: null,
+  reported: null,
   submitted: false,
   photoSent: false,
   photoRefusal: null,
