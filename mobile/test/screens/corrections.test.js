@@ -8,7 +8,6 @@ import {
   LIBERATION,
   ok,
   openTab,
-  phone,
   pickDateTime,
   press,
   screen,
@@ -16,6 +15,7 @@ import {
   switchPhone,
   timeIs,
 } from '../support';
+import { loseNextReply } from '../support/lostReply';
 import { openRaceAs, setUpRace, storedRace } from '../support/races';
 import { followLink, openRaceScreenAs } from '../support/review';
 
@@ -96,10 +96,9 @@ test('a time is entered by hand to the second, once in each category, and never 
   await press('Save time');
   await see('Young birds');
   await see('Would be 1st at 1242.236 m/min');
-  await act(async () => phone.setOnline(false));
+  loseNextReply(/manual-arrival$/);
   await press('Save correction');
   await see(/Cannot reach the server/);
-  await act(async () => phone.setOnline(true));
   await press('Save time');
   await press('Save correction');
   await see('Witness: Sample Witness');

@@ -80,7 +80,7 @@ test('the same hours go to every night, also one added later, and one can then d
   await pickDateTime('End', at('12:00') + 3 * DAY);
   await pickDateTime('Dark from', at('19:30'), 1);
   expect((await save()).nights).toEqual([night(0), night(1, '19:30'), night(2)]);
-  await see('Sun 7 Mar, 19:00 to 06:00 on 8 Mar\n11 h');
+  await see('Sun 7 Mar, 19:00\nto 06:00 on 8 Mar\n11 h');
 });
 
 test('nights that are switched off stay off, and the race says that it has none', async () => {

@@ -19,6 +19,7 @@ import {
   signUp,
   timeIs,
 } from '../support';
+import { loseNextReply } from '../support/lostReply';
 import {
   newestRace,
   openRaceAs,
@@ -223,4 +224,17 @@ test("an open form undoes neither another admin's date nor their category", asyn
     name: 'Sample Derby',
     categories: [{ maxTotal: 50 }, { name: 'Young birds' }],
   });
+});
+
+test('a draft saved again after a lost reply has no twin', async () => {
+  await fillNewRace();
+  loseNextReply(/races$/);
+  await press('Save race');
+  await see(/Cannot reach the server/);
+  await fill({ 'Race name': 'Sample Derby' });
+  await press('Save race');
+  await see('Draft');
+  await press('Back');
+  await see('Sample Derby');
+  expect(screen.getAllByText('Draft')).toHaveLength(1);
 });

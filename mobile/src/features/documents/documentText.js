@@ -7,6 +7,7 @@ import {
   describeCorrection,
   describeNight,
   describePause,
+  earlierCorrectionsText,
   missingNightText,
 } from '../races/raceText';
 
@@ -34,12 +35,6 @@ export const standingText = (race, tables) =>
   race.finalAt
     ? `Final result, declared ${formatInstant(race.finalAt)}.`
     : provisionalText(race, tables);
-
-/** A race comes with only its latest corrections. */
-export const earlierCorrectionsText = ({ corrections, correctionCount }) =>
-  correctionCount > corrections.length
-    ? `The race's log has ${countOf(correctionCount - corrections.length, 'earlier correction')}.`
-    : null;
 
 const spanText = ({ hours, length }) => (length ? `${hours} (${length})` : hours);
 

@@ -5,7 +5,12 @@ import { describeNight, describePause } from '../raceText';
 import { FirstFew } from './FirstFew';
 
 const Span = ({ label, hours, length }) => (
-  <Fact label={label} value={[hours, length].filter(Boolean).join('\n')} />
+  <Fact label={label} value={length ? `${hours}\n${length}` : hours} />
+);
+
+// Its two dates do not fit one line of a small phone.
+const Night = ({ hours, length }) => (
+  <Span label="Night" hours={hours.replace(' to ', '\nto ')} length={length} />
 );
 
 export const TimesCard = ({ race }) => (
@@ -16,7 +21,7 @@ export const TimesCard = ({ race }) => (
       <Fact label="End" value={formatDayAndTime(race.endAt)} />
       {race.closedAt !== null && <Fact label="Closed at" value={formatDayAndTime(race.closedAt)} />}
       <FirstFew items={race.nights ?? []} noun="night">
-        {(night) => <Span key={night.from} label="Night" {...describeNight(night)} />}
+        {(night) => <Night key={night.from} {...describeNight(night)} />}
       </FirstFew>
       {race.pauses.map((pause) => (
         <Span key={pause.from} label="Pause" {...describePause(pause, race)} />

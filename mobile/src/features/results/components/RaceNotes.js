@@ -1,8 +1,7 @@
 import { memo, useState } from 'react';
 import { Button, Card, Dialog, Mark, Stack, Text } from '../../../components';
-import { earlierCorrectionsText } from '../../documents/documentText';
 import { CorrectionText } from '../../races/components/CorrectionText';
-import { basketingText, describeNight } from '../../races/raceText';
+import { basketingText, describeNight, earlierCorrectionsText } from '../../races/raceText';
 
 // More would push the positions off the screen.
 const MOST_SHOWN = 2;

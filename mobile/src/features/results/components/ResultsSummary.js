@@ -2,6 +2,7 @@ import { formatCount } from '@pigeon-race/rules';
 import { Notice, Row, Stack, Text } from '../../../components';
 import { countOf } from '../../../utils/words';
 import { RaceStatusPill } from '../../races/components/RaceStatusPill';
+import { stageOf } from '../../races/raceStatus';
 import { missingNightText } from '../../races/raceText';
 
 const whyProvisional = ({ endedWhilePaused }, { undecided }) =>
@@ -16,7 +17,7 @@ const whyProvisional = ({ endedWhilePaused }, { undecided }) =>
 export const ResultsSummary = ({ race, results, onReview }) => (
   <Stack gap="sm">
     <Row wrap spread>
-      <RaceStatusPill status={race.finalAt ? 'final' : race.status} />
+      <RaceStatusPill status={stageOf(race)} />
       {race.status !== 'cancelled' && (
         <Text variant="small" tone="muted">
           {formatCount(results.clocked)} clocked of {formatCount(results.entered)} entered
