@@ -1,9 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useRef } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
+import { FIRST_PAGE } from './fetched';
 import { selectRequest } from './requestsSlice';
 
-const PAGE = 50;
 const NEXT_PAGE = 100;
 
 const statusOf = (data, error) => {
@@ -25,7 +25,7 @@ export const useResource = (resource, argument, { pollMs, enabled = true } = {})
 
   const held = data?.items?.length ?? 0;
   const load = (options) =>
-    dispatch(resource.load(argument, { count: Math.max(held, PAGE), ...options }));
+    dispatch(resource.load(argument, { count: Math.max(held, FIRST_PAGE), ...options }));
   const isLoading = () => Boolean(selectRequest(store.getState(), key)?.requestId);
 
   const latest = useRef(null);

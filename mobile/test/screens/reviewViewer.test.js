@@ -147,3 +147,14 @@ test('a card whose photo has not come is shown in its turn, and asks before appr
   await waitFor(() => expect(screen.queryByText('Entered ring')).toBeNull());
   expect(await decided()).toHaveLength(2);
 });
+
+test('an approval that fails after the admin has moved on says so', async () => {
+  const [first, next] = await arriveAt('08:20', '08:30');
+  await openViewerOn(first);
+  const viewer = await lookAt(first);
+  const approve = await viewer.findByRole('button', { name: 'Approve', disabled: false });
+  await server.set({ failing: true, delayMs: 300 });
+  act(() => void fireEvent.press(approve));
+  fireEvent.press(viewer.getByRole('button', { name: 'Next arrival' }));
+  await (await viewerOn(next)).findByText(new RegExp(`^${first.ring} was not approved`));
+});

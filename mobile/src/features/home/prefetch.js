@@ -1,17 +1,9 @@
+import { fetched } from '../../store/fetched';
 import { isMemberOf } from '../clubs/membership';
 import { myEntries } from '../entries/entriesSlice';
 import { clubRaces, race } from '../races/racesSlice';
 import { categoryResults } from '../results/resultsSlice';
 import { thisYear, yearStandings } from '../standings/standingsSlice';
-
-const FIRST_PAGE = 50;
-
-/** Loads as much of a resource as is held, or its first page, and gives it. */
-const fetched = (resource, argument) => async (dispatch, getState) => {
-  const held = resource.select(getState(), argument)?.items?.length ?? 0;
-  await dispatch(resource.load(argument, { count: Math.max(held, FIRST_PAGE) }));
-  return resource.select(getState(), argument);
-};
 
 const prefetchRace = (raceId) => (dispatch) => {
   dispatch(fetched(myEntries, raceId));

@@ -30,11 +30,18 @@ export const useReviewDesk = (raceId, cards, onDecided) => {
     [follow, onDecided],
   );
 
+  // The admin has gone on to another card, so this one cannot show its own error.
+  const onUnseenFailure = useCallback(
+    ({ ring }, { message }) =>
+      setNotice({ tone: 'warning', message: `${ring} was not approved. ${message}` }),
+    [],
+  );
+
   const settled = data && settledAs(data);
   const hasBasketing = Boolean(data?.basketing);
   const shared = useMemo(
-    () => ({ onOpen, onOutcome, locked: Boolean(settled), hasBasketing }),
-    [onOpen, onOutcome, settled, hasBasketing],
+    () => ({ onOpen, onOutcome, onUnseenFailure, locked: Boolean(settled), hasBasketing }),
+    [onOpen, onOutcome, onUnseenFailure, settled, hasBasketing],
   );
 
   return {

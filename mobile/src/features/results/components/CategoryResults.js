@@ -43,7 +43,7 @@ export const CategoryResults = ({ raceResource, category, top, ...frame }) => {
   const race = raceResource.data;
   const navigation = useNavigation();
   const { userId } = useSelector(selectSession);
-  const results = useCategoryResults(race, category, { inView: true });
+  const results = useCategoryResults(race, category);
   const [openId, setOpenId] = useState(null);
   const { data } = results;
   const opened = data?.items.find(({ id }) => id === openId);

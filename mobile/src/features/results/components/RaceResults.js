@@ -5,16 +5,10 @@ import { SegmentTabs, Stack } from '../../../components';
 import { useResource } from '../../../store/useResource';
 import { space } from '../../../theme/theme';
 import { race as raceResource } from '../../races/racesSlice';
-import { useCategoryResults } from '../useCategoryResults';
+import { usePrefetchedCategories } from '../useCategoryResults';
 import { CategoryResults } from './CategoryResults';
 
 const RACE_POLL_MS = 15 * SECOND;
-
-/** Keeps a category that is out of view in the cache, so that it too can be read offline. */
-const KeptResults = ({ race, category }) => {
-  useCategoryResults(race, category, { inView: false });
-  return null;
-};
 
 const tabOf = ({ id, name, colour }) => ({ value: id, label: name, colour });
 
@@ -25,30 +19,24 @@ export const RaceResults = ({ raceId, picker, ...frame }) => {
   const race = resource.data;
   const categories = race?.categories ?? [];
   const category = categories.find(({ id }) => id === chosenId) ?? categories[0];
+  usePrefetchedCategories(race, category);
   const tabs = race && (
     <SegmentTabs tabs={categories.map(tabOf)} value={category.id} onChange={setChosenId} />
   );
   return (
-    <>
-      <CategoryResults
-        raceResource={resource}
-        category={category}
-        subtitle={race?.name}
-        toolbar={tabs}
-        {...frame}
-        top={
-          <Stack gap="xs" style={picker && styles.picker}>
-            {picker}
-            {picker && tabs}
-          </Stack>
-        }
-      />
-      {categories
-        .filter((other) => other !== category)
-        .map((other) => (
-          <KeptResults key={other.id} race={race} category={other} />
-        ))}
-    </>
+    <CategoryResults
+      raceResource={resource}
+      category={category}
+      subtitle={race?.name}
+      toolbar={tabs}
+      {...frame}
+      top={
+        <Stack gap="xs" style={picker && styles.picker}>
+          {picker}
+          {picker && tabs}
+        </Stack>
+      }
+    />
   );
 };
 

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Notice, Row } from '../../../components';
 import { useCommand } from '../../../store/useCommand';
@@ -11,9 +12,16 @@ import { obstacleTo } from '../reviewText';
  * as long as it is `unseen`.
  */
 export const Decisions = ({ card, layoutKey, unseen }) => {
-  const { onOpen, onOutcome, locked } = useDesk();
+  const { onOpen, onOutcome, onUnseenFailure, locked } = useDesk();
   const steady = useSteady(`${layoutKey} ${unseen}`);
   const { run, busy, error } = useCommand(approveArrival);
+  const isShown = useRef(false);
+  useEffect(() => {
+    isShown.current = true;
+    return () => {
+      isShown.current = false;
+    };
+  }, []);
   if (locked) return null;
 
   const open = !card.decision || card.needsConfirmation;
@@ -22,7 +30,9 @@ export const Decisions = ({ card, layoutKey, unseen }) => {
 
   const approve = async () => {
     if (card.photoKey === null && !card.byHand) return onOpen('withoutPhoto', card);
-    return onOutcome(await run({ card }));
+    const outcome = await run({ card });
+    if (outcome.error && !isShown.current) onUnseenFailure(card, outcome.error);
+    return onOutcome(outcome);
   };
 
   return (
