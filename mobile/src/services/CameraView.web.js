@@ -8,6 +8,13 @@ const FILL = { position: 'absolute', width: '100%', height: '100%', objectFit: '
 const trackOf = (element) => element.srcObject?.getVideoTracks()[0];
 const hasTorch = (track) => Boolean(track?.getCapabilities?.().torch);
 
+// A frame is handed over as it is, where a bitmap is converted on the page's own thread. Browsers
+// whose frames have no rotation would turn a phone's picture on its side.
+const frameOf = (element) =>
+  'rotation' in (globalThis.VideoFrame?.prototype ?? {})
+    ? new VideoFrame(element)
+    : createImageBitmap(element);
+
 export const CameraView = ({ ref, style, torch = false, onReady, onInterrupted, onError }) => {
   const video = useRef(null);
   const [starts, setStarts] = useState(0);
@@ -51,7 +58,7 @@ export const CameraView = ({ ref, style, torch = false, onReady, onInterrupted, 
     takePhoto: async (onShutter) => {
       if (!video.current.videoWidth) throw new Error('The camera is not ready yet.');
       onShutter();
-      return bitmapToJpeg(await createImageBitmap(video.current));
+      return bitmapToJpeg(await frameOf(video.current));
     },
   }));
 
