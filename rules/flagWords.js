@@ -9,6 +9,7 @@ const against =
 const DETAILS = {
   'entered by hand': ({ witness }) => `Timed by a witness, ${witness}, with no signed record`,
   'other bird named': ({ ring }) => `Clocked as ${ring}, and credited by an admin`,
+  'credited away': ({ ring }) => `An admin credited this same time and photo to ${ring}`,
   'wrong bird reported': ({ ring }) => `The fancier says that it was ${ring}`,
   'outside race window': ({ beforeMs, afterMs }) =>
     beforeMs

@@ -102,7 +102,7 @@ const raiseClockFlags = raise({
 export const clockFlags = (facts) => {
   const { record, receivedAt, clockSteps } = facts;
   const stamp = stampTime(record.sync, record.reading);
-  const syncedAt = stamp.synced ? record.sync.serverTime : receivedAt;
+  const syncedAt = stamp.synced ? record.sync.serverTime - record.sync.roundTripMs : receivedAt;
   const doubtMs = serverDoubtMs(clockSteps, syncedAt, receivedAt);
   return raiseClockFlags({ ...facts, stamp, doubtMs, delayMs: receivedAt - record.ntpTime });
 };
@@ -138,6 +138,7 @@ export const claimFlags = raise({
     earlierAttempts > 0 && { attempt: earlierAttempts + 1 },
   'entered by hand': ({ witness }) => witness && { witness },
   'other bird named': ({ namedRing }) => namedRing && { ring: namedRing },
+  'credited away': ({ creditedToRing }) => creditedToRing && { ring: creditedToRing },
   'wrong bird reported': ({ claimedRing }) => claimedRing && { ring: claimedRing },
 });
 

@@ -24,4 +24,7 @@ export const darknessOf = ({ liberation: { lat, lng }, startAt, endAt }) => {
   return nights.slice(0, LIMITS.nights);
 };
 
-export const lacksNights = (race) => race.nights.length === 0 && darknessOf(race).length > 0;
+/** Nights that a postponement has left behind do not count. */
+export const lacksNights = (race) =>
+  !race.nights.some(({ from, to }) => from < race.endAt && to > race.startAt) &&
+  darknessOf(race).length > 0;

@@ -88,6 +88,10 @@ const EDITS = {
     editEntry('winner', { loftLat: northOf(LOFT, 150).lat, distanceM: 100_150 }),
     /distanceM is 100150, but the log says 100000/,
   ],
+  'a loft before any decision': [
+    editEntry('waiting', { loftLat: northOf(LOFT, 500).lat }),
+    /loft is not where the log says/,
+  ],
   'a ring': [editEntry('winner', { ring: 'OTHER-1' }), /ring is "OTHER-1"/],
   "the race's start": [editRace({ startAt: at('07:10') }), /The race: startAt/],
   "the race's end": [editRace({ endAt: at('19:00') }), /The race: endAt/],
@@ -100,6 +104,7 @@ const EDITS = {
   'a cancellation': [editRace({ cancelledAt: at('09:00') }), /The race: cancelledAt/],
   'a result to final': [editRace({ finalAt: at('19:00'), finalRevision: 99 }), /The race: finalAt/],
   'an arrival into a hand entry': [editArrival('second', { witness: 'Sample' }), /no hand entry/],
+  'a flag away with its version': [editArrival('winner', { rulesVersion: 1 }), /rulesVersion is 1/],
   'a credit in': [editArrival('winner', { namedRing: 'OTHER-1' }), /namedRing is "OTHER-1"/],
   'an arrival onto another bird': [
     (day) => editArrival('winner', { entryId: day.rejected.entryId })(day),
@@ -161,6 +166,7 @@ const AFTER_CORRECTIONS = {
     /its hand entry says/,
   ],
   'the witness': [editArrival('byHand', { witness: 'Nobody' }), /witness is "Nobody"/],
+  'the pin of a credited bird': [editEntry('waiting', LOFT_AWAY), /distanceM is .* the log says/],
   'a credit away': [editArrival('second', { namedRing: null }), /namedRing is null/],
   'the ring of a credited bird': [editEntry('waiting', { ring: 'OTHER-1' }), /ring is "OTHER-1"/],
 };

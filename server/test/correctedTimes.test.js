@@ -219,3 +219,40 @@ test('only admins are told that the server has lost NTP', async (t) => {
   assert.ok((await ok(day.admin.get(day.path))).serverClock);
   assert.equal((await day.read()).serverClock, null);
 });
+
+test('a reopening sent twice undoes one thing, and opens no pause under a later one', async (t) => {
+  const day = await begin(t);
+  await day.enter(day.admin);
+  await day.control('pause', '09:00');
+  const { pauses } = await day.control('close', '10:00');
+  await day.setTime('12:00');
+  pauses.push({ from: at('11:00'), to: at('11:30') });
+  await day.correct({ pauses });
+  await ok(day.fix.makeFinal());
+  const undoFinal = () =>
+    day.admin.post(`${day.path}/reopening`, { reason: 'Too soon', undo: 'final' });
+  assert.equal((await ok(undoFinal())).corrections.at(-1).ownBird, true);
+  await refused(undoFinal(), 409);
+  assert.deepEqual((await ok(day.fix.reopen())).pauses, pauses);
+});
+
+test('a race that is postponed past its nights says that it has none', async (t) => {
+  const day = await begin(t, { endAt: TOMORROW.endAt, nights });
+  const moved = await day.correct({ startAt: at('07:00') + 7 * DAY, endAt: at('18:00') + 8 * DAY });
+  assert.deepEqual([moved.nights, moved.nightsMissing], [nights, true]);
+});
+
+test('a step of the clock after "Final" shows only once the result is reopened', async (t) => {
+  const day = await begin(t);
+  const { ring } = await day.place(await day.enter(), '08:20');
+  await day.control('close', '09:00');
+  await ok(day.fix.makeFinal());
+  await recordClockStep(server.context.db, {
+    at: at('09:30'),
+    byMs: 90 * SECOND,
+    since: at('07:00'),
+  });
+  assert.deepEqual(rowsOf(await day.results()), [[ring, 1250]]);
+  await ok(day.fix.reopen());
+  assert.deepEqual(rowsOf(await day.results()), [[ring, 1250, 'server clock changed']]);
+});

@@ -2,34 +2,14 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import fc from 'fast-check';
-import { addBird, at, enrol, LIBERATION, LOFT, ok, refused } from './support/api.js';
-import { flagNames, newPhone, newPhoto, northOf } from './support/arrivals.js';
+import { at, LIBERATION, LOFT, ok, refused } from './support/api.js';
+import { flagNames, newPhone, northOf } from './support/arrivals.js';
 import { auditedDay, raceNotices, rowsOf } from './support/corrections.js';
 import { sharedServer } from './support/sharedServer.js';
 
 const server = await sharedServer();
 
 const begin = (t, changes) => auditedDay(t, server, changes);
-
-const TWO_CATEGORIES = { categories: [{}, { name: 'Young birds' }] };
-
-/** One bird's entries in these categories. */
-const enterIn = async ({ fancier, race }, ...places) => {
-  const bird = await addBird(fancier);
-  const entries = [];
-  for (const place of places)
-    entries.push(...(await ok(enrol(fancier, race, [bird], race.categories[place]))).items);
-  return entries;
-};
-
-const press = async (day, entries, time) => {
-  const photo = newPhoto();
-  const arrivals = [];
-  for (const entry of entries) arrivals.push(await day.arrive(entry, time, { photo }));
-  return arrivals;
-};
-
-const allCards = async (day) => [...(await day.cards()), ...(await day.cards('decided'))];
 
 test('distances follow the liberation point, and a preview saves nothing', async (t) => {
   const day = await begin(t);
@@ -128,110 +108,6 @@ test('a time entered by hand waits for review, needs no photo, and is marked for
   );
 });
 
-test('an arrival credited to another bird keeps its time, and the first bird is no longer home', async (t) => {
-  const day = await begin(t);
-  const [named, flown, rival] = [await day.enter(), await day.enter(), await day.rival()];
-  const arrival = await day.place(named, '08:20');
-  const homeLater = await day.arrive(named, '08:40');
-  assert.ok((await refused(day.fix.credit(arrival, rival.entry), 400)).fields.birdId);
-  await refused(day.fix.credit(arrival, named), 409);
-
-  const card = await ok(day.fix.credit(arrival, flown));
-  assert.deepEqual(
-    [card.ring, card.photoKey, card.needsConfirmation],
-    [flown.ring, arrival.photoKey, true],
-  );
-  assert.match(card.flags[0].detail, new RegExp(named.ring));
-  assert.deepEqual(rowsOf(await day.results()), [[flown.ring, 1250, 'other bird named']]);
-  assert.deepEqual(flagNames(await ok(day.approve({ id: homeLater.id }))), []);
-
-  assert.match(
-    (await refused(day.fix.credit(arrival, named), 409)).message,
-    /approved arrival already/,
-  );
-  await ok(day.reverse({ id: homeLater.id }));
-  assert.deepEqual(flagNames(await ok(day.fix.credit(arrival, named))), []);
-});
-
-test('a credit clocks the other bird in each of its categories, and the first in none', async (t) => {
-  const day = await begin(t, TWO_CATEGORIES);
-  const [single, double, young] = [
-    await enterIn(day, 0),
-    await enterIn(day, 0, 1),
-    await enterIn(day, 1),
-  ];
-  const [arrival] = await press(day, single, '08:20');
-  const standing = async () =>
-    (await allCards(day)).map((it) => [it.ring, it.categoryName, it.status]).sort();
-
-  await ok(day.fix.credit(arrival, double[0]));
-  assert.deepEqual(await standing(), [
-    [double[0].ring, 'Old birds', 'flagged'],
-    [double[0].ring, 'Young birds', 'flagged'],
-  ]);
-  await ok(day.fix.credit(arrival, young[0]));
-  assert.deepEqual(await standing(), [
-    [double[0].ring, 'Old birds', 'rejected'],
-    [young[0].ring, 'Young birds', 'flagged'],
-  ]);
-});
-
-test('a fancier who reports the wrong bird sends it back to review, a few times at most', async (t) => {
-  const day = await begin(t);
-  const [named, flown] = [await day.enter(), await day.enter()];
-  const arrival = await day.place(named, '08:20');
-  const report = ({ birdId }) => day.fancier.post(`/arrivals/${arrival.id}/wrong-bird`, { birdId });
-  assert.deepEqual(await ok(report(flown)), await ok(report(flown)));
-  const [card] = await day.cards();
-  assert.deepEqual(
-    [card.claimedBird, flagNames(card)],
-    [{ birdId: flown.birdId, ring: flown.ring }, ['wrong bird reported']],
-  );
-  for (const bird of [named, flown, named, flown]) await ok(report(bird));
-  await refused(report(named), 409);
-  const credited = await ok(day.fix.credit(arrival, flown));
-  assert.deepEqual([credited.claimedBird, flagNames(credited)], [null, ['other bird named']]);
-});
-
-test('one decision covers a photo in every category, and the log names each', async (t) => {
-  const day = await begin(t, TWO_CATEGORIES);
-  const [first, second] = await press(day, await enterIn(day, 0, 1), '08:20');
-  const statuses = async () => (await allCards(day)).map(({ status }) => status);
-  const wholePhoto = { wholePhoto: true };
-  await ok(day.approve(first, wholePhoto));
-  assert.deepEqual(await statuses(), ['approved', 'approved']);
-  await ok(day.reverse(second, wholePhoto));
-  await ok(day.reject(second, wholePhoto));
-  assert.deepEqual(await statuses(), ['rejected', 'rejected']);
-  const { items } = await ok(day.admin.get(`${day.path}/log?limit=2`));
-  assert.deepEqual(
-    items.map(({ categoryName }) => categoryName),
-    ['Old birds', 'Young birds'],
-  );
-});
-
-test('a photo rejected in one category sends its approval in the other back to the queue', async (t) => {
-  const day = await begin(t, TWO_CATEGORIES);
-  const [first, second] = await press(day, await enterIn(day, 0, 1), '08:20');
-  await ok(day.approve(first));
-  await ok(day.reject(second, { reason: 'Wrong bird' }));
-  const [card] = await day.cards();
-  assert.deepEqual(card.samePhoto, [
-    { id: second.id, categoryName: 'Young birds', status: 'rejected', rejectReason: 'Wrong bird' },
-  ]);
-  assert.equal((await day.results()).provisional, true);
-});
-
-test('an approval does not reach a category where the photo has a flag that was not seen', async (t) => {
-  const day = await begin(t, { categories: [{}, { name: 'Late', startOffsetMin: 70 }] });
-  const [first, second] = await press(day, await enterIn(day, 0, 1), '08:20');
-  await ok(day.approve(first, { wholePhoto: true }));
-  assert.deepEqual(
-    (await day.cards()).map((it) => [it.id, ...flagNames(it)]),
-    [[second.id, 'implausible speed']],
-  );
-});
-
 test("the owner and the next admin see a reversal's reason until it is decided again", async (t) => {
   const day = await begin(t);
   const card = await ok(day.reverse(await day.place(await day.enter(), '08:20')));
@@ -280,4 +156,20 @@ test('any order of the same facts gives the same result', async (t) => {
     async (order) => assert.deepEqual(await resultAfter(order), expected),
   );
   await fc.assert(property, { seed: 1, numRuns: 12, endOnFailure: true });
+});
+
+test("later corrections do not hide one to an admin's own loft, and those who left hear of none", async (t) => {
+  const day = await begin(t);
+  await day.enter();
+  await day.enter(day.admin);
+  await day.setTime('08:00');
+  await ok(day.fancier.delete(`/clubs/${day.club.id}/membership`));
+  await ok(day.fix.loft(day.admin, northOf(LOFT, 40)));
+  for (let ms = 1; ms <= 51; ms += 1) await day.correct({ endAt: at('18:00') + ms });
+  const { corrections, correctionCount } = await ok(day.admin.get(day.path));
+  assert.deepEqual(
+    [corrections[0].action, corrections.length, correctionCount],
+    ['loft corrected', 51, 52],
+  );
+  assert.deepEqual(await raceNotices(day.fancier), []);
 });

@@ -108,7 +108,7 @@ test('the end can move later after it has passed, but that does not undo a close
 });
 
 test('enrolment does not reopen by itself once a race has been live', async () => {
-  const { fancier, race, enter, arrive, setTime, correct, edit } = await begin();
+  const { admin, fancier, race, path, enter, arrive, setTime, correct, edit } = await begin();
   const entry = await enter();
   assert.equal((await correct({ startAt: at('07:10') })).enrolmentOpen, true);
   setTime('07:15');
@@ -119,7 +119,12 @@ test('enrolment does not reopen by itself once a race has been live', async () =
   await refused(api.enrol(fancier, race, [await api.addBird(fancier)]), 409);
   await refused(fancier.delete(`/entries/${entry.id}`), 409);
   await arrive(entry, '07:20');
-  await refused(edit({ startAt: at('10:00') }), 409);
+  await ok(admin.delete(`${path}/entries-closure`));
+  const categories = [{ ...race.categories[0], startOffsetMin: 40 }];
+  assert.match(
+    (await refused(edit({ startAt: at('10:00'), categories }), 409)).message,
+    /have been clocked/,
+  );
 });
 
 test('a correction that cannot be true is refused at its field', async () => {

@@ -31,7 +31,7 @@ export const correctArrival = createCommand('corrections/arrival', (requests) =>
 export const correctRace = changeRace('correct', ([request]) => api.request(request));
 
 const settle = (step) =>
-  changeRace(step, ({ raceId, reason }) => api.post(`/races/${raceId}/${step}`, { reason }));
+  changeRace(step, ({ raceId, ...body }) => api.post(`/races/${raceId}/${step}`, body));
 
 export const cancelRace = settle('cancellation');
 export const makeFinal = settle('final');

@@ -90,7 +90,8 @@ const UNDO = {
 /** What an admin can put right in a published race, as it stands. */
 export const remediesFor = (race) => {
   const { status, closedAt } = race;
-  const undoing = UNDO[reopenable(race)];
+  const latest = reopenable(race);
+  const undoing = latest && { ...UNDO[latest], undo: latest };
   if (settledAs(race)) return [undoing];
   const flown = status !== 'open';
   return [

@@ -101,6 +101,7 @@ const CORRECTIONS = {
     `Arrival credited to ${ring}`,
     `${ownerName} had named ${namedRing}`,
   ],
+  'own loft confirmed': ({ detail }) => [`Moved loft of ${detail.ownerName} confirmed`],
   cancelled: () => ['Race called off'],
   reopened: ({ detail }) => [UNDONE[detail.undid]],
 };

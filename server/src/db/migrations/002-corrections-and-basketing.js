@@ -43,6 +43,7 @@ const ARRIVALS = `
     ("raceId", "receiptNumber", "categoryId", status, "needsConfirmation", "velocityMpm", "ntpTime", "entryId");
   drop index "arrivalsOfPhoto";
   create index "arrivalsOfPhoto" on arrivals ("photoSha256", "userId", "raceId");
+  create index "creditedArrivals" on arrivals ("namedBirdId") where "namedBirdId" is not null;
   drop index "approvedBySpeed";
   create index "approvedBySpeed" on arrivals ("categoryId", "velocityMpm" desc, "ntpTime", id)
     where status = 'approved'`;
@@ -52,7 +53,8 @@ const LOG = `
   alter table log add column "ownerId" text;
   drop index "correctionsOfRace";
   create index "correctionsOfRace" on log ("raceId", id) where action in ('corrected', 'rescheduled',
-    'liberation moved', 'loft corrected', 'entered by hand', 'credited', 'cancelled', 'reopened')`;
+    'liberation moved', 'loft corrected', 'entered by hand', 'credited', 'cancelled', 'reopened',
+    'own loft confirmed')`;
 
 // Every other flag can now follow a correction.
 const SETTLED_AT_RECEIPT = ['bad signature', 'out of sequence', 'reused photo', 'browser capture'];

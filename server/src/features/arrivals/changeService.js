@@ -1,4 +1,4 @@
-import { entrantIds } from '../entries/queries.js';
+import { entrantsStillInClub } from '../entries/queries.js';
 import { sendNotices } from '../notices/service.js';
 import { raceFacts } from '../raceLog/facts.js';
 import { appendLog } from '../raceLog/queries.js';
@@ -24,7 +24,12 @@ export const changeFacts = async ({ db, clock }, { raceId, userId }, change) => 
     if (notice) {
       const title = `${race.name}: ${notice}`;
       const body = line.reason ?? 'Open the race to see the change.';
-      await sendNotices(trx, ownerId ?? entrantIds(trx, raceId), { kind: 'race', title, body, at });
+      await sendNotices(trx, ownerId ?? entrantsStillInClub(trx, race), {
+        kind: 'race',
+        title,
+        body,
+        at,
+      });
     }
     return judgeAgain(trx, raceId, line.everyone ? null : ownerId);
   });

@@ -3,6 +3,7 @@ import { sendNotice } from '../notices/service.js';
 import { appendLog } from '../raceLog/queries.js';
 import { bumpRevision } from '../races/revision.js';
 import { decisionFacts } from './facts.js';
+import { undecidedStatus } from './judging.js';
 import { saveDecision } from './queries.js';
 
 const NOTICES = {
@@ -52,4 +53,10 @@ export const rejected = (reason) => ({
   action: 'rejected',
   status: 'rejected',
   rejectReason: reason,
+});
+
+export const reversed = (arrival, reason) => ({
+  action: 'reversed',
+  status: undecidedStatus(arrival),
+  ...{ decidedAt: null, decidedBy: null, reversalReason: reason },
 });

@@ -8,6 +8,7 @@ export const fixedFacts = (arrival) => ({
   distanceM: arrival.distanceM,
   receivedAt: arrival.receivedAt,
   firstContactAt: arrival.firstContactAt,
+  rulesVersion: arrival.rulesVersion,
 });
 
 /** What the admin had before them at a decision. */

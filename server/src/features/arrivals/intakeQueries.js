@@ -12,7 +12,7 @@ export const findReceiptFacts = preparedRow((db, record) => {
   const { entryId, userId, keyId, sessionId, photoSha256, ntpTime } = record;
   const firstContactOf = (session) =>
     sql`(select min(at) from contacts where contacts."sessionId" = ${session} and at > ${ntpTime})`;
-  return withEntryFacts(db.selectFrom('entries'))
+  return withEntryFacts(db.selectFrom('entries'), record)
     .select(['entries.userId', 'entries.raceId', 'categoryId'])
     .select([
       sql`(select count(*) from arrivals where "entryId" = entries.id)`.as('earlierAttempts'),

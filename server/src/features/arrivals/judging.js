@@ -48,7 +48,8 @@ export const undecidedStatus = (arrival) =>
   flagsOf({ ...arrival, photoMissing: 0 }).length > 0 ? 'flagged' : 'uploaded';
 
 const recordFlags = (race, arrival, record) => {
-  const { liberation, reportWithinMin, clockSteps } = race;
+  const { liberation, reportWithinMin, finalAt } = race;
+  const clockSteps = race.clockSteps.filter((step) => !finalAt || step.finalAt !== finalAt);
   const { receivedAt, firstContactAt } = arrival;
   return [
     ...placeFlags({ fix: record.fix, loft: loftOf(arrival), liberation }),

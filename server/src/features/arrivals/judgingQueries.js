@@ -2,10 +2,21 @@ import { sql } from 'kysely';
 import { prepared } from '../../db/index.js';
 import { ringEnteredTwice, withBasketing } from '../entries/queries.js';
 
-/** Adds what an entry brings to the judging of its arrivals. Never the seal. */
-export const withEntryFacts = (query) =>
+const STORED = {
+  ntpTime: sql.ref('arrivals.ntpTime'),
+  photoSha256: sql.ref('arrivals.photoSha256'),
+};
+
+const creditedTo = ({ ntpTime, photoSha256 }) => sql`(
+  select min(theirs.ring) from arrivals as credited join entries as theirs on theirs.id = credited."entryId"
+  where credited."namedBirdId" = entries."birdId" and credited."ntpTime" = ${ntpTime}
+    and credited."photoSha256" = ${photoSha256})`;
+
+/** Adds what an entry brings to the judging of a stored arrival, or of a new `record`. Never the seal. */
+export const withEntryFacts = (query, record = STORED) =>
   withBasketing(query)
     .select(['entries.birdId', 'ring', 'distanceM', 'loftLat', 'loftLng', 'loftMovedM'])
+    .select(creditedTo(record).as('creditedToRing'))
     .select(['basketedAt', 'basketedBy', ringEnteredTwice.as('ringEnteredTwice')])
     .select(
       sql`case when exists (select 1 from basketings as anyone where anyone."raceId" = entries."raceId")

@@ -53,14 +53,11 @@ export const inOrderOf = async (ids, query) => {
 
 export const findPlacedArrivals = (db, ids) => inOrderOf(ids, selectPlaced(db));
 
-/** Every arrival of the shutter press, or hand entry, that this one belongs to: one a category. */
-export const arrivalsOfPress = prepared((db, { userId, raceId, keyId, ntpTime, photoSha256 }) =>
+/** Twenty at most in each category. */
+export const arrivalsOfBird = prepared((db, { raceId, birdId }) =>
   selectArrivals(db)
-    .where('arrivals.userId', '=', userId)
-    .where('arrivals.raceId', '=', raceId)
-    .where('keyId', '=', keyId)
-    .where('ntpTime', '=', ntpTime)
-    .where('photoSha256', '=', photoSha256)
+    .where('entries.birdId', '=', birdId)
+    .where('entries.raceId', '=', raceId)
     .orderBy('receiptNumber'),
 );
 

@@ -26,4 +26,6 @@ export const viewArrival = async (trx, id) => {
 
 /** The arrivals that the same shutter press, or hand entry, made for the same bird. It is among them. */
 export const pressOf = async (trx, arrival) =>
-  (await queries.arrivalsOfPress(trx, arrival)).filter(({ birdId }) => birdId === arrival.birdId);
+  (await queries.arrivalsOfBird(trx, arrival)).filter((other) =>
+    ['keyId', 'ntpTime', 'photoSha256'].every((column) => other[column] === arrival[column]),
+  );

@@ -19,7 +19,7 @@ export const loggedStatus = (line) => STATUS_AFTER[line?.action];
 
 /** Whose time it is: by its signed record or its hand entry, and then by any credit. */
 const againstOrigin = (arrival, record, { handEntry, move }) => {
-  const { lineId, copyOf, ...moved } = move ?? {};
+  const { lineId, liberation, distanceM, copyOf, ...moved } = move ?? {};
   const { arrivalId, userId, raceId, entryId, keyId, ntpTime, seq, photoSha256 } = record || {};
   const origin = record
     ? {
@@ -86,35 +86,36 @@ const decisionIn = (arrival, line) => {
 
 /** What a line fixed about the arrival still holds, but for what a later correction explains. */
 const againstLine = (arrival, line, { move, loftLine }) => {
-  const { signedSha256, receivedAt, firstContactAt, categoryId, photoHeld } = line.facts;
-  const sameBird = !(move?.lineId > line.id);
-  const sameLoft = sameBird && !(loftLine?.id > line.id);
+  const { signedSha256, receivedAt, firstContactAt, rulesVersion, photoHeld } = line.facts;
+  const { lineId, liberation, categoryId, ring, ...flown } =
+    move?.lineId > line.id ? move : { ...line, ...line.facts, lineId: line.id };
   const stored = {
     ...arrival,
     ...fixedFacts(arrival),
-    distanceM: distanceM(line.liberation, loftOf(arrival)),
+    distanceM: distanceM(liberation, loftOf(arrival)),
     photoHeld: arrival.photoAt !== null,
   };
   const seen = {
-    ...{ signedSha256, receivedAt, firstContactAt },
-    ...(sameBird && { categoryId, ring: line.ring }),
-    ...(sameLoft && { distanceM: line.facts.distanceM }),
+    ...{ signedSha256, receivedAt, firstContactAt, categoryId, ring },
+    // The first release's lines have no version.
+    rulesVersion: rulesVersion ?? 1,
+    ...(!(loftLine?.id > lineId) && { distanceM: flown.distanceM }),
     ...(photoHeld && { photoHeld }),
   };
   return differences(stored, seen, 'the log says');
 };
 
-/** `decision`, `handEntry`, `move` and `loftLine` are what the log holds on it, if anything. */
+/** `decision`, `handEntry`, `move`, `loftLine` and `pins` are what the log holds on it, if anything. */
 export const checkArrival = (arrival, record, surroundings) => {
-  const { decision, handEntry, loftLine } = surroundings;
+  const { decision, handEntry, pins } = surroundings;
   if (!record && !handEntry) return ['it has no signed record, and the log has no hand entry'];
   const line = decision ?? handEntry;
-  const isWhereCorrected = !loftLine || distanceM(loftOf(arrival), loftLine.facts.loft) === 0;
+  const isWhereLogged = !pins || pins.some((pin) => distanceM(loftOf(arrival), pin) === 0);
   return [
     ...againstOrigin(arrival, record, surroundings),
     ...againstRules(arrival, record, surroundings),
     ...differences(arrival, decisionIn(arrival, decision), 'the log says'),
     ...(line ? againstLine(arrival, line, surroundings) : []),
-    ...(isWhereCorrected ? [] : ['its loft is not where the log says that it was corrected to']),
+    ...(isWhereLogged ? [] : ['its loft is not where the log says']),
   ];
 };

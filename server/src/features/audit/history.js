@@ -4,12 +4,12 @@ const DECISIONS = ['approved', 'confirmed', 'rejected', 'reversed'];
 
 /**
  * Reads a race's log from its first line to its last, and gives what that leaves standing: the
- * race's `facts`, and by id the corrected `lofts`, the `basketings`, and for each arrival its last
+ * race's `facts`, and by id the corrected `lofts`, each loft's `pins`, the `basketings`, and for each arrival its last
  * decision, its hand entry and its `moves` to another bird. A line keeps the `liberation` of its time.
  */
 export const readHistory = (log) => {
-  const [decisions, handEntries, moves, lofts, basketings, named] = Array.from(
-    { length: 6 },
+  const [decisions, handEntries, moves, lofts, pins, basketings, named] = Array.from(
+    { length: 7 },
     () => new Map(),
   );
   let facts;
@@ -20,9 +20,18 @@ export const readHistory = (log) => {
     if (arrivalId) named.set(arrivalId, line);
     if (DECISIONS.includes(action)) decisions.set(arrivalId, line);
     if (action === 'entered by hand') handEntries.set(arrivalId, line);
-    if (action === 'loft corrected') lofts.set(line.ownerId, line);
+    if (action === 'entered')
+      pins.set(line.ownerId, [...(pins.get(line.ownerId) ?? []), ...line.facts.pins]);
+    if (action === 'loft corrected') {
+      lofts.set(line.ownerId, line);
+      pins.set(line.ownerId, [line.facts.loft]);
+    }
     for (const { id, ...move } of line.facts.moves ?? []) {
-      moves.set(id, { ...moves.get(id), ...move, ...(action === 'credited' && { lineId }) });
+      moves.set(id, {
+        ...moves.get(id),
+        ...move,
+        ...(action === 'credited' && { lineId, liberation: line.liberation }),
+      });
       named.set(id, line);
     }
     for (const birdId of line.facts.birdIds ?? []) {
@@ -36,5 +45,5 @@ export const readHistory = (log) => {
     }
   }
   const handEntryOf = (id) => id && (handEntries.get(id) ?? handEntryOf(moves.get(id)?.copyOf));
-  return { facts, decisions, handEntryOf, moves, lofts, basketings, named };
+  return { facts, decisions, handEntryOf, moves, lofts, pins, basketings, named };
 };

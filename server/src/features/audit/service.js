@@ -78,7 +78,8 @@ const checkArrivals = ({ arrivals, history, photoUses }, facts, trustBrowsers) =
         distanceM: distanceM(facts.liberation, loftOf(arrival)),
       });
     }
-    const logged = { decision, move, handEntry, loftLine: history.lofts.get(arrival.userId) };
+    const [loftLine, pins] = [history.lofts, history.pins].map((it) => it.get(arrival.userId));
+    const logged = { decision, move, handEntry, loftLine, pins };
     return [
       ...problems,
       ...checkArrival(arrival, record, { facts, earlierAttempts, receiptFlags, ...logged }),

@@ -73,5 +73,9 @@ export const confirmLoft =
     found(pins[0], 'loft');
     if (pins.every(({ loftMovedM }) => loftMovedM === null)) return null;
     await updateEntriesOf(trx, userId, race.id, { loftMovedM: null });
-    return { action: 'loft confirmed', facts: {}, ...(await aboutOwner(trx, caller, userId)) };
+    return {
+      action: userId === caller.userId ? 'own loft confirmed' : 'loft confirmed',
+      facts: {},
+      ...(await aboutOwner(trx, caller, userId)),
+    };
   };

@@ -113,15 +113,19 @@ export const makeFinal = (race, now) => {
 const UNDO = {
   final: () => ({ finalAt: null, finalRevision: null }),
   cancelled: () => ({ cancelledAt: null }),
-  // Closing ended any open pause, so that opens again too.
+  // Closing ended any open pause, so that opens again too, unless a later one has been added.
   closed: ({ pauses, closedAt }) => ({
     closedAt: null,
-    pauses: pauses.map(({ from, to }) => ({ from, to: to === closedAt ? null : to })),
+    pauses: pauses.map((pause) =>
+      pause === pauses.at(-1) && pause.to === closedAt ? { ...pause, to: null } : pause,
+    ),
   }),
 };
 
-export const reopen = (race) => {
+export const reopen = (race, now, { undo }) => {
   const latest = reopenable(race);
+  if (undo && undo !== latest)
+    throw conflict('That has been undone already, or the race has changed since.');
   if (latest) return UNDO[latest](race);
   throw conflict(
     'Nobody closed this race, called it off or made it final. If it ended too soon, correct its end.',

@@ -14,6 +14,10 @@ const toRace = (action, change, explain) => (caller, body) => async (trx, race, 
   return { action, reason: body?.reason, ...line };
 };
 
+const ownBird = async ({ trx, race, caller }) => ({
+  ownBird: await hasEntries(trx, caller.userId, race.id),
+});
+
 /** What members are told when the times of `race` become those of `after`. */
 export const timesLine = async ({ trx, race, after, caller }) => ({
   notice:
@@ -21,7 +25,7 @@ export const timesLine = async ({ trx, race, after, caller }) => ({
   detail: {
     before: timesOf(race),
     after: timesOf(after),
-    ownBird: await hasEntries(trx, caller.userId, race.id),
+    ...(await ownBird({ trx, race, caller })),
   },
 });
 
@@ -44,9 +48,12 @@ export const reopenEntries = toRace('entries reopened', changes.reopenEntries, (
   notice: 'entries are open again',
 }));
 export const correctTimes = toRace('corrected', changes.correct, timesLine);
-export const cancelRace = toRace('cancelled', changes.cancel, () => ({ notice: 'called off' }));
+export const cancelRace = toRace('cancelled', changes.cancel, async (made) => ({
+  notice: 'called off',
+  detail: await ownBird(made),
+}));
 export const makeFinal = toRace('made final', changes.makeFinal, checkAllDecided);
-export const reopenRace = toRace('reopened', changes.reopen, ({ race }) => ({
+export const reopenRace = toRace('reopened', changes.reopen, async (made) => ({
   notice: 'reopened',
-  detail: { undid: reopenable(race) },
+  detail: { undid: reopenable(made.race), ...(await ownBird(made)) },
 }));

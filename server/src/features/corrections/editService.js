@@ -4,7 +4,7 @@ import { distanceM, formatCount, raceStatus, timesOf } from '#rules';
 import { conflict, invalid } from '../../http/errors.js';
 import * as races from '../races/queries.js';
 import { bumpRevision } from '../races/revision.js';
-import { checkUnsettled, countEntries, describeRace, isEnrolling } from '../races/service.js';
+import { checkUnsettled, countEntries, describeRace } from '../races/service.js';
 import { setupColumns } from '../races/setupService.js';
 import { refuseIfStale } from '../races/setupVersion.js';
 import { movedFrom } from './changes.js';
@@ -55,22 +55,34 @@ const checkAgainstEntries = async (trx, race, { liberation, categories }) => {
   return race.liberation;
 };
 
-const checkEditable = async (trx, race, at, { startAt }) => {
-  const hasStarted =
-    raceStatus(race, at) !== 'open' ||
-    (!isEnrolling(race, at) && (await races.hasArrivals(trx, race.id)));
+const scoringOf = (race) => [
+  race.reportWithinMin,
+  ...race.categories.map((it) => [it.id, it.startOffsetMin, it.pointsLadder]),
+];
+
+const checkEditable = async (trx, race, at, after) => {
   if (race.cancelledAt) checkUnsettled(race);
-  if (hasStarted) throw conflict('This race has started, so it can only be corrected.');
-  if (startAt <= at)
+  // Moving the start ahead makes a flown race open again. An edit has no reason, and members do not see it.
+  const changesResult =
+    race.movedFrom !== null &&
+    !isDeepStrictEqual(scoringOf(after), scoringOf(race)) &&
+    (await races.hasArrivals(trx, race.id));
+  if (raceStatus(race, at) !== 'open')
+    throw conflict('This race has started, so it can only be corrected.');
+  if (changesResult)
+    throw conflict(
+      'Birds have been clocked, so the categories and the time to report cannot change.',
+    );
+  if (after.startAt <= at)
     throw conflict('That start has passed. If the birds are up, correct the times.', 'startAt');
 };
 
 /** A change for `changeFacts`. A draft has no result, so its edits are not logged. */
 export const editRace = (caller, body, clock) => async (trx, race, at) => {
   const isPublished = race.publishedAt !== null;
-  if (isPublished) await checkEditable(trx, race, at, body);
   const setup = setupColumns(body);
   const after = { ...race, ...setup, categories: body.categories };
+  if (isPublished) await checkEditable(trx, race, at, after);
   const current = await describeRace({ db: trx, clock }, caller);
   refuseIfStale(current, { ...after, version: body.version });
   // A stale version that passes is a retry of the edit that stands.
@@ -90,6 +102,10 @@ export const editRace = (caller, body, clock) => async (trx, race, at) => {
     await bumpRevision(trx, race.id);
     return null;
   }
-  if (isDeepStrictEqual(timesOf(after), timesOf(race))) return { action: 'edited' };
+  if (isDeepStrictEqual(timesOf(after), timesOf(race))) {
+    const hasMoved = ({ id, startOffsetMin }) =>
+      race.categories.some((it) => it.id === id && it.startOffsetMin !== startOffsetMin);
+    return { action: 'edited', notice: withIds.some(hasMoved) && "a category's start has moved" };
+  }
   return { action: 'rescheduled', ...(await timesLine({ trx, race, after, caller })) };
 };

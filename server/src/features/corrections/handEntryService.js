@@ -15,7 +15,11 @@ export const enterByHand =
   (caller, { id, entryId, ntpTime, witness, reason }) =>
   async (trx, race, at) => {
     const known = await findArrival(trx, { id });
-    if (known?.witness === witness && known.ntpTime === ntpTime && known.entryId === entryId)
+    if (
+      known?.witness === witness &&
+      known.ntpTime === ntpTime &&
+      (known.entryId === entryId || known.namedBirdId)
+    )
       return null;
     if (known) throw idTaken();
     checkUnsettled(race);

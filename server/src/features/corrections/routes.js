@@ -18,15 +18,18 @@ import { editing } from '../edits.js';
 import { describeRace } from '../races/service.js';
 import { readCard } from '../review/cardService.js';
 import * as controls from './controlService.js';
-import { credit, reportWrongBird } from './creditService.js';
+import { credit } from './creditService.js';
 import { editRace } from './editService.js';
 import { enterByHand } from './handEntryService.js';
 import { correctLoft, moveLiberation } from './placeService.js';
 import { preview } from './previewService.js';
+import { reportWrongBird } from './wrongBirdService.js';
 
 const previewQuery = field.shape({
   preview: field.choice('preview', ['true', 'false']).default('false'),
 });
+const reopeningSchema = reasonSchema.shape({ undo: field.optionalText('thing to undo') });
+const seenCreditSchema = creditSchema.shape({ seenBirdId: field.optionalId('bird') });
 const seenTimesSchema = timesSchema.shape({ seen: mixed().nullable() });
 
 const theArrival = ({ db }, scope, { arrivalId, id }) => viewArrival(db, arrivalId ?? id);
@@ -44,7 +47,7 @@ const CONTROLS = [
   ['DELETE /races/:raceId/entries-closure', controls.reopenEntries],
   ['POST /races/:raceId/cancellation', controls.cancelRace, reasonSchema],
   ['POST /races/:raceId/final', controls.makeFinal],
-  ['POST /races/:raceId/reopening', controls.reopenRace, reasonSchema],
+  ['POST /races/:raceId/reopening', controls.reopenRace, reopeningSchema],
   [
     'POST /arrivals/:arrivalId/wrong-bird',
     reportWrongBird,
@@ -66,7 +69,7 @@ const CORRECTIONS = [
     adminOfEntry,
     theArrival,
   ],
-  ['POST /arrivals/:arrivalId/credit', credit, creditSchema, adminOfArrival, theCard],
+  ['POST /arrivals/:arrivalId/credit', credit, seenCreditSchema, adminOfArrival, theCard],
 ];
 
 export const correctionRoutes = async (app, context) => {

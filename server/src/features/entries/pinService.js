@@ -1,8 +1,9 @@
 import { distanceM, FLAG_LIMITS } from '#rules';
 import { conflict } from '../../http/errors.js';
 import { loftOf } from '../accounts/loft.js';
+import { appendLog } from '../raceLog/queries.js';
 import { correctedLoftOf } from '../raceLog/service.js';
-import { findPreviousRaceOf, pinsOf } from './queries.js';
+import { findPreviousRaceOf, pinsOf, unloggedPinsOf } from './queries.js';
 
 const loftSetBy = (user) => {
   const loft = loftOf(user);
@@ -37,4 +38,10 @@ export const pinForEntry = async (trx, race, user, now) => {
     distanceM: distanceM(race.liberation, loft),
     loftMovedM: corrected ? null : await movedM(trx, race, user.id, loft, now),
   };
+};
+
+/** For the audit alone. Entries of the first release have no such line, so their pins go in too. */
+export const logPin = async (trx, { raceId, userId }, pin, at) => {
+  const pins = [pin, ...(await unloggedPinsOf(trx, userId, raceId))].map(loftOf);
+  await appendLog(trx, { raceId, userId, ownerId: userId, action: 'entered', at, facts: { pins } });
 };

@@ -59,15 +59,24 @@ export const pinsOf = (db, userId, raceId) =>
     .distinct()
     .execute();
 
-export const findPreviousRaceOf = (db, userId, { clubId, startAt }) =>
+export const unloggedPinsOf = (db, userId, raceId) =>
+  ownEntries(db, userId, raceId)
+    .select(['loftLat', 'loftLng'])
+    .distinct()
+    .where('enteredAt', 'is', null)
+    .execute();
+
+/** Their latest race before this one. With none it is their next, which was entered first. */
+export const findPreviousRaceOf = (db, userId, { id, clubId, startAt }) =>
   db
     .selectFrom('races')
     .select(['id', 'startAt'])
     .where('clubId', '=', clubId)
-    .where('startAt', '<', startAt)
+    .where('id', '!=', id)
     .where('cancelledAt', 'is', null)
     .where(({ exists }) => exists(ownEntries(db, userId, sql.ref('races.id')).select('entries.id')))
-    .orderBy('startAt', 'desc')
+    .orderBy(sql`"startAt" < ${startAt}`, 'desc')
+    .orderBy(sql`abs("startAt" - ${startAt})`)
     .limit(1)
     .executeTakeFirst();
 
@@ -80,7 +89,15 @@ export const activeEntriesOf = (db, userId, now) =>
 
 const entrants = (db, raceId) => db.selectFrom('entries').where('raceId', '=', raceId).distinct();
 
-export const entrantIds = (db, raceId) => entrants(db, raceId).select('userId');
+const entrantIds = (db, raceId) => entrants(db, raceId).select('userId');
+
+export const entrantsStillInClub = (db, { id, clubId }) =>
+  db
+    .selectFrom('memberships')
+    .select('userId')
+    .where('clubId', '=', clubId)
+    .where('status', '=', 'active')
+    .where('userId', 'in', entrantIds(db, id));
 
 export const entrantsWithNames = (db, raceId) =>
   db

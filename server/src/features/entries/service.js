@@ -8,7 +8,7 @@ import { findUser } from '../accounts/queries.js';
 import { birdsOf } from '../birds/queries.js';
 import { markForJudging } from '../races/revision.js';
 import { countEntries, describeRace, isEnrolling, lockRace } from '../races/service.js';
-import { pinForEntry } from './pinService.js';
+import { logPin, pinForEntry } from './pinService.js';
 import * as entries from './queries.js';
 
 export { flightDistance } from './pinService.js';
@@ -110,6 +110,7 @@ export const enrol = ({ db, clock }, { raceId, userId }, { categoryId, birdIds }
       ...pin,
     }));
     await entries.insertEntries(trx, rows);
+    await logPin(trx, { raceId, userId }, pin, enteredAt);
     await markForJudging(trx, raceId);
     return { items: rows.map(present) };
   });

@@ -30,24 +30,30 @@ const shown = (lines) =>
     .select(['log.id', 'at', 'action', 'ring', 'reason', 'detail'])
     .select(sql`(select "displayName" from users where users.id = log."userId")`.as('byName'));
 
-/** Edits that move no time are logged only for the audit. */
+/** Enrolments, and edits that move no time, are logged only for the audit. */
 export const shownLog = (db, raceId, arrivalId) =>
   shown(linesOf(db, raceId))
     .select(
       sql`(select name from arrivals join categories on categories.id = arrivals."categoryId"
         where arrivals.id = log."arrivalId")`.as('categoryName'),
     )
-    .where('action', '!=', 'edited')
+    .where('action', 'not in', ['edited', 'entered'])
     .$if(Boolean(arrivalId), (query) => query.where('arrivalId', '=', arrivalId));
 
 // The same words as the index "correctionsOfRace", which serves no others.
 const corrections = (db, raceId) =>
   linesOf(db, raceId).where(sql`action in ('corrected', 'rescheduled',
-    'liberation moved', 'loft corrected', 'entered by hand', 'credited', 'cancelled', 'reopened')`);
+    'liberation moved', 'loft corrected', 'entered by hand', 'credited', 'cancelled', 'reopened',
+    'own loft confirmed')`);
 
-export const latestCorrections = prepared((db, { raceId }) =>
-  shown(corrections(db, raceId)).limit(CORRECTIONS_SHOWN),
-);
+/** However many follow, they do not push out those that an admin made to their own loft or bird. */
+export const latestCorrections = prepared((db, { raceId }) => {
+  const latest = corrections(db, raceId).select('id').limit(CORRECTIONS_SHOWN);
+  const own = latest.whereRef('ownerId', '=', 'userId');
+  return shown(corrections(db, raceId)).where(({ eb, or }) =>
+    or([eb('id', 'in', latest), eb('id', 'in', own)]),
+  );
+});
 
 export const countCorrections = preparedRow((db, { raceId }) =>
   corrections(db, raceId)

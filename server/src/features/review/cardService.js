@@ -86,9 +86,6 @@ const cardsOf = async (trx, race, ids, viewerId) => {
   return cards;
 };
 
-export const readCard = ({ db }, { raceId, userId }, id) =>
-  readJudged(db, raceId, async (trx, race) => (await cardsOf(trx, race, [id], userId))[0]);
-
 const searchFor = async (db, raceId, text) => {
   const owners = (await entrantsWithNames(db, raceId)).filter((user) => isNamed(user, text));
   return {
@@ -114,6 +111,23 @@ const findsDamage = async (context, cards) => {
   return found;
 };
 
+const withPhotosChecked = async (context, read, cardsIn) => {
+  const reply = await read();
+  return (await findsDamage(context, cardsIn(reply))) ? read() : reply;
+};
+
+export const readCard = (context, { raceId, userId }, id) => {
+  const read = () =>
+    readJudged(
+      context.db,
+      raceId,
+      async (trx, race) => (await cardsOf(trx, race, [id], userId))[0],
+    );
+  return withPhotosChecked(context, read, (card) =>
+    card.decision && !card.needsConfirmation ? [] : [card],
+  );
+};
+
 export const readQueue = async (context, { raceId, userId }, query) => {
   const { db } = context;
   const search = query.search && (await searchFor(db, raceId, query.search));
@@ -129,6 +143,7 @@ export const readQueue = async (context, { raceId, userId }, query) => {
         revision: race.revision,
       };
     });
-  const page = await read();
-  return query.state !== 'decided' && (await findsDamage(context, page.items)) ? read() : page;
+  return query.state === 'decided'
+    ? read()
+    : withPhotosChecked(context, read, ({ items }) => items);
 };

@@ -1,12 +1,6 @@
 import { conflict, Refusal } from '../../http/errors.js';
-import { rejected, storeDecision, tellOwner } from '../arrivals/decisionService.js';
-import {
-  flagsOf,
-  hasFlagBeyond,
-  isDecided,
-  lacksPhoto,
-  undecidedStatus,
-} from '../arrivals/judging.js';
+import { rejected, reversed, storeDecision, tellOwner } from '../arrivals/decisionService.js';
+import { flagsOf, hasFlagBeyond, isDecided, lacksPhoto } from '../arrivals/judging.js';
 import { writeJudged } from '../arrivals/judgingService.js';
 import { checkPhoto } from '../arrivals/photoService.js';
 import { findArrival, updateArrivals } from '../arrivals/queries.js';
@@ -58,18 +52,21 @@ const APPROVAL = {
 const REJECTION = {
   refusal: (trx, arrival) => isDecided(arrival) && alreadyDecided(arrival),
   outcome: (arrival, { reason }) => rejected(reason),
-  extendsTo: (trx, twin) => twin.status !== 'rejected',
+  extendsTo: (trx, twin) => !isDecided(twin),
 };
 
 const REVERSAL = {
   refusal: (trx, arrival) =>
     !isDecided(arrival) && conflict('This arrival has no decision to reverse.'),
-  outcome: (arrival, { reason }) => ({
-    action: 'reversed',
-    status: undecidedStatus(arrival),
-    ...{ decidedAt: null, decidedBy: null, reversalReason: reason },
-  }),
+  outcome: (arrival, { reason }) => reversed(arrival, reason),
   extendsTo: (trx, twin, arrival) => twin.status === arrival.status,
+};
+
+/** A decision on a duplicate, such as a time that was entered twice, is about that one alone. */
+const twinsOf = async (trx, { id, entryId, ...arrival }) => {
+  const others = (await pressOf(trx, arrival)).filter((other) => other.id !== id);
+  const hasDuplicate = others.some((it) => it.entryId === entryId && it.status !== 'rejected');
+  return hasDuplicate ? [] : others.filter((other) => other.entryId !== entryId);
 };
 
 /** A photo that fails in one category is in doubt in the others. */
@@ -96,15 +93,12 @@ const decideWith = (decision) => async (context, scope, input) => {
     await storeDecision(trx, arrival, outcome, by);
     await tellOwner(trx, arrival, outcome.action, by);
 
-    const twins = (await pressOf(trx, arrival)).filter(
-      ({ entryId }) => entryId !== arrival.entryId,
-    );
-    if (input.wholePhoto) {
-      for (const twin of twins) {
-        if (await decision.extendsTo(trx, twin, arrival, input))
-          await storeDecision(trx, twin, decision.outcome(twin, input), by);
-      }
-    } else if (decision === REJECTION && arrival.velocityMpm !== null) {
+    const twins = await twinsOf(trx, arrival);
+    for (const twin of input.wholePhoto ? twins : []) {
+      if (await decision.extendsTo(trx, twin, arrival, input))
+        await storeDecision(trx, twin, decision.outcome(twin, input), by);
+    }
+    if (decision === REJECTION && arrival.velocityMpm !== null) {
       await reopenApproved(trx, twins);
     }
   };

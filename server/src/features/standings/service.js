@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { endedWhilePaused } from '#rules';
 import { slicePage } from '../../http/paging.js';
@@ -27,6 +28,8 @@ const readEarnings = async (trx, race) => {
 const earningsIn = async (db, { id, revision }) => {
   const held = earnings(db).get(id);
   if (held?.revision === revision) return held;
+  // A club may have any number of races, so other requests get a turn between them.
+  await nextTurn();
   const read = await readJudged(db, id, readEarnings);
   earnings(db).set(id, read);
   return read;

@@ -54,7 +54,13 @@ const CreditForm = ({ title, race, arrival, bird, onChange }) => {
   const form = useCorrectionForm({
     schema: creditSchema,
     defaultValues: { birdId: bird.birdId },
-    requestsOf: (data) => [{ method: 'post', url: `/arrivals/${arrival.id}/credit`, data }],
+    requestsOf: (data) => [
+      {
+        method: 'post',
+        url: `/arrivals/${arrival.id}/credit`,
+        data: { ...data, seenBirdId: arrival.birdId },
+      },
+    ],
     command: correctArrival,
   });
   const { error } = useField(form, 'birdId');

@@ -5,12 +5,12 @@ import { Dialog, ListCard, SectionTitle, SubmitButton, useSchemaForm } from '../
 import { remediesFor } from '../remedies';
 import { ReasonField } from './ReasonField';
 
-const Question = ({ raceId, remedy: { command, question }, onClose }) => {
+const Question = ({ raceId, remedy: { command, question, undo }, onClose }) => {
   const { title, message, confirmTitle, kind, withoutReason } = question;
   const form = useSchemaForm({
     schema: withoutReason ? field.shape({}) : reasonSchema,
     defaultValues: { reason: '' },
-    save: ({ reason }) => command({ raceId, reason }),
+    save: ({ reason }) => command({ raceId, reason, undo }),
     onSaved: onClose,
   });
   return (

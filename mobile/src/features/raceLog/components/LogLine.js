@@ -9,6 +9,7 @@ const ICONS = {
   'entries reopened': ['lock-open-variant-outline', 'info'],
   basketed: ['basket-outline', 'good'],
   unbasketed: ['basket-off-outline', 'warning'],
+  'own loft confirmed': ['map-marker-check-outline', 'warning'],
   'loft confirmed': ['map-marker-check-outline', 'good'],
   paused: ['pause-circle-outline', 'warning'],
   resumed: ['play-circle-outline', 'good'],

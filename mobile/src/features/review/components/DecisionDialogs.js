@@ -66,7 +66,7 @@ const ReasonDialog = ({ card, command, verb, reasons, onOutcome, ...dialog }) =>
 };
 
 const alsoRejected = (card) => {
-  const twins = card.samePhoto.filter(({ status }) => status !== 'rejected');
+  const twins = card.samePhoto.filter(({ status }) => ['uploaded', 'flagged'].includes(status));
   if (twins.length === 0 || isRejectedAlone(card)) return '';
   return `This also rejects it in ${twins.map(({ categoryName }) => categoryName).join(', ')}. `;
 };
