@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { sql } from 'kysely';
 import { DAY } from '#rules';
-import { clubUpkeep } from '../src/db/migrations/005-clubs.js';
+import { clubUpkeep } from '../src/db/migrations/004-clubs.js';
 import { createInvite, INVITES_A_WEEK } from '../src/features/invites/service.js';
 import { at, clientOf, createClub, ok, refused, signUp, startLine } from './support/api.js';
 import { sharedServer } from './support/sharedServer.js';

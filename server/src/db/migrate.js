@@ -2,7 +2,7 @@ import { sql } from 'kysely';
 import { firstRelease } from './migrations/001-first-release.js';
 import { correctionsAndBasketing } from './migrations/002-corrections-and-basketing.js';
 import { signIns } from './migrations/003-sign-ins.js';
-import { clubUpkeep } from './migrations/005-clubs.js';
+import { clubUpkeep } from './migrations/004-clubs.js';
 
 /**
  * The format's version is the number of these that have run. Add to the end, and edit none.
