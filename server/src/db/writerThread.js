@@ -1,8 +1,12 @@
 import { once } from 'node:events';
+import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
 import { parentPort, Worker } from 'node:worker_threads';
 
 // It holds little for long, so a small heap costs it no time.
 const RESOURCE_LIMITS = { maxYoungGenerationSizeMb: 8, maxOldGenerationSizeMb: 128 };
+
+const QUIET_MS = 2;
+const LONGEST_WAIT_FOR_QUIET_MS = 25;
 
 /** The thread's side: runs on `db` each of `writes` that it is asked for by name. */
 export const serveWrites = (db, writes) => {
@@ -32,7 +36,7 @@ export const startWriterThread = async (script, file) => {
   const worker = new Worker(script, { workerData: { file }, resourceLimits: RESOURCE_LIMITS });
   await once(worker, 'message');
   const running = new Map();
-  let [lastId, held, onIdle] = [0, null, null];
+  let [lastId, answeredAt, held, onIdle] = [0, -Infinity, null, null];
 
   const post = ({ name, input, ...caller }) => {
     lastId += 1;
@@ -43,10 +47,20 @@ export const startWriterThread = async (script, file) => {
   worker.on('message', ({ id, value, error }) => {
     const { resolve, reject } = running.get(id);
     running.delete(id);
+    answeredAt = performance.now();
     if (error) reject(Object.assign(new Error(), error));
     else resolve(value);
     if (running.size === 0) onIdle?.();
   });
+
+  // A record takes several turns of the event loop, and may follow a ping. Without this, it would
+  // wait behind one of the main thread's writes at each step.
+  const giveWay = async () => {
+    await nextTurn();
+    const until = performance.now() + LONGEST_WAIT_FOR_QUIET_MS;
+    const isBusy = () => running.size > 0 || performance.now() - answeredAt < QUIET_MS;
+    while (isBusy() && performance.now() < until) await sleep(1);
+  };
 
   return {
     run: (name, input) =>
@@ -57,6 +71,7 @@ export const startWriterThread = async (script, file) => {
       }),
 
     whileIdle: async (work) => {
+      await giveWay();
       held = [];
       if (running.size > 0) await new Promise((resolve) => (onIdle = resolve));
       try {
