@@ -65,11 +65,15 @@ const flagsAtReceipt = async (trx, record, { birdId }, receipt) =>
     ),
   });
 
-export const storeRecord = async (trx, { record, signed, sessionId, receivedAt, ...origin }) => {
+export const storeRecord = async (
+  trx,
+  { record, signed, sessionId, receivedAt, trustBrowsers },
+) => {
   const id = record.arrivalId;
   const known = await alreadyStored(trx, id, signed.record);
   if (known) return known;
 
+  const origin = { signatureValid: await isSignedBy(trx, record, signed), trustBrowsers };
   await bumpRevision(trx, record.raceId);
   const entry = await findReceiptFacts(trx, { ...record, sessionId });
   checkEntry(entry, record);
@@ -97,7 +101,6 @@ export const receiveArrival = async (context, { userId, sessionId }, signed) => 
   const receivedAt = clock.now();
   const record = readRecord(signed.record);
   if (record.userId !== userId) throw forbidden('This record was made by another fancier.');
-  const signatureValid = await isSignedBy(db, record, signed);
-  const input = { record, signed, sessionId, receivedAt, signatureValid, trustBrowsers };
+  const input = { record, signed, sessionId, receivedAt, trustBrowsers };
   return db.writeApart(storeRecord, input);
 };

@@ -5,8 +5,8 @@ import { importPublicKey, signatureVerifies } from '../../signing/verify.js';
 import { perDatabase } from '../perDatabase.js';
 import { bindSession, countSessionsOfKey, findKey, insertPing, insertKey } from './queries.js';
 
-// A registered key never changes, and importing one costs more than checking a signature.
-const importedKeys = perDatabase(() => new LRUCache({ max: 5000 }));
+// Importing a key costs more than checking a signature.
+const importedKeys = new LRUCache({ max: 5000, memoMethod: (hex) => importPublicKey(hex) });
 const lastPings = perDatabase(() => new LRUCache({ max: 50_000 }));
 
 // Each record's flags read the pings of every session that its key has been used in.
@@ -37,19 +37,12 @@ export const registerKey = async ({ db, clock }, { userId, sessionId }, id, publ
   );
 };
 
-const loadKey = async (db, id) => {
-  const cache = importedKeys(db);
-  if (!cache.has(id)) {
-    const stored = await findKey(db, { id });
-    if (stored) cache.set(id, { userId: stored.userId, key: importPublicKey(stored.publicKey) });
-  }
-  return cache.get(id);
-};
-
 /** Whether `signed`, a { record, signature }, verifies against that key of that user. */
 export const isSignedBy = async (db, { userId, keyId }, signed) => {
-  const registered = await loadKey(db, keyId);
-  return registered?.userId === userId && signatureVerifies(registered.key, signed);
+  const stored = await findKey(db, { id: keyId });
+  return (
+    stored?.userId === userId && signatureVerifies(importedKeys.memo(stored.publicKey), signed)
+  );
 };
 
 export const storePing = (trx, ping) => insertPing(trx, ping);
