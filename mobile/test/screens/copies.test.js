@@ -68,6 +68,21 @@ test.each([
   expect(await clockedBirds(day, 1)).toEqual([outcome]);
 });
 
+test('a bird changed with no signal, while the server forgets it, is sent as the right one', async () => {
+  const day = await readyToClock({ rings: [RING, 'TN-24-0118'] });
+  await server.backUp();
+  await deliver(day);
+  await setOnline(false);
+  await press('Wrong bird?');
+  await pickBird('TN-24-0118');
+  await press('Tell the admin');
+  await see('1 to send');
+  await server.restore();
+  await timeStandsAt('09:00');
+  await setOnline(true);
+  expect(await clockedBirds(day, 1)).toEqual(['TN-24-0118 08:20:00']);
+});
+
 test('a copy is kept for 14 days, and then until the server shows that it has the original', async () => {
   const day = await readyToClock();
   await deliver(day);

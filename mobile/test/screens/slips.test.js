@@ -3,11 +3,13 @@ import {
   closeApp,
   ok,
   openApp,
+  openAppAs,
   openTab,
   phone,
   press,
   screen,
   see,
+  switchPhone,
   waitFor,
 } from '../support';
 import {
@@ -108,6 +110,24 @@ describe('the wrong bird', () => {
     expect(await clockedBirds(day, 1)).toEqual([`${RING} 08:20:00 wrong bird reported`]);
     expect(await day.received()).toMatchObject([{ claimedBird: { ring: OTHER } }]);
     await see('All sent');
+  });
+
+  test('is reported from another phone, until the result is final', async () => {
+    const day = await twoBirds();
+    await openCameraAt('08:19');
+    await clockBird('08:20');
+    await day.received();
+    switchPhone();
+    await openAppAs(day.fancier);
+    await openTab('Arrivals');
+    await changeOnCard(`Wrong bird? ${RING}`, OTHER, 'Tell the admin');
+    await see(`The fancier says that it was ${OTHER}`);
+
+    await ok(day.review.reject((await day.received())[0]));
+    for (const step of ['close', 'final'])
+      await ok(day.admin.post(`/races/${day.race.id}/${step}`));
+    await press(`Wrong bird? ${RING}`);
+    await see(/This race is final or cancelled/);
   });
 
   test('is reported after sending, and once it is credited the first bird is not home', async () => {

@@ -90,7 +90,13 @@ export const discardCapture = createRequest('arrivals/discard', (id) => engine.d
 
 export const retryCapture = createRequest('arrivals/retry', (id) => engine.retry(id));
 
-export const reportWrongBird = createCommand('arrivals/wrongBird', async ({ id, bird }, thunk) => {
-  thunk.dispatch(receiptCame(await api.post(`/arrivals/${id}/wrong-bird`, { birdId: bird.id })));
-  await engine.noteReport(id, bird);
-});
+/** While the phone has the shot, the outbox takes the change, which then needs no signal. */
+export const changeBird = createCommand(
+  'arrivals/changeBird',
+  async ({ arrivalId, bird }, thunk) => {
+    const capture = engine.captureOf(arrivalId);
+    if (capture) return engine.name(capture.id, bird);
+    const arrival = await api.post(`/arrivals/${arrivalId}/wrong-bird`, { birdId: bird.id });
+    return thunk.dispatch(receiptCame(arrival));
+  },
+);

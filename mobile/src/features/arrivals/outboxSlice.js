@@ -40,7 +40,9 @@ export const selectCaptures = (state) => state.outbox.captures;
 
 export const selectIsSending = ({ outbox: { captures, sendProblem } }) =>
   !sendProblem &&
-  captures.some((capture) => recordsToSend(capture).length > 0 || hasPhotoToSend(capture));
+  captures.some(
+    (capture) => capture.changeTo || recordsToSend(capture).length > 0 || hasPhotoToSend(capture),
+  );
 
 /** Birds, not records: a bird in two categories is one arrival to its owner. */
 export const selectUnsentCount = (state) => selectCaptures(state).length;

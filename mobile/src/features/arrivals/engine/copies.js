@@ -21,12 +21,9 @@ export const arrivalsHeld = async ({ api, userId }, raceId) => {
   return held;
 };
 
-/** Once an admin has credited it to any bird, there is no more to say. */
-const lacksReport = ({ birdId, reported, changeTo }, arrival = { birdId }) =>
-  Boolean(reported) &&
-  !changeTo &&
-  arrival.birdId === birdId &&
-  (arrival.claimedBird?.birdId ?? birdId) !== reported.id;
+/** A credit, or any report that the server has, may be newer than what this phone said. */
+const lacksReport = ({ birdId, reported }, arrival = { birdId }) =>
+  Boolean(reported) && reported.id !== birdId && arrival.birdId === birdId && !arrival.claimedBird;
 
 /** Gives the change that has the outbox send what the server lacks, or null if it lacks nothing. */
 const resending = (capture, held) => {

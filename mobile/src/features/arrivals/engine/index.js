@@ -110,13 +110,9 @@ export const startClocking = (given) => {
       return capture;
     },
 
-    /** The server was told of a wrong bird directly. A copy must say so again after a restore. */
-    noteReport: async (arrivalId, reported) => {
-      const copy = disk
-        .list()
-        .find(({ records }) => records.some((it) => it.arrivalId === arrivalId));
-      if (copy) await disk.note(copy.id, (held) => ({ ...held, reported }));
-    },
+    /** The capture or copy that this arrival came from, if it is on the phone. */
+    captureOf: (arrivalId) =>
+      disk.list().find(({ records }) => records.some((it) => it.arrivalId === arrivalId)),
 
     discard: disk.remove,
 

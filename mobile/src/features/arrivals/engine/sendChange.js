@@ -1,7 +1,7 @@
 import { isChanging, withRecords } from './capture.js';
 import { arrivalsHeld } from './copies.js';
 import { changed } from './naming.js';
-import { acknowledged } from './sendRecord.js';
+import { acknowledged, startOver } from './sendRecord.js';
 
 /** If the server has none of its records, the capture is signed afresh for the other bird. */
 export const settleChange = async (context, { id, raceId }) => {
@@ -23,19 +23,25 @@ export const settleChange = async (context, { id, raceId }) => {
 };
 
 /** The server had the first bird already, so the admin is told which it really was. */
-export const reportChange = async (context, { id, changeTo, records }) => {
+export const reportChange = async (context, { id, raceId, changeTo, records }) => {
   const { api, userId, disk, onReceipt } = context;
   const { arrivalId } = records.find(({ sent }) => sent);
-  let reported = changeTo;
+  const stillToSay = (it) => (it.changeTo?.id === changeTo.id ? null : it.changeTo);
+  const finish = (outcome) =>
+    disk.note(id, (it) => ({ ...it, ...outcome, changeTo: stillToSay(it) }));
+
   try {
     const path = `/arrivals/${arrivalId}/wrong-bird`;
     const reply = await api.post(path, { birdId: changeTo.id }, { asUser: userId });
     onReceipt(acknowledged(reply, { id: arrivalId }));
+    return await finish({ reported: changeTo });
   } catch (error) {
-    // Its card then shows the first bird and no report, and trying from there gives the reason.
     if (error.kind !== 'refused') throw error;
-    reported = null;
+    const isForgotten =
+      error.status === 404 && !(await arrivalsHeld(context, raceId)).has(arrivalId);
+    // As when the result is final. Its card then shows the first bird, and no report.
+    if (!isForgotten) return finish();
+    await startOver(context, id);
+    throw error;
   }
-  const stillToSay = (it) => (it.changeTo?.id === changeTo.id ? null : it.changeTo);
-  await disk.note(id, (it) => ({ ...it, reported, changeTo: stillToSay(it) }));
 };

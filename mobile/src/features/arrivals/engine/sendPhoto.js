@@ -1,11 +1,11 @@
-import { photoNameOf, withRecords } from './capture.js';
-import { acknowledged } from './sendRecord.js';
+import { photoNameOf } from './capture.js';
+import { acknowledged, startOver } from './sendRecord.js';
 
 const LOST = 'Its photo is no longer on this phone. Its time has reached the server.';
 
 /** The server attaches the photo to every record that names it, so it is sent once. */
 export const sendPhoto = async (context, capture, options) => {
-  const { userId, clock, disk, files, registrar, uploadPhoto, onReceipt } = context;
+  const { userId, clock, disk, files, uploadPhoto, onReceipt } = context;
   const name = photoNameOf(capture);
   const { arrivalId } = capture.records.find(({ sent }) => sent);
   const mark = (changes) => disk.note(capture.id, (held) => ({ ...held, ...changes }));
@@ -26,9 +26,7 @@ export const sendPhoto = async (context, capture, options) => {
     if (error.status !== 404) {
       return mark({ photoRefusal: `The server refused its photo: ${error.message}` });
     }
-    // A server restored from a backup has forgotten the record, which this phone still holds.
-    registrar.forget();
-    await disk.note(capture.id, (held) => withRecords(held, () => ({ sent: false })));
+    await startOver(context, capture.id);
     throw error;
   }
 };

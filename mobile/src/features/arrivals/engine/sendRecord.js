@@ -29,6 +29,14 @@ export const createKeyRegistrar = ({ api, userId, sessionToken, readClock }) => 
   return { register, forget: () => registered.clear() };
 };
 
+/** A server restored from a backup has forgotten the capture, and perhaps its key. */
+export const startOver = ({ disk, registrar }, id) => {
+  registrar.forget();
+  return disk.note(id, (held) =>
+    withRecords({ ...held, photoSent: false }, () => ({ sent: false })),
+  );
+};
+
 /** A send from before its bird was changed may have been slow, and have taken the id after all. */
 const firstBirdCameLate = async (context, { id, raceId, before }, arrivalId) =>
   before?.records.some((it) => it.arrivalId === arrivalId) &&

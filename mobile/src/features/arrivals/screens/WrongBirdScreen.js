@@ -6,7 +6,7 @@ import { AboveKeyboard } from '../../../services/KeyboardScroll';
 import { useCommand } from '../../../store/useCommand';
 import { colors, size, space } from '../../../theme/theme';
 import { formatClockTime } from '../../../utils/times';
-import { nameCapture, reportWrongBird } from '../clocking';
+import { changeBird } from '../clocking';
 import { CapturePanel } from '../components/CapturePanel';
 import { SentPhoto, ShotPhoto } from '../components/ShotPhoto';
 import { useRaceClocking } from '../useArrivals';
@@ -21,6 +21,9 @@ const AFTER_SENDING = {
     'The server has this arrival, so only an admin can move its time. Pick the bird that it really was. Picking the first bird again takes that back.',
 };
 
+const SETTLED =
+  'This race is final or cancelled, so nothing can change unless an admin reopens it.';
+
 /** A capture keeps its first record's id when its bird is changed, and when it is sent. */
 const rowOf = (rows, arrivalId) =>
   rows.find(({ id }) => id === arrivalId) ??
@@ -34,13 +37,14 @@ export const WrongBirdScreen = ({ navigation, route: { params } }) => {
   const { race, past, rows, birds } = useRaceClocking(params.raceId, { naming: true });
   const row = rowOf(rows, params.arrivalId);
   const [pickedId, setPickedId] = useState(null);
-  // While any of it is on the phone the outbox takes the change, which then needs no signal.
-  const command = useCommand(row?.capture ? nameCapture : reportWrongBird);
+  const command = useCommand(changeBird);
+  const isSettled =
+    !race && row?.arrival && (past.data?.finalAt || past.data?.status === 'cancelled');
   const { action, message } = row?.arrival ? AFTER_SENDING : BEFORE_SENDING;
 
   const save = async () => {
     const bird = birds.find(({ id }) => id === pickedId);
-    const { error } = await command.run({ id: (row.capture ?? row).id, bird });
+    const { error } = await command.run({ arrivalId: params.arrivalId, bird });
     if (!error) navigation.goBack();
   };
 
@@ -64,7 +68,7 @@ export const WrongBirdScreen = ({ navigation, route: { params } }) => {
             <CapturePanel birds={birds} pickedId={pickedId ?? saidBirdId(row)} onPick={setPickedId}>
               {(onSearch) => (
                 <>
-                  <Notice message={command.error?.message} />
+                  <Notice message={isSettled ? SETTLED : command.error?.message} />
                   <Row>
                     {onSearch && (
                       <Button
@@ -79,7 +83,7 @@ export const WrongBirdScreen = ({ navigation, route: { params } }) => {
                       grow
                       title={action}
                       busy={command.busy}
-                      disabled={!pickedId || pickedId === saidBirdId(row)}
+                      disabled={Boolean(isSettled) || !pickedId || pickedId === saidBirdId(row)}
                       onPress={save}
                     />
                   </Row>
