@@ -2,6 +2,7 @@ import { FLAG_LIMITS } from '../flags.js';
 import { formatCount } from '../format.js';
 import { LIMITS } from '../limits.js';
 import { categoryStartAt } from '../raceState.js';
+import { isId } from '../record.js';
 import { readLadder } from '../typing/ladder.js';
 import {
   id,
@@ -124,5 +125,8 @@ export const timesSchema = reasonSchema.shape({
 
 export const enrolmentSchema = shape({
   categoryId: id('category'),
-  birdIds: list('birds', id('bird'), LIMITS.birdsPerLoft).min(1, 'Choose at least one bird.'),
+  // One test for the whole list, since a schema for each of 5,000 ids holds the server up.
+  birdIds: list('birds', undefined, LIMITS.birdsPerLoft)
+    .min(1, 'Choose at least one bird.')
+    .test('ids', 'Choose the bird.', (ids) => !ids || ids.every(isId)),
 });

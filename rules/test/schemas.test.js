@@ -25,7 +25,7 @@ const RACE = {
 const wrongFields = (schema, input) => Object.keys(checkInput(schema, input).fields ?? {});
 const withCategories = (...changes) => ({
   ...RACE,
-  categories: changes.map((change) => ({ ...CATEGORY, ...change })),
+  categories: changes.map((change, n) => ({ ...CATEGORY, colour: `#FFCC${10 + n}`, ...change })),
 });
 
 test('the API trims and upper-cases a ring, and the form tidies it', () => {
