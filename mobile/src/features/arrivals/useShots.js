@@ -1,7 +1,7 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { selectIsExpired } from '../accounts/accountsSlice';
-import { isPreview } from './engine/capture';
+import { isPreview, isUnnamed } from './engine/capture';
 import { selectCaptures } from './outboxSlice';
 
 /**
@@ -14,7 +14,8 @@ export const useShots = (params) => {
   const [takenHere, setTakenHere] = useState(expired ? [] : null);
   // A later link to this screen overrules what was opened before it.
   const [opened, setOpened] = useState(null);
-  const openId = opened?.params === params ? opened.id : params.shotId;
+  const { id, alone } = opened?.params === params ? opened : { id: params.shotId };
+  const isRead = useSelector((state) => state.outbox.opened);
 
   const shots = useMemo(
     () =>
@@ -24,10 +25,15 @@ export const useShots = (params) => {
       ),
     [captures, params.raceId, takenHere],
   );
+  // When the open shot is done with, the next to name takes its place, unless it was opened `alone`.
+  const next = id && !alone ? shots.find(isUnnamed) : undefined;
+  const open = shots.find((shot) => shot.id === id) ?? next;
+  if (isRead && id && open?.id !== id) setOpened({ id: open?.id, params });
+
   return {
     shots,
-    open: shots.find(({ id }) => id === openId),
-    openShot: useCallback((id) => setOpened({ id, params }), [params]),
-    noteTaken: (id) => setTakenHere((ids) => ids && [...ids, id]),
+    open,
+    openShot: (shotId, options) => setOpened({ id: shotId, params, ...options }),
+    noteTaken: (shotId) => setTakenHere((ids) => ids && [...ids, shotId]),
   };
 };

@@ -1,4 +1,4 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, SearchInput, Stack } from '../../../components';
@@ -29,13 +29,13 @@ const RingSearch = ({ birds, onClose, ...tiles }) => {
 export const CapturePanel = ({ birds = [], pickedId, onPick, children }) => {
   const insets = useSafeAreaInsets();
   const [searching, setSearching] = useState(false);
-  const pick = useCallback(
-    (id) => {
-      onPick(id);
-      setSearching(false);
-    },
-    [onPick],
-  );
+  // The same function each time, so that the tiles are not drawn again as arrivals are sent.
+  const latestOnPick = useRef(null);
+  latestOnPick.current = onPick;
+  const pick = useCallback((id) => {
+    latestOnPick.current(id);
+    setSearching(false);
+  }, []);
   const tiles = { birds, pickedId, onPick: pick };
   const onSearch = birds.length > SEEN_AT_ONCE ? () => setSearching(true) : undefined;
 

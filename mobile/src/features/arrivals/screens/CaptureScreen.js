@@ -1,4 +1,4 @@
-import { useCallback, useRef, useState } from 'react';
+import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, EmptyState, LoadState, Screen } from '../../../components';
@@ -61,7 +61,6 @@ export const CaptureScreen = ({ navigation, route: { params } }) => {
   const expired = useSelector(selectIsExpired);
   const [pickedId, setPickedId] = useState(null);
   const [saved, setSaved] = useState(null);
-  const pickedFirst = useRef(null);
   const hasCamera = Boolean(clocking.race) && isPermitted(camera.state);
   useKeepAwake();
 
@@ -73,30 +72,24 @@ export const CaptureScreen = ({ navigation, route: { params } }) => {
         : navigation.replace(navigation.getState().routeNames[0]),
     [navigation],
   );
-  const onPick = useCallback((id) => setPickedId((before) => (before === id ? null : id)), []);
+  const onPick = (id) => setPickedId(id === pickedId ? null : id);
 
-  const onOpen = (id, birdId = null) => {
+  const show = (shotId, { birdId = null, alone } = {}) => {
     setPickedId(birdId);
     setSaved(null);
-    openShot(id);
+    openShot(shotId, { alone });
   };
   const onShot = (capture) => {
     noteTaken(capture.id);
-    if (isUnnamed(capture)) return setSaved(capture);
-    pickedFirst.current = capture.id;
-    return onOpen(capture.id);
-  };
-  const onSubmitted = (capture) => {
-    setSaved(capture);
-    // After a bird that was picked first, the camera comes back for the next.
-    if (capture.id !== pickedFirst.current) openShot(shots.find(isUnnamed)?.id);
+    if (isUnnamed(capture)) setSaved(capture);
+    else show(capture.id, { alone: true });
   };
   const onWrongBird = ({ raceId, records }) => {
     setSaved(null);
     navigation.navigate('ChangeBird', { raceId, arrivalId: records[0].arrivalId });
   };
 
-  const shared = { clocking, shots, location, onOpen, onClose };
+  const shared = { clocking, shots, location, onOpen: show, onClose };
   return (
     <View style={styles.screen}>
       {hasCamera ? (
@@ -117,8 +110,8 @@ export const CaptureScreen = ({ navigation, route: { params } }) => {
           key={open.id}
           {...shared}
           capture={open}
-          onCamera={hasCamera ? (birdId) => onOpen(null, birdId) : undefined}
-          onSubmitted={onSubmitted}
+          onCamera={hasCamera ? (birdId) => show(null, { birdId }) : undefined}
+          onSubmitted={setSaved}
         />
       )}
     </View>
