@@ -1,90 +1,100 @@
 import { MINUTE } from '#rules';
 import { at, ok } from '../server/test/support/api.js';
-import { reviewer } from '../server/test/support/arrivals.js';
+import { resultsPath, reviewer } from '../server/test/support/arrivals.js';
+import { createCorrections } from './corrections.js';
 
-const endOpenPause = (pauses, now) => pauses.map(({ from, to }) => ({ from, to: to ?? now }));
+// A seed fixes these, as it does not fix the server's ids.
+const inFixedOrder = (a, b) =>
+  a.receivedAt - b.receivedAt ||
+  a.ntpTime - b.ntpTime ||
+  `${a.ring} ${a.categoryName}`.localeCompare(`${b.ring} ${b.categoryName}`);
 
-const correctedTimes = ({ random }, { startAt, endAt, pauses }, now) => {
-  const from = random.between(at('07:30'), now);
-  const forgotten = { from, to: Math.min(now, from + random.span(MINUTE, 20 * MINUTE)) };
-  return {
-    startAt: startAt + random.pick([0, 1]) * random.between(-5, 25) * MINUTE,
-    endAt: endAt + random.pick([0, 0, 1]) * random.between(-60, 90) * MINUTE,
-    pauses: random.chance(0.4) ? [forgotten] : endOpenPause(pauses, now),
-  };
-};
-
-/** The race secretary. `facts` and `verdicts` are their own notes, from which the oracle works. */
+/** The race secretary, who also tries what makes no sense just then. */
 export const createAdmin = (world, client, race) => {
   const { time, random } = world;
-  const path = `/races/${race.id}`;
   const review = reviewer(client, race);
-  const facts = { startAt: race.startAt, endAt: race.endAt, closedAt: null, pauses: [] };
-  const verdicts = new Map();
+  const can = createCorrections(world, client, race, review);
+  const someCards = async (share, state) =>
+    (await review.cards(state)).sort(inFixedOrder).filter(() => random.chance(share));
 
-  // The server refuses what makes no sense just then, such as resuming a race that is not paused.
-  const control = async (name, calling, changes) => {
-    if ((await calling).status !== 200) return;
-    Object.assign(facts, changes);
-    world.count(name);
-  };
-
-  const ACTIONS = {
-    pause: (now) =>
-      control('pause', client.post(`${path}/pause`), {
-        pauses: [...facts.pauses, { from: now, to: null }],
-      }),
-    resume: (now) =>
-      control('resume', client.post(`${path}/resume`), { pauses: endOpenPause(facts.pauses, now) }),
-    close: (now) =>
-      control('close', client.post(`${path}/close`), {
-        closedAt: now,
-        pauses: endOpenPause(facts.pauses, now),
-      }),
-    correct: (now) => {
-      const times = correctedTimes(world, facts, now);
-      return control(
-        'correction',
-        client.put(`${path}/times`, { ...times, reason: 'Late' }),
-        times,
-      );
-    },
-    review: () => reviewQueue(0.6),
-  };
-
-  /** In the order of receipt, which a seed fixes, as it does not fix the server's ids. */
-  const reviewQueue = async (share) => {
-    const placeOf = ({ id }) => world.diary.receipts.findIndex((it) => it.record.arrivalId === id);
-    const cards = (await review.cards()).sort((a, b) => placeOf(a) - placeOf(b));
-    for (const card of cards.filter(() => random.chance(share))) {
-      const withoutPhoto = !world.diary.photos.has(
-        world.diary.receipts[placeOf(card)]?.record.photoSha256,
-      );
-      const approving = card.status === 'approved' || random.chance(0.9);
-      const { status } = await (approving
-        ? review.approve(card, { withoutPhoto })
-        : review.reject(card));
-      if (status === 200) verdicts.set(card.id, { approved: approving, withoutPhoto });
+  const decide = async (card) => {
+    const { id, status, photoKey, byHand } = card;
+    if (status === 'approved' || random.chance(0.9)) {
+      const withoutPhoto = !photoKey && !byHand;
+      const approving = review.approve(card, { withoutPhoto });
+      const { refused } = await can.deed('approve', approving, { id, withoutPhoto });
+      if (!refused || status === 'approved') return;
     }
+    await can.deed('reject', review.reject(card), { id });
   };
 
-  const runRace = async () => {
+  const reviewQueue = async (share) => {
+    for (const card of await someCards(share)) await decide(card);
+  };
+
+  /** By the fancier's report or the photo, and now and then by mistake. */
+  const creditOne = async () => {
+    const cards = await someCards(1, random.pick(['waiting', 'waiting', 'decided']));
+    const birdIn = ({ claimedBird, photoKey, birdId }) =>
+      claimedBird?.birdId ?? world.presses.find((it) => it.sha256 === photoKey)?.birdId ?? birdId;
+    const misnamed = cards.find((card) => birdIn(card) !== card.birdId);
+    if (misnamed) return can.credit(misnamed, birdIn(misnamed));
+    const card = random.chance(0.4) && random.pick(cards.filter(({ byHand }) => !byHand));
+    if (!card) return null;
+    const { birdIds } = world.fanciers.find(({ id }) => id === card.userId);
+    return can.credit(card, random.pick(birdIds));
+  };
+
+  const settle = async () => {
+    await can.close();
+    await reviewQueue(random.pick([0.6, 1, 1, 1]));
+    await can.makeFinal();
+  };
+
+  const postpone = async (delayMs) => {
+    if (random.chance(0.3)) return can.editStart(delayMs);
+    await time.sleepUntil(race.startAt + 5 * MINUTE);
+    await can.pause();
+    await time.sleep(random.between(MINUTE, 20 * MINUTE));
+    return can.postpone(delayMs);
+  };
+
+  const runRace = async ({ delayMs }) => {
+    if (delayMs > 0) await postpone(delayMs);
     const between = (from, to) => random.between(at(from), at(to));
-    const pausedAt = between('07:50', '09:00');
+    const withUndoing = (probability, action, when, undo) => {
+      const undoing = [0.85, undo, when + random.span(MINUTE, 40 * MINUTE)];
+      return random.chance(probability) ? [[1, action, when], undoing] : [];
+    };
     const plan = [
-      [0.7, 'pause', pausedAt],
-      [0.85, 'resume', pausedAt + random.span(MINUTE, 40 * MINUTE)],
-      [0.5, 'correct', between('07:40', '12:00')],
-      [0.3, 'close', between('08:40', '10:30')],
-      [0.7, 'review', between('08:10', '10:00')],
+      ...withUndoing(0.6, can.pause, between('07:50', '09:00'), can.resume),
+      ...withUndoing(0.1, can.close, between('08:10', '09:30'), can.reopen),
+      ...withUndoing(0.12, can.cancel, between('06:45', '10:00'), can.reopen),
+      ...withUndoing(0.15, settle, between('08:30', '10:30'), can.reopen),
+      [0.2, can.close, between('08:40', '10:30')],
+      [0.5, can.correctTimes, between('07:40', '12:00')],
+      [0.25, can.moveLiberation, between('07:00', '11:00')],
+      [0.25, can.correctLoft, between('07:00', '11:00')],
+      [0.25, can.enterByHand, between('08:10', '11:00')],
+      [0.4, creditOne, between('08:20', '09:30')],
+      [0.2, creditOne, between('08:30', '10:30')],
+      [0.6, () => reviewQueue(0.6), between('08:10', '10:00')],
     ].filter(([probability]) => random.chance(probability));
     for (const [, action, when] of plan.sort((a, b) => a[2] - b[2])) {
-      await time.sleep(when - time.now());
-      await ACTIONS[action](time.now());
+      await time.sleepUntil(when);
+      await action();
     }
   };
 
-  const readResults = (category) => ok(client.get(`${path}/categories/${category.id}/results`));
+  /** Once the phones have sent all. A few races stay called off, or final without those. */
+  const finishRace = async () => {
+    const { finalAt, cancelledAt } = await can.readRace();
+    if ((finalAt || cancelledAt) && random.chance(0.5)) await can.reopen();
+    if (random.chance(0.25)) await creditOne();
+    await (random.chance(0.2) ? settle() : reviewQueue(1));
+  };
 
-  return { facts, verdicts, runRace, reviewQueue, readResults };
+  const readResults = (category) => ok(client.get(resultsPath(race, category)));
+
+  return { runRace, finishRace, readResults };
 };

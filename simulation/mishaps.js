@@ -1,6 +1,7 @@
 import { HOUR, MINUTE, SECOND } from '#rules';
 import { launchApp, putToSleep } from './world/app.js';
 import { createPhone } from './world/phone.js';
+import { captureIdOf, isCaptureKey, isCopy } from './world/writes.js';
 
 /** Sets one of the phone's switches for a while. */
 const spellOf = (name, value, longestMs, after) => async (world, phone) => {
@@ -93,11 +94,13 @@ const MISHAPS = {
     phone.app?.kill();
     phone.secrets.clear();
   },
-  // Only an empty outbox can be reinstalled with nothing lost. The keychain outlives it.
+  // Only an outbox with nothing but copies can be reinstalled unharmed. The keychain outlives it.
   reinstall: ({ time }, phone) => {
-    if (phone.photos.size > 0 || [...phone.storage.keys()].some((key) => /^capture/.test(key)))
-      return;
+    const keys = [...phone.storage.keys()].filter(isCaptureKey);
+    if (!keys.every((key) => isCopy(phone.storage.get(key)))) return;
     phone.app?.kill();
+    keys.forEach((key) => phone.droppedCopies.add(captureIdOf(key)));
+    phone.photos.clear();
     phone.storage.clear();
     Object.assign(phone, { cachedRaces: null, lastDiskTroubleAt: time.now() });
   },

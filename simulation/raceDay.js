@@ -1,13 +1,18 @@
-import { MINUTE } from '#rules';
-import { at } from '../server/test/support/api.js';
+import { HOUR, MINUTE } from '#rules';
+import { auditRace } from '../server/src/features/audit/service.js';
+import { LIBERATION } from '../server/test/support/api.js';
 import { allPages } from '../server/test/support/arrivals.js';
 import { createAdmin } from './admin.js';
-import { foundClub } from './club.js';
-import { submitPreviews, waitAtLoft } from './fancier.js';
+import { foundClub, planRace } from './club.js';
+import { waitAtLoft } from './fancier.js';
 import { planMishaps, WELL } from './mishaps.js';
+import { submitWaiting } from './naming.js';
+import { keepBooks } from './oracle/books.js';
 import { checkDelivery, checkSentUnaided } from './oracle/delivery.js';
 import { checkFlags } from './oracle/flags.js';
 import { checkResults } from './oracle/results.js';
+import { troubleServer } from './serverMishaps.js';
+import { countOutcome } from './tally.js';
 import { openApp } from './world/app.js';
 import { createRandom } from './world/random.js';
 import { connectServer } from './world/server.js';
@@ -15,14 +20,12 @@ import { createTime } from './world/time.js';
 
 const TIME_TO_SEND_MS = 15 * MINUTE;
 
-const createWorld = (standIn, seed) => {
-  const time = createTime(at('06:00'));
-  standIn.context.clock.now = time.now;
+const createWorld = (standIn, random, start) => {
   const world = {
-    ...connectServer(standIn.app, time),
-    time,
-    random: createRandom(seed),
+    time: createTime(start),
+    random,
     fanciers: [],
+    entries: [],
     phones: [],
     presses: [],
     ownerOfToken: new Map(),
@@ -33,7 +36,7 @@ const createWorld = (standIn, seed) => {
     },
     fail: (error) => world.faults.push(error.stack),
   };
-  return world;
+  return Object.assign(world, connectServer(standIn, world));
 };
 
 /** Each user of the phone opens the app on it once more. Gives what is then left in their outboxes. */
@@ -43,19 +46,23 @@ const emptyPhone = async (world, phone) => {
     const app = openApp(world, phone);
     await app.signIn(fancier);
     await world.time.sleep(MINUTE);
-    await submitPreviews(world, app.run);
+    await submitWaiting(world, app.run);
     await world.time.sleep(TIME_TO_SEND_MS);
     left.push(...app.run.captures.map((capture) => ({ ...capture, phone })));
   }
   return left;
 };
 
-const story = async (world) => {
+const story = async (world, plan) => {
   const { time, random, phones } = world;
-  const { race, households, ...club } = await foundClub(world);
+  const { race, households, ...club } = await foundClub(world, plan);
   const admin = createAdmin(world, club.admin, race);
   households.forEach((household) => planMishaps(world, household));
-  await Promise.all([admin.runRace(), ...households.map((it) => waitAtLoft(world, it))]);
+  await Promise.all([
+    troubleServer(world),
+    admin.runRace(plan),
+    ...households.map((it) => waitAtLoft(world, it)),
+  ]);
   await time.sleep(random.span(MINUTE, 180 * MINUTE));
 
   // The network heals without a word to the phones.
@@ -64,24 +71,29 @@ const story = async (world) => {
   await time.sleep(TIME_TO_SEND_MS);
   const unaided = checkSentUnaided(phones);
   const left = (await Promise.all(phones.map((phone) => emptyPhone(world, phone)))).flat();
-  await admin.reviewQueue(1);
+  await admin.finishRace();
 
-  const lists = await Promise.all(world.fanciers.map((it) => allPages(it, '/me/arrivals')));
   const tables = await Promise.all(race.categories.map(admin.readResults));
-  const outcome = { ...world, ...admin, race, left, tables, arrivals: lists.flat() };
-  world.count('saved', world.presses.filter(({ saved }) => saved).length);
-  world.count('records', outcome.arrivals.length);
-  world.count('parked', left.length);
-  world.count('ranked', tables.flatMap(({ items }) => items).length);
-  outcome.arrivals
-    .flatMap(({ flags }) => flags)
-    .forEach(({ name }) => world.count(`flag: ${name}`));
-  return [...checkDelivery(outcome), ...unaided, ...checkFlags(outcome), ...checkResults(outcome)];
+  const lists = await Promise.all(world.fanciers.map((it) => allPages(it, '/me/arrivals')));
+  const audit = await time.standStill(() => auditRace(world.context, race.id));
+  const books = keepBooks(world, { ...plan, liberation: LIBERATION });
+  const outcome = { ...world, books, race, left, tables, shown: lists.flat() };
+  countOutcome(outcome);
+  return [
+    ...books.faults,
+    ...checkDelivery(outcome),
+    ...unaided,
+    ...checkFlags(outcome),
+    ...checkResults(outcome),
+    ...audit.differences.map((difference) => `Audit: ${difference}`),
+  ];
 };
 
 /** Plays one seed's race day, and gives { seed, faults, counts }. */
 export const playRaceDay = async (standIn, seed) => {
-  const world = createWorld(standIn, seed);
-  const found = await world.time.tell(() => story(world)).catch((error) => [error.stack]);
-  return { seed, faults: [...found, ...world.faults, ...world.diary.faults], counts: world.counts };
+  const random = createRandom(seed);
+  const plan = planRace(random);
+  const world = createWorld(standIn, random, plan.startAt - HOUR);
+  const found = await world.time.tell(() => story(world, plan)).catch((error) => [error.stack]);
+  return { seed, faults: [...found, ...world.faults], counts: world.counts };
 };

@@ -4,12 +4,15 @@ import { once } from 'node:events';
 // The app's package is CommonJS for Metro's sake, and Node remarks on each module that it detects.
 const NODE_OPTIONS = ['--disable-warning=MODULE_TYPELESS_PACKAGE_JSON'];
 
+const MOST_FAILURES = 20;
+
 /**
- * Plays `count` seeds from `first` in worker processes, or until `maxFailures` have failed.
+ * Plays `count` seeds from `first` in worker processes, or until `isEnough(failures)`.
  * Gives { played, failures: [{ seed, faults }], counts }.
  */
 export const simulate = async (options) => {
-  const { first = 1, count, workers = 2, breakage, maxFailures = 20, onPlayed } = options;
+  const { first = 1, count, workers = 2, breakage, onPlayed } = options;
+  const { isEnough = (failures) => failures.length >= MOST_FAILURES } = options;
   const total = { played: 0, failures: [], counts: {} };
   let next = first;
 
@@ -33,7 +36,7 @@ export const simulate = async (options) => {
       return message[0];
     };
     await reply();
-    while (next < first + count && total.failures.length < maxFailures) {
+    while (next < first + count && !isEnough(total.failures)) {
       worker.send(next++);
       add(await reply());
     }

@@ -1,92 +1,113 @@
+import { clockFlags, EITHER } from './clockFlags.js';
 import { trueClock, trueFix } from './stamp.js';
-import { milliVelocity, nameOf, tracedArrivals, windowOf } from './truth.js';
+import { courseOf, metresBetween, milliVelocity, nameOf, timeOfDay } from './truth.js';
 
-// Where the rules leave room, a flag may be there or not.
-const EITHER = 'either';
-
-const CLOCK_FLAGS = ['clock offset', 'unsynced clock', 'clock unverified', 'impossible time'];
-
-/** The server logs a contact once a minute at most, and knows a device by the key of its session. */
-const lateUpload = ({ record, press, receivedAt }, time, { diary, ownerOfToken }) => {
-  if (receivedAt - time <= 7_200_000) return false;
-  const contacts = diary.calls.filter(
-    ({ at, phone, token }) =>
-      phone === press.phone &&
-      ownerOfToken.get(token) === record.userId &&
-      at > time &&
-      receivedAt - at > 600_000,
-  );
-  const isKnownDevice = ({ token }) =>
-    diary.calls.some((it) => it.token === token && it.keyId === record.keyId && it.at < receivedAt);
-  if (contacts.some((it) => it.at > time + 60_000 && isKnownDevice(it))) return true;
-  return contacts.length > 0 && EITHER;
-};
+const CLOCK_FLAGS = [
+  ...['clock offset', 'unsynced clock', 'clock unverified', 'impossible time'],
+  'server clock changed',
+];
 
 /** Judged on the true order of the presses, not on the seqs that the phone gave them. */
-const outOfSequence = ({ record, press }, earlier) => {
+const outOfSequence = ({ receipt, press, time }, { books, diary }) => {
+  const cameFirst = (it) => diary.events.indexOf(it.receipt) < diary.events.indexOf(receipt);
+  const earlier = books.arrivals.filter((it) => it.receipt && cameFirst(it));
   const others = earlier
-    .filter((it) => it.record.keyId === record.keyId && it.press !== press)
-    .sort((a, b) => a.record.ntpTime - b.record.ntpTime);
-  const clashes = (other) =>
-    other.record.ntpTime <= record.ntpTime === other.press.number > press.number;
+    .filter((it) => it.receipt.record.keyId === receipt.record.keyId && it.press !== press)
+    .sort((a, b) => a.time - b.time);
+  const clashes = (other) => other.time <= time === other.press.number > press.number;
   const neighbours = [
-    others.findLast((it) => it.record.ntpTime <= record.ntpTime),
-    others.find((it) => it.record.ntpTime > record.ntpTime),
+    others.findLast((it) => it.time <= time),
+    others.find((it) => it.time > time),
   ];
   const hasTwin = earlier.some((it) => it.press === press);
   if (!hasTwin && neighbours.some((it) => it && clashes(it))) return true;
   return others.some(clashes) && EITHER;
 };
 
-const expectedFlags = (traced, earlier, { clock, fix }, outcome) => {
-  const { arrival, press, receivedAt } = traced;
-  const { time } = clock;
-  const window = windowOf(outcome, arrival.categoryId);
-  const verdict = outcome.verdicts.get(arrival.id);
+const placeFlags = (fix, { entry }, { books: { liberation, pins } }) => {
+  if (!fix) return { 'no GPS fix': true };
+  const pin = pins[entry.userId];
+  const isFar = metresBetween(fix.position, pin) > 200;
+  const shortM = metresBetween(liberation, pin) - metresBetween(liberation, fix.position);
   return {
-    'outside race window': time < window.start || time > window.end,
-    'during pause': window.pauses.some(([from, to]) => from < time && time < to),
-    'implausible speed': milliVelocity(window, press.fancier.distanceM, time) > 2_500_000,
-    'far from loft': fix?.metres > 200,
-    'poor accuracy': fix?.accuracyM > 100,
-    'no GPS fix': !fix,
-    'mock location': Boolean(fix?.mocked),
-    'clock offset': Math.abs(clock.offsetMs) > 120_000,
-    'unsynced clock': !clock.synced,
-    'clock unverified': !clock.unbroken && Math.abs(receivedAt - time) > 10_000,
-    'impossible time': time - receivedAt > 5000,
-    'late upload': lateUpload(traced, time, outcome),
-    'out of sequence': outOfSequence(traced, earlier),
-    'second arrival': earlier.some((it) => it.arrival.entryId === arrival.entryId),
-    'photo missing': Boolean(verdict?.approved && verdict.withoutPhoto),
+    'far from loft': isFar,
+    'short of the loft': !isFar && shortM > 50 + fix.accuracyM,
+    'poor accuracy': fix.accuracyM > 100,
+    'mock location': fix.mocked,
   };
 };
 
-const faultsOf = (traced, earlier, outcome) => {
-  const { arrival, press } = traced;
-  const clock = trueClock(traced);
-  const { fix, fault = clock.fault } = trueFix(traced);
+/** Those that a hand entry can have too. */
+const raceFlags = (arrival, outcome) => {
+  const { entry, time, verdict, receipt, claimed } = arrival;
+  const course = courseOf(outcome, entry);
+  const isInside = (spans) => spans.some(([from, to]) => from < time && time < to);
+  return {
+    'outside race window': time < course.start || time > course.end,
+    'during pause': isInside(course.pauses),
+    'in the dark': isInside(course.nights),
+    'implausible speed': milliVelocity(course, time) > 2_500_000,
+    'second arrival': outcome.books.arrivals.find((it) => it.entry === entry) !== arrival,
+    'photo missing': Boolean(verdict?.withoutPhoto),
+    'entered by hand': !receipt,
+    'wrong bird reported': Boolean(claimed),
+  };
+};
+
+const differences = (flags, expected) => [
+  ...flags.map((name) => !expected[name] && `is wrongly flagged "${name}"`),
+  ...Object.keys(expected).map(
+    (name) => expected[name] === true && !flags.includes(name) && `lacks the flag "${name}"`,
+  ),
+];
+
+const faultsOfRecord = (arrival, flags, outcome) => {
+  const { press, receipt, time } = arrival;
+  const { record } = receipt;
+  const clock = trueClock({ record, press });
+  const { fix, fault = clock.fault } = trueFix({ record, press });
   if (fault) return [fault];
 
-  const flags = arrival.flags.map(({ name }) => name);
-  const expected = expectedFlags(traced, earlier, { clock, fix }, outcome);
-  const gainedMs = press.at - arrival.ntpTime;
+  const gainedMs = press.at - time;
+  const ownErrorMs = Math.abs(gainedMs + clock.serverErrorMs);
   const isMarked = flags.some((name) => CLOCK_FLAGS.includes(name));
+  const gainThatCountsMs = gainedMs + (outcome.books.stepWaits ? clock.serverErrorMs : 0);
+  const named = outcome.entries.find(({ id }) => id === record.entryId);
+  const isCredited = ({ entry }) => entry.birdId !== named.birdId;
   return [
-    arrival.ntpTime !== clock.time && `is ${arrival.ntpTime - clock.time} ms from its true stamp`,
-    gainedMs > 10_000 && !isMarked && `gained ${gainedMs} ms with no flag`,
-    clock.unbroken && Math.abs(gainedMs) > 5000 && `is ${gainedMs} ms out on an unbroken counter`,
-    ...flags.map((name) => !expected[name] && `is wrongly flagged "${name}"`),
-    ...Object.keys(expected).map(
-      (name) => expected[name] === true && !flags.includes(name) && `lacks the flag "${name}"`,
-    ),
+    time !== clock.time && `is ${time - clock.time} ms from its true stamp`,
+    gainThatCountsMs > 10_000 && !isMarked && `gained ${gainedMs} ms with no flag`,
+    clock.unbroken && clock.synced && ownErrorMs > 5000 && `is ${ownErrorMs} ms out, unbroken`,
+    ...differences(flags, {
+      ...raceFlags(arrival, outcome),
+      ...placeFlags(fix, arrival, outcome),
+      ...clockFlags(arrival, clock, outcome),
+      'out of sequence': outOfSequence(arrival, outcome),
+      'bad signature': record.deviceModel !== press.phone.model,
+      'other bird named': isCredited(arrival),
+      'credited away':
+        !isCredited(arrival) &&
+        outcome.books.arrivals.some((it) => it.press === press && isCredited(it)),
+    }),
+  ];
+};
+
+const faultsOf = (arrival, outcome) => {
+  const shown = outcome.shown.find(({ id }) => id === arrival.id);
+  if (!shown) return ['is missing'];
+  const flags = shown.flags.map(({ name }) => name);
+  return [
+    shown.entryId !== arrival.entry.id && 'counts for another entry',
+    shown.ntpTime !== arrival.time && 'is shown with another time',
+    ...(arrival.receipt
+      ? faultsOfRecord(arrival, flags, outcome)
+      : differences(flags, raceFlags(arrival, outcome))),
   ].filter(Boolean);
 };
 
 /** Each arrival has its true time, and exactly the flags that what really happened calls for. */
 export const checkFlags = (outcome) =>
-  tracedArrivals(outcome).flatMap((traced, index, all) =>
-    faultsOf(traced, all.slice(0, index), outcome).map(
-      (fault) => `Misjudged: ${nameOf(traced.press)} ${fault}.`,
-    ),
-  );
+  outcome.books.arrivals.flatMap((arrival) => {
+    const name = arrival.press ? nameOf(arrival.press) : `Hand entry ${timeOfDay(arrival.time)}`;
+    return faultsOf(arrival, outcome).map((fault) => `Misjudged: ${name} ${fault}.`);
+  });

@@ -1,4 +1,4 @@
-import { milliVelocity, tracedArrivals, windowOf } from './truth.js';
+import { courseOf, milliVelocity } from './truth.js';
 
 const beats = (a, b) => a.speed > b.speed || (a.speed === b.speed && a.time < b.time);
 
@@ -6,13 +6,15 @@ const lineOf = ({ id, position, velocityMpm, points }) =>
   `${position}. ${velocityMpm.toFixed(3)} for ${points} (${id})`;
 
 const expectedLines = (outcome, { id: categoryId, pointsLadder }) => {
-  const window = windowOf(outcome, categoryId);
-  const flights = tracedArrivals(outcome)
-    .filter(({ arrival }) => arrival.categoryId === categoryId)
-    .filter(({ arrival }) => outcome.verdicts.get(arrival.id)?.approved)
-    .map(({ record: { arrivalId: id, ntpTime: time }, press }) => {
-      return { id, time, speed: milliVelocity(window, press.fancier.distanceM, time) };
-    })
+  const { arrivals, settled } = outcome.books;
+  if (settled.includes('cancelled')) return [];
+  const flights = arrivals
+    .filter(({ entry, verdict }) => entry.categoryId === categoryId && verdict?.approved)
+    .map(({ id, entry, time }) => ({
+      id,
+      time,
+      speed: milliVelocity(courseOf(outcome, entry), time),
+    }))
     .filter(({ speed }) => speed !== null);
 
   return flights.map((flight) => {
@@ -22,9 +24,13 @@ const expectedLines = (outcome, { id: categoryId, pointsLadder }) => {
   });
 };
 
+const textOf = (lines, isFinal) => [...lines.sort(), isFinal ? 'final' : 'not final'].join('; ');
+
 export const checkResults = (outcome) =>
   outcome.race.categories.flatMap((category, index) => {
-    const published = outcome.tables[index].items.map(lineOf).sort().join('; ');
-    const expected = expectedLines(outcome, category).sort().join('; ');
+    const { items, final, provisional } = outcome.tables[index];
+    const published = textOf(items.map(lineOf), final && !provisional);
+    const isFinal = outcome.books.settled.includes('final');
+    const expected = textOf(expectedLines(outcome, category), isFinal);
     return published === expected ? [] : [`Wrong result: ${published}. It should be: ${expected}.`];
   });

@@ -11,7 +11,7 @@ const mustRemember = (press) => (sync) =>
   sync.run === press.run ||
   (sync.run?.endedAt - sync.at > 60_000 && press.lastDiskTroubleAt < sync.at);
 
-/** Gives { time, offsetMs, synced, unbroken }, or { fault }. */
+/** Gives { time, offsetMs, synced, unbroken, syncedAt, serverErrorMs }, or { fault }. */
 export const trueClock = ({ record, press }) => {
   const received = press.phone.syncs.filter((sync) => sync.at < press.at && isUsable(sync));
   const owed = received.filter(mustRemember(press));
@@ -28,7 +28,7 @@ export const trueClock = ({ record, press }) => {
 
   const sinceSyncMs = sync && (unbroken ? press.at - sync.at : press.wallTime - sync.wallTime);
   if (!sync || Math.abs(sinceSyncMs) > 86_400_000) {
-    return { time: press.wallTime, offsetMs: 0, synced: false, unbroken };
+    return { time: press.wallTime, offsetMs: 0, synced: false, unbroken, serverErrorMs: 0 };
   }
   const syncedTo = sync.serverTime + Math.round(roundTripOf(sync) / 2);
   return {
@@ -36,12 +36,14 @@ export const trueClock = ({ record, press }) => {
     offsetMs: syncedTo - sync.wallTime,
     synced: true,
     unbroken,
+    syncedAt: sync.at,
+    serverErrorMs: sync.serverErrorMs,
   };
 };
 
 /** Gives { fix }, which is undefined if there was none to have, or { fault }. */
 export const trueFix = ({ record, press }) => {
-  const { fixes, lastDiskTroubleAt } = press.phone;
+  const { fixes, gpsStops, lastDiskTroubleAt } = press.phone;
   const close = fixes.filter(
     (fix) => sameSpell(fix, press) && Math.abs(fix.at - press.at) <= 30_000,
   );
@@ -50,6 +52,10 @@ export const trueFix = ({ record, press }) => {
 
   const wasInHand = ({ at, app }) => app === press.app && at < press.at;
   const couldBeStored = ({ at, run }) =>
-    run === press.run && at > press.at && run.endedAt > at + 5000 && lastDiskTroubleAt < press.at;
+    run === press.run &&
+    at > press.at &&
+    run.endedAt > at + 5000 &&
+    lastDiskTroubleAt < press.at &&
+    !gpsStops.some((stop) => press.at <= stop && stop <= at);
   return close.some((it) => wasInHand(it) || couldBeStored(it)) ? { fault: 'dropped its fix' } : {};
 };

@@ -1,3 +1,4 @@
+import { MINUTE } from '#rules';
 import { createClient } from '../../mobile/src/api/client.js';
 import { createUploader } from '../../mobile/src/api/uploader.js';
 import { startClocking } from '../../mobile/src/features/arrivals/engine/index.js';
@@ -13,7 +14,8 @@ import { disksOf } from './phone.js';
  */
 export const launchApp = (world, phone) => {
   const { time, random } = world;
-  const app = { alive: true, run: null };
+  const holds = new Set();
+  const app = { alive: true, run: null, isRunning: () => phone.awake || holds.size > 0 };
   const frozen = [];
   phone.app = app;
   if (phone.platform === 'ios') phone.spell += 1;
@@ -22,11 +24,19 @@ export const launchApp = (world, phone) => {
   const later = (ms, work) => {
     let wanted = true;
     const fire = () => void (wanted && app.alive && work());
-    const cancel = time.later(ms, () => (phone.awake ? fire() : frozen.push(fire)));
+    const cancel = time.later(ms, () => (app.isRunning() ? fire() : frozen.push(fire)));
     return () => {
       wanted = false;
       cancel();
     };
+  };
+
+  // Android's foreground service, which cannot be started from the background.
+  const keepWorking = () => {
+    const letGo = () => holds.delete(letGo);
+    if (phone.platform === 'android' && app.isRunning()) holds.add(letGo);
+    time.later(2 * MINUTE, letGo);
+    return letGo;
   };
 
   const api = createClient({
@@ -40,8 +50,9 @@ export const launchApp = (world, phone) => {
     ...disksOf(world, phone, app),
     api,
     later,
+    keepWorking,
     uploadPhoto: createUploader({ api, later, photoForm: photoFormOf(phone) }),
-    device: { platform: phone.platform, model: 'Simulated phone' },
+    device: { platform: phone.platform, model: phone.model },
     readClock: phone.readClock,
     watchFixes: gpsOf(world, phone, app),
     random: random.next,
@@ -66,6 +77,7 @@ export const launchApp = (world, phone) => {
   const endRun = () => {
     if (!app.run) return;
     app.run.endedAt = time.now();
+    app.run.hasEnded = true;
     app.run.end();
     if (app.alive) app.run.engine.stop();
     app.run = null;

@@ -1,4 +1,4 @@
-import { northOf } from '../../server/test/support/arrivals.js';
+import { somewhere } from './places.js';
 
 const FIX_EVERY_MS = 2500;
 
@@ -9,26 +9,32 @@ export const gpsOf = ({ time, random }, phone, app) => {
   let receiving = false;
 
   const report = () => {
-    const metres = phone.gps === 'far' ? random.between(150, 1500) : random.between(0, 40);
+    const metres = phone.gps === 'far' ? random.span(60, 1500) : random.between(0, 40);
+    const position = somewhere(random, phone.loft, metres);
     const accuracyM = (phone.gps === 'rough' ? 60 + 90 * random.next() : 4) + random.next();
     const mocked = phone.gps === 'mock';
-    phone.fixes.push({ ...phone.instant(), app, run: app.run, metres, accuracyM, mocked });
-    lastFix = { ...northOf(phone.loft, metres), accuracyM, mocked, reading: phone.readClock() };
-    [...listeners].forEach((listener) => listener(lastFix));
+    phone.fixes.push({ ...phone.instant(), app, run: app.run, position, accuracyM, mocked });
+    lastFix = { ...position, accuracyM, mocked, reading: phone.readClock() };
+    [...listeners].forEach(({ onFix }) => onFix(lastFix));
   };
 
   const receive = () => {
-    receiving = app.alive && phone.awake && listeners.size > 0;
-    if (!receiving) return;
-    if (phone.gps !== 'none') report();
-    time.later(FIX_EVERY_MS, receive);
+    receiving = app.alive && app.isRunning() && listeners.size > 0;
+    if (receiving) {
+      if (phone.gps !== 'none') report();
+      time.later(FIX_EVERY_MS, receive);
+    } else if (app.alive && listeners.size > 0) {
+      phone.gpsStops.push(time.now());
+      [...listeners].forEach(({ onNoFix }) => onNoFix?.());
+    }
   };
 
-  return (listener) => {
+  return (onFix, onNoFix) => {
+    const listener = { onFix, onNoFix };
     listeners.add(listener);
     if (!receiving) time.later(random.between(300, FIX_EVERY_MS), receive);
     receiving = true;
-    if (lastFix) listener(lastFix);
+    if (lastFix) onFix(lastFix);
     return () => listeners.delete(listener);
   };
 };

@@ -32,6 +32,16 @@ const fateOf = ({ link }, isPhoto, random) => {
   return isPhoto && random.chance(0.3) ? 'stall' : random.pick(FLAKY);
 };
 
+/** Someone on the way changes a few records that the server does not have yet. */
+const perhapsAltered = (world, phone, { url, data }) => {
+  if (url !== '/arrivals' || world.healed || !world.random.chance(0.03)) return data;
+  const { arrivalId, photoSha256 } = JSON.parse(JSON.parse(data).record);
+  if (world.diary.receiptOf(arrivalId)) return data;
+  world.presses.find(({ sha256 }) => sha256 === photoSha256).altered = true;
+  world.count('record altered');
+  return data.replace(phone.model, 'Another phone');
+};
+
 export const photoFormOf = (phone) => async (name) => {
   if (!phone.photos.has(name)) throw new TypeError('Network request failed');
   const head = `--${BOUNDARY}\r\nContent-Disposition: form-data; name="photo"; filename="photo.jpg"`;
@@ -91,11 +101,13 @@ export const linkOf = (world, phone, app) => (config) =>
         if (fate === 'stall' || !open || !app.alive) return reach(config.data.subarray(0, half));
       }
       if (fate === 'stall') return null;
-      const reply = await reach(config.data);
+      if (world.serverIsDown) return fail('ERR_NETWORK');
+      const reply = await reach(perhapsAltered(world, phone, config));
       await time.sleep(legMs());
       if (fate === 'lost reply') return random.chance(0.5) && fail('ERR_NETWORK');
       if (config.url === '/time' && open && app.alive) {
-        phone.syncs.push({ ...phone.instant(), sent, run, serverTime: JSON.parse(reply.body).now });
+        const told = { serverTime: JSON.parse(reply.body).now, serverErrorMs: reply.serverErrorMs };
+        phone.syncs.push({ ...phone.instant(), sent, run, ...told });
       }
       return answer(reply);
     };

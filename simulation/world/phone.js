@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
-import { HOUR } from '#rules';
+import { HOUR, SECOND } from '#rules';
+import { captureIdOf, stepOfWrite } from './writes.js';
 
 export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex');
 
@@ -7,6 +8,7 @@ export const sha256 = (bytes) => createHash('sha256').update(bytes).digest('hex'
 export const createPhone = ({ time, random }) => {
   const phone = {
     platform: random.pick(['android', 'ios']),
+    model: 'Simulated phone',
     storage: new Map(),
     secrets: new Map(),
     photos: new Map(),
@@ -29,6 +31,9 @@ export const createPhone = ({ time, random }) => {
     spell: 1,
     syncs: [],
     fixes: [],
+    gpsStops: [],
+    // The captures that went with a reinstall, or for want of room.
+    droppedCopies: new Set(),
 
     // A spell is a stretch through which the counter provably ran: a boot on Android, and on iOS
     // one stay in the foreground.
@@ -50,7 +55,9 @@ export const createPhone = ({ time, random }) => {
 const NEVER = new Promise(() => {});
 
 /** Storage, keychain and files as one run of the app sees them. After a kill, nothing answers. */
-export const disksOf = ({ time, random }, phone, app) => {
+export const disksOf = ({ time, random, count }, phone, app) => {
+  let seenFullAt = -Infinity;
+
   const operation = async (run, fault) => {
     await time.sleep(random.span(1, 40));
     if (!app.alive) return NEVER;
@@ -60,10 +67,11 @@ export const disksOf = ({ time, random }, phone, app) => {
     throw new Error(message);
   };
 
-  const change = (run, fault) =>
+  const change = (step, run, fault) =>
     operation(() => {
       phone.writesUntilKill -= 1;
       if (phone.writesUntilKill >= 0) return void run();
+      count(`killed writing: ${step}`);
       if (random.chance(0.5)) run();
       phone.writesUntilKill = Infinity;
       app.kill();
@@ -75,25 +83,36 @@ export const disksOf = ({ time, random }, phone, app) => {
   const locked = () => phone.keychainLocked && 'The keychain is locked';
   const { storage, secrets, photos } = phone;
 
+  const freeBytes = () => {
+    if (!phone.diskFull) return 8e9;
+    seenFullAt = time.now();
+    return 0;
+  };
+
+  const remove = (key) => {
+    if (time.now() - seenFullAt < SECOND) phone.droppedCopies.add(captureIdOf(key));
+    storage.delete(key);
+  };
+
   return {
     storage: {
       getItem: (key) => operation(() => storage.get(key) ?? null, unreadable),
       getAllKeys: () => operation(() => [...storage.keys()], unreadable),
-      setItem: (key, value) => change(() => storage.set(key, value), full),
-      removeItem: (key) => change(() => storage.delete(key)),
+      setItem: (key, value) =>
+        change(stepOfWrite(key, storage.get(key), value), () => storage.set(key, value), full),
+      removeItem: (key) => change('removal', () => remove(key)),
     },
     keychain: {
       readSecret: (name) => operation(() => secrets.get(name) ?? null, locked),
-      writeSecret: (name, value) => change(() => secrets.set(name, value), locked),
+      writeSecret: (name, value) => change('key or sync', () => secrets.set(name, value), locked),
     },
     files: {
-      keepPhoto: (bytes, name) => change(() => photos.set(name, bytes), full),
-      removePhoto: (name) => change(() => photos.delete(name)),
+      keepPhoto: (bytes, name) => change('photo', () => photos.set(name, bytes), full),
+      removePhoto: (name) => change('removal', () => photos.delete(name)),
       hashPhoto: (name) => operation(() => sha256(photos.get(name))),
       hasPhoto: (name) => operation(() => photos.has(name)),
       listPhotos: () => operation(() => [...photos.keys()]),
-      freeBytes: () => operation(() => (phone.diskFull ? 0 : 8e9)),
-      releaseReserve: () => operation(() => {}),
+      freeBytes: () => operation(freeBytes),
       photoUri: (name) => operation(() => name),
     },
   };

@@ -13,6 +13,11 @@ export const createRandom = (seed) => {
     between,
     chance: (probability) => next() < probability,
     pick: (items) => items[between(0, items.length - 1)],
+    shuffled: (items) =>
+      items
+        .map((item) => [next(), item])
+        .sort(([a], [b]) => a - b)
+        .map(([, item]) => item),
     /** As often seconds as minutes or hours. */
     span: (low, high) => Math.round(low * (high / low) ** next()),
   };

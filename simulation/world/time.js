@@ -13,10 +13,13 @@ export const createTime = (start) => {
     };
   };
 
+  const sleep = (ms) => new Promise((resolve) => later(ms, resolve));
+
   return {
     now: () => now,
     later,
-    sleep: (ms) => new Promise((resolve) => later(ms, resolve)),
+    sleep,
+    sleepUntil: (at) => sleep(at - now),
 
     /** For work that takes real time, which nothing else may overtake. */
     standStill: (work) =>
