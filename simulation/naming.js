@@ -14,7 +14,9 @@ export const tileTapped = ({ random }, { fancier, birdId, race }) => {
 const name = async (world, run, press, bird) => {
   const { random } = world;
   if (run.hasEnded) return null;
-  if (!world.healed && random.chance(0.15)) press.phone.writesUntilKill = random.between(0, 4);
+  const isChange = press.said.length > 0;
+  if (!world.healed && random.chance(isChange ? 0.35 : 0.15))
+    press.phone.writesUntilKill = random.between(0, 4);
   press.said.push(bird.id);
   const capture = await run.attempt(run.engine.name(press.captureId, bird));
   if (capture) press.said = [bird.id];
