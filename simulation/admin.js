@@ -92,6 +92,7 @@ export const createAdmin = (world, client, race) => {
     if ((finalAt || cancelledAt) && random.chance(0.5)) await can.reopen();
     if (random.chance(0.25)) await creditOne();
     await (random.chance(0.2) ? settle() : reviewQueue(1));
+    if (random.chance(0.04)) await can.cancel();
   };
 
   const readResults = (category) => ok(client.get(resultsPath(race, category)));
