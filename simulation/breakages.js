@@ -12,7 +12,7 @@ export const BREAKAGES = {
     file: 'mobile/src/features/arrivals/engine/disk.js',
     from: /await (storage\.setItem\(.*\));/,
     to: '$1.catch(() => {});',
-    symptom: /^Lost: Press/,
+    symptom: /^Lost: /,
   },
   'pause-rule': {
     file: 'rules/scoring.js',
