@@ -256,3 +256,14 @@ test('a step of the clock after "Final" shows only once the result is reopened',
   await ok(day.fix.reopen());
   assert.deepEqual(rowsOf(await day.results()), [[ring, 1250, 'server clock changed']]);
 });
+
+test('a step of the clock reaches a race that had ended before it went wrong', async (t) => {
+  const day = await begin(t);
+  await day.arrive(await day.enter(), '17:50', { sentAt: '18:40' });
+  await recordClockStep(server.context.db, {
+    at: at('19:00'),
+    byMs: 90 * SECOND,
+    since: at('18:30'),
+  });
+  assert.deepEqual((await day.cards()).map(flagNames), [['server clock changed']]);
+});
