@@ -33,7 +33,7 @@ await shoot(fancier, 'capture', `/races/${live.id}/clock`, (page) =>
   page.getByRole('radio', { name: BIRD.ring }).click(),
 );
 await shoot(admin, 'review', `/races/${live.id}/review`, (page) =>
-  page.getByRole('button', { name: 'Approve' }).first().click({ trial: true }),
+  page.getByRole('button', { name: 'Approve', disabled: false }).first().waitFor(),
 );
 await shoot(fancier, 'results', `/races/${closed.id}/results`);
 
