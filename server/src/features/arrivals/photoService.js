@@ -27,7 +27,8 @@ const savePhoto = async ({ db, photos }, arrival, chunks) => {
     await photos.save(chunks, checkKey);
   } catch (error) {
     // No other bytes match the signature, so the card must not go on waiting for them.
-    if (isTheSignedOne && isFaultOfPhoto(error)) await noteDamage(db, arrival);
+    if (isTheSignedOne && isFaultOfPhoto(error) && !arrival.photoDamaged)
+      await noteDamage(db, arrival);
     throw error;
   }
 };
@@ -48,6 +49,8 @@ export const receivePhoto = async (context, id, chunks) => {
   const { db, clock } = context;
   const arrival = await queries.findPhotoOf(db, { id });
   await savePhoto(context, arrival, chunks);
+  // Attaching reads every record that names the photo, so a repeat must not do it again.
+  if (arrival.photoAt !== null) return db.snapshot((trx) => viewArrival(trx, id));
   const photo = { userId: arrival.userId, sha256: arrival.photoSha256, at: clock.now() };
   return db.writeApart(storePhotoReceipt, { id, photo });
 };

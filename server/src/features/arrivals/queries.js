@@ -24,7 +24,7 @@ export const findArrival = preparedRow((db, { id }) =>
 export const findPhotoOf = preparedRow((db, { id }) =>
   db
     .selectFrom('arrivals')
-    .select(['userId', 'raceId', 'photoSha256', 'photoAt'])
+    .select(['userId', 'raceId', 'photoSha256', 'photoAt', 'photoDamaged'])
     .where('id', '=', id),
 );
 
