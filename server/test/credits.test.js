@@ -175,3 +175,13 @@ test('rejecting a time that was entered twice leaves the first in every category
   await ok(day.fix.credit({ id }, other[0]));
   assert.equal((await ok(day.fix.byHand(entries[0], '08:20', id))).ring, other[0].ring);
 });
+
+test('a wrong bird reported while the race is called off is flagged once it reopens', async (t) => {
+  const day = await begin(t);
+  const [named, { birdId }] = [await day.enter(), await day.enter()];
+  const arrival = await day.place(named, '08:20');
+  await ok(day.fix.cancel());
+  await ok(day.fancier.post(`/arrivals/${arrival.id}/wrong-bird`, { birdId }));
+  await ok(day.fix.reopen());
+  assert.deepEqual((await day.cards()).map(flagNames), [['wrong bird reported']]);
+});

@@ -14,7 +14,8 @@ export const reportWrongBird =
   async (trx, race) => {
     const arrival = await findArrival(trx, { id: arrivalId });
     if ((arrival.claimedBirdId ?? arrival.birdId) === birdId) return null;
-    checkUnsettled(race);
+    // A race that is called off may be reopened, and the phone does not say this twice.
+    if (!race.cancelledAt) checkUnsettled(race);
     const [{ ring }] = await entriesOfLoftMate(trx, arrival, birdId);
     const action = 'wrong bird reported';
     if (
