@@ -14,7 +14,7 @@ const toRace = (action, change, explain) => (caller, body) => async (trx, race, 
   return { action, reason: body?.reason, ...line };
 };
 
-const ownBird = async ({ trx, race, caller }) => ({
+export const ownBird = async ({ trx, race, caller }) => ({
   ownBird: await hasEntries(trx, caller.userId, race.id),
 });
 

@@ -1,10 +1,11 @@
 import { distanceM } from '#rules';
 import { conflict, found } from '../../http/errors.js';
 import { loftOf } from '../accounts/loft.js';
-import { allPins, hasEntries, pinsOf, saveDistances, updateEntriesOf } from '../entries/queries.js';
+import { allPins, pinsOf, saveDistances, updateEntriesOf } from '../entries/queries.js';
 import { aboutOwner } from '../entries/service.js';
 import { updateRace } from '../races/queries.js';
 import { checkUnsettled } from '../races/service.js';
+import { ownBird } from './controlService.js';
 
 const positionOnly = ({ lat, lng }) => ({ lat, lng });
 
@@ -21,7 +22,7 @@ export const moveLiberation = (caller, body) => async (trx, race) => {
     action: 'liberation moved',
     notice: 'the liberation point has moved',
     reason: body.reason,
-    detail: { before, after, movedM, ownBird: await hasEntries(trx, caller.userId, race.id) },
+    detail: { before, after, movedM, ...(await ownBird({ trx, race, caller })) },
   };
 };
 
