@@ -1,9 +1,9 @@
 import { SECOND } from '@pigeon-race/rules';
-import { fireEvent } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import {
   act,
   closeApp,
+  fireAt,
   LOFT,
   ok,
   openApp,
@@ -104,7 +104,7 @@ test.each([
 test('the camera has a torch, says when it is interrupted, and comes back', async () => {
   const day = await readyToClock();
   await openCameraAt('08:19');
-  fireEvent.press(await screen.findByRole('switch', { name: 'Torch' }));
+  await fireAt(() => screen.getByRole('switch', { name: 'Torch' }), 'press');
   await waitFor(() => expect(phone.torchOn).toBe(true));
   await act(async () => phone.interruptCamera());
   await see(/A call or another app has the camera/);

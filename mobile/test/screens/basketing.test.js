@@ -1,12 +1,11 @@
-import { fireEvent } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { allPages, northOf, raceDay } from '../../../server/test/support/arrivals';
 import {
-  act,
   at,
   enrol,
   enterBird,
   fill,
+  fireAt,
   LOFT,
   ok,
   openRace,
@@ -39,10 +38,7 @@ const openLofts = () => openRaceScreenAs(day.admin, day.race, 'basketing');
 const openLoft = (owner = day.fancier) =>
   openRaceScreenAs(day.admin, day.race, `basketing/${owner.id}`);
 
-const pressEnterIn = async (label) => {
-  const field = await screen.findByLabelText(label);
-  await act(async () => fireEvent(field, 'submitEditing'));
-};
+const pressEnterIn = (label) => fireAt(() => screen.getByLabelText(label), 'submitEditing');
 
 const sealOf = (ring) => `Seal of ${ring}`;
 

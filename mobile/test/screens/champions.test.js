@@ -1,6 +1,5 @@
-import { fireEvent } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
-import { act, fill, ok, phone, press, screen, see, server, startLine } from '../support';
+import { act, fill, fireAt, ok, phone, press, screen, see, server, startLine } from '../support';
 import { openClubAs } from '../support/clubs';
 
 // The simulated phone's photos differ only in their metadata, which the server strips.
@@ -73,8 +72,7 @@ test('a photo that failed comes again on Retry, and on pulling to refresh', asyn
   await press('Save champion');
   const photo = () => screen.findByLabelText('Photo of Sample Champion');
   const fail = async () => {
-    const image = await photo();
-    await act(async () => fireEvent(image, 'error'));
+    await fireAt(() => screen.getByLabelText('Photo of Sample Champion'), 'error');
     await see('The photo did not load.');
   };
   await fail();

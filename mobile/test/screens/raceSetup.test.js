@@ -1,9 +1,9 @@
 import { DAY, LIMITS } from '@pigeon-race/rules';
-import { fireEvent } from '@testing-library/react-native';
 import { SWATCHES, unusedColour } from '../../src/features/races/categoryColours';
 import {
   act,
   at,
+  choose,
   createClub,
   enterBird,
   fill,
@@ -101,7 +101,7 @@ test('a race that cannot be sent keeps its form, and leaving asks first', async 
 test('a colour is chosen by its name, and a new category takes one that is free', async () => {
   const saved = await fillNewRace();
   await press('Colour: Yellow');
-  await act(async () => fireEvent.press(screen.getByRole('radio', { name: 'Green' })));
+  await choose('Green');
   await press('Add a category');
   await fill({ 'Category name': 'Young birds' }, 1);
   await press('Save race');

@@ -1,7 +1,5 @@
-import { fireEvent } from '@testing-library/react-native';
 import { newPhone, northOf, raceDay } from '../../../server/test/support/arrivals';
 import {
-  act,
   at,
   closeApp,
   enterBird,
@@ -20,7 +18,14 @@ import {
   waitFor,
   within,
 } from '../support';
-import { findCard, findRow, followLink, meanwhile, openRaceScreenAs } from '../support/review';
+import {
+  findCard,
+  findRow,
+  followLink,
+  meanwhile,
+  openRaceScreenAs,
+  pressRow,
+} from '../support/review';
 
 let day;
 
@@ -59,8 +64,7 @@ test('rows show their figures and marks, and a dead heat shares its step', async
   expect(steps).toEqual(['Position 1', 'Position 3']);
   [mine.ring, flagged.ring, 'Dead heat', 'Flagged'].forEach((text) => podium.getByText(text));
 
-  const row = await findRow(flagged);
-  await act(async () => fireEvent.press(row));
+  await pressRow(flagged);
   await see('1 h 20 min');
   await see('1,000 m from the loft; limit 200 m');
 });
@@ -105,17 +109,13 @@ test('an admin can export a closed race, and go to what is undecided', async () 
 test("an admin's tap on a row opens its card, or with no signal its working", async () => {
   const arrival = await day.place(await day.enter(), '08:20');
   await openResults(day.admin);
-  const tapRow = async () => {
-    const row = await findRow(arrival);
-    await act(async () => fireEvent.press(row));
-  };
-  await tapRow();
+  await pressRow(arrival);
   await findCard(arrival);
 
   phone.setOnline(false);
   await press('Back');
   await see(/You are offline/);
-  await tapRow();
+  await pressRow(arrival);
   await see('Velocity is the distance divided by the minutes of flight.');
 });
 

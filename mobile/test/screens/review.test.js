@@ -2,6 +2,7 @@ import { fireEvent } from '@testing-library/react-native';
 import { northOf, raceDay, reviewer } from '../../../server/test/support/arrivals';
 import {
   at,
+  choose,
   fill,
   LOFT,
   ok,
@@ -15,7 +16,6 @@ import {
 } from '../support';
 import {
   buttonOf,
-  choose,
   findCard,
   meanwhile,
   openRaceScreenAs,

@@ -1,8 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { newPhone, newPhoto, raceDay } from '../../../server/test/support/arrivals';
-import { addBird, at, enrol, ok, openTab, press, screen, see, server, within } from '../support';
 import {
+  addBird,
+  at,
   choose,
+  enrol,
+  ok,
+  openTab,
+  press,
+  screen,
+  see,
+  server,
+  within,
+} from '../support';
+import {
   enterSealed,
   findCard,
   followLink,

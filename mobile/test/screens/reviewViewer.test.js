@@ -1,7 +1,20 @@
 import { fireEvent } from '@testing-library/react-native';
 import { northOf, raceDay, reviewer } from '../../../server/test/support/arrivals';
-import { act, at, LOFT, ok, press, screen, see, server, waitFor, within } from '../support';
-import { choose, enterSealed, meanwhile, openRaceScreenAs } from '../support/review';
+import {
+  act,
+  at,
+  choose,
+  fireAt,
+  LOFT,
+  ok,
+  press,
+  screen,
+  see,
+  server,
+  waitFor,
+  within,
+} from '../support';
+import { enterSealed, meanwhile, openRaceScreenAs } from '../support/review';
 
 let day;
 
@@ -24,14 +37,12 @@ const viewerOn = async ({ ring }) => within(await screen.findByLabelText(`Photo 
 
 const lookAt = async (arrival) => {
   const viewer = await viewerOn(arrival);
-  await act(async () => fireEvent(viewer.getByLabelText('The full photo'), 'load'));
+  await fireAt(() => viewer.getByLabelText('The full photo'), 'load');
   return viewer;
 };
 
-const pressIn = async (viewer, name) => {
-  const button = await viewer.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
-};
+const pressIn = (viewer, name) =>
+  fireAt(() => viewer.getByRole('button', { name, disabled: false }), 'press');
 
 const decided = async () =>
   (await meanwhile(day.cards('decided'))).map(({ ring, status }) => [ring, status]);

@@ -1,9 +1,9 @@
-import { fireEvent } from '@testing-library/react-native';
 import { reviewer } from '../../../server/test/support/arrivals';
 import {
   act,
   addBird,
   at,
+  choose,
   createClub,
   enrol,
   joinClub,
@@ -89,10 +89,7 @@ export const readyToClock = async (race) => waitAtLoft(await enteredRace(race));
 
 export const setOnline = (online) => act(async () => phone.setOnline(online));
 
-export const pickBird = async (ring) => {
-  const tile = await screen.findByRole('radio', { name: new RegExp(ring) });
-  await act(async () => fireEvent.press(tile));
-};
+export const pickBird = (ring) => choose(new RegExp(ring));
 
 export const openCameraAt = async (time) => {
   await timeStandsAt(time);

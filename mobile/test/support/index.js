@@ -38,10 +38,18 @@ export const openApp = async () => {
   return app;
 };
 
-const pressLast = async (role, name) => {
-  const found = await screen.findAllByRole(role, { name, disabled: false });
-  await act(async () => fireEvent.press(found.at(-1)));
+/**
+ * Waits until `get` gives an element, and fires the event in that same turn. An element that was
+ * replaced or disabled after it was found would drop the event without a word.
+ */
+export const fireAt = async (get, event, ...details) => {
+  const fire = async (element) => act(async () => fireEvent(element, event, ...details));
+  const { handled } = await waitFor(() => ({ handled: fire(get()) }));
+  await handled;
 };
+
+const pressLast = (role, name) =>
+  fireAt(() => screen.getAllByRole(role, { name, disabled: false }).at(-1), 'press');
 
 /** Waits for the button, and presses the last of that name: the one in a dialog, if any. */
 export const press = (name) => pressLast('button', name);
@@ -50,11 +58,13 @@ export const openTab = (name) => pressLast('tab', name);
 
 export const tick = (name) => pressLast('checkbox', name);
 
+export const choose = (name) =>
+  fireAt(() => screen.getByRole('radio', { name, disabled: false }), 'press');
+
 /** Types into each labelled field: `fill({ Colour: 'Blue' })`. */
 export const fill = async (fields, index = 0) => {
   for (const [label, text] of Object.entries(fields)) {
-    const inputs = await screen.findAllByLabelText(label);
-    await act(async () => fireEvent.changeText(inputs[index], text));
+    await fireAt(() => screen.getAllByLabelText(label)[index], 'changeText', text);
   }
 };
 

@@ -1,5 +1,4 @@
-import { fireEvent } from '@testing-library/react-native';
-import { act, ok, openAppAs, phone, screen, waitFor, within } from './index';
+import { act, fireAt, ok, openAppAs, phone, screen, waitFor, within } from './index';
 
 /** Follows a link to one of a race's screens: "review", "results" or "log". */
 export const followLink = (race, name) =>
@@ -11,20 +10,17 @@ export const openRaceScreenAs = async (user, race, name) => {
   return app;
 };
 
-export const findCard = ({ ring }) => screen.findByLabelText(`Arrival of ${ring}`);
+const getCard = ({ ring }) => screen.getByLabelText(`Arrival of ${ring}`);
 
-export const buttonOf = async (arrival, name, state) =>
-  within(await findCard(arrival)).findByRole('button', { name, ...state });
+const getButton = (arrival, name, state) =>
+  within(getCard(arrival)).getByRole('button', { name, ...state });
 
-export const pressOn = async (arrival, name) => {
-  const button = await buttonOf(arrival, name, { disabled: false });
-  await act(async () => fireEvent.press(button));
-};
+export const findCard = (arrival) => waitFor(() => getCard(arrival));
 
-export const choose = async (name) => {
-  const choice = await screen.findByRole('radio', { name });
-  await act(async () => fireEvent.press(choice));
-};
+export const buttonOf = (arrival, name, state) => waitFor(() => getButton(arrival, name, state));
+
+export const pressOn = (arrival, name) =>
+  fireAt(() => getButton(arrival, name, { disabled: false }), 'press');
 
 export const ringsShown = () =>
   screen.getAllByLabelText(/^Arrival of/).map(({ props }) => props['aria-label'].split(' ').pop());
@@ -41,13 +37,16 @@ export const enterSealed = async (day, seal, owner) => {
   return entry;
 };
 
-export const findRow = ({ ring }) =>
-  waitFor(() => {
-    const rows = screen.getAllByHintText('Shows the working');
-    const row = rows.find((it) => within(it).queryByText(ring));
-    expect(row).toBeDefined();
-    return row;
-  });
+const getRow = ({ ring }) => {
+  const rows = screen.getAllByHintText('Shows the working');
+  const row = rows.find((it) => within(it).queryByText(ring));
+  expect(row).toBeDefined();
+  return row;
+};
+
+export const findRow = (arrival) => waitFor(() => getRow(arrival));
+
+export const pressRow = (arrival) => fireAt(() => getRow(arrival), 'press');
 
 /** Waits for something done away from this phone, whose app runs on meanwhile. */
 export const meanwhile = (doing) => act(() => doing);
