@@ -60,6 +60,18 @@ test('a rejected fancier sees that, and may ask again or withdraw', async () => 
   assert.equal((await ok(stranger.get(path))).membership, null);
 });
 
+test('withdrawing a request that was approved meanwhile does not leave the club', async () => {
+  const { admin, stranger, path } = await clubWithStranger();
+  await ok(stranger.post(`${path}/membership`));
+  await ok(admin.post(`${path}/members/${stranger.id}/approval`));
+  await refused(stranger.delete(`${path}/membership?status=pending`), 409);
+  assert.equal((await ok(stranger.get(path))).membership.status, 'active');
+
+  await ok(stranger.delete(`${path}/membership?status=active`));
+  await ok(stranger.delete(`${path}/membership?status=active`));
+  assert.equal((await ok(stranger.get(path))).membership, null);
+});
+
 test("an admin cannot read the contact details of someone who is no longer the club's", async () => {
   const { admin, fancier, stranger, path } = await clubWithStranger();
   await ok(admin.delete(`${path}/members/${fancier.id}`));

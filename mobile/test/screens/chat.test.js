@@ -118,6 +118,7 @@ test('a refused message says why, blocks nothing, and can be sent again or disca
 
   await joinClub(admin, club, fancier);
   await returnToApp();
+  await seeNo(/An admin removed you/);
   await reopenChat();
   await see(/^Not sent\. .*member/);
   await say('Later');

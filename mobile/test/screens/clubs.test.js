@@ -1,6 +1,7 @@
 import {
   createClub,
   fill,
+  joinClub,
   ok,
   openAppAs,
   openTab,
@@ -157,6 +158,17 @@ describe('members', () => {
     await seeOnCard(/Chennai/, 'Removed');
     await press('Hide Sample Club');
     await see('Welcome to your loft');
+  });
+
+  test('Hide on an old screen does not end a membership that has begun since', async () => {
+    const { admin, fancier, club } = await startLine(server);
+    await ok(admin.delete(`/clubs/${club.id}/members/${fancier.id}`));
+    await openAppAs(fancier);
+    await see(/An admin removed you/);
+    await joinClub(admin, club, fancier);
+    await press('Hide Sample Club');
+    await seeNo(/An admin removed you/);
+    expect(await rolesIn(admin, club)).toEqual(['admin', 'member']);
   });
 });
 

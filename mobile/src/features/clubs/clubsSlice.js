@@ -47,11 +47,14 @@ export const askToJoin = createJoining('clubs/askToJoin', (clubId) =>
 );
 
 const createParting = (type, pathOf) =>
-  createCommand(type, async (clubId, { dispatch }) => {
-    await api.delete(pathOf(clubId));
-    dispatch(replaceMyClub(clubId, []));
+  createCommand(type, async (club, { dispatch }) => {
+    await api.delete(pathOf(club));
+    dispatch(replaceMyClub(club.id, []));
   });
 
-export const leaveClub = createParting('clubs/leave', (clubId) => `/clubs/${clubId}/membership`);
+export const leaveClub = createParting(
+  'clubs/leave',
+  ({ id, membership }) => `/clubs/${id}/membership?status=${membership.status}`,
+);
 
-export const deleteClub = createParting('clubs/delete', (clubId) => `/clubs/${clubId}`);
+export const deleteClub = createParting('clubs/delete', ({ id }) => `/clubs/${id}`);

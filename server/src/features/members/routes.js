@@ -1,4 +1,4 @@
-import { roleSchema } from '#rules';
+import { field, roleSchema } from '#rules';
 import { adminOfClub, visitorOfClub } from '../../http/access.js';
 import { paged } from '../../http/paging.js';
 import { noContent } from '../../http/replies.js';
@@ -6,14 +6,18 @@ import * as members from './service.js';
 
 const MEMBER = '/clubs/:clubId/members/:userId';
 
+const leavingQuery = field.shape({
+  status: field.choice('status', ['pending', 'active', 'rejected', 'removed']).optional(),
+});
+
 export const memberRoutes = async (app, context) => {
   app.post('/clubs/:clubId/membership', { access: visitorOfClub }, ({ scope }) =>
     members.askToJoin(context, scope),
   );
   app.delete(
     '/clubs/:clubId/membership',
-    { access: visitorOfClub },
-    noContent(({ scope }) => members.leaveClub(context, scope)),
+    { access: visitorOfClub, schema: { querystring: leavingQuery } },
+    noContent(({ scope, query }) => members.leaveClub(context, scope, query.status)),
   );
   app.get('/clubs/:clubId/members', { access: adminOfClub, schema: paged }, ({ params, query }) =>
     members.listMembers(context, params.clubId, query),

@@ -50,9 +50,15 @@ export const askToJoin = ({ db, clock }, { clubId, userId }) =>
     return clubSeenBy(trx, userId, clubId);
   });
 
-/** Also withdraws a request, and clears away a rejection or a removal. */
-export const leaveClub = ({ db, clock }, { clubId, userId }) =>
+/**
+ * Also withdraws a request, and clears away a rejection or a removal. `seenStatus` keeps an old
+ * screen that means one of those from ending a membership that has begun since.
+ */
+export const leaveClub = ({ db, clock }, { clubId, userId }, seenStatus) =>
   changeClub(db, { clubId, userId }, async (trx, _club, self) => {
+    if (self && seenStatus && self.status !== seenStatus) {
+      throw conflict('Your membership has changed meanwhile, so nothing was done.');
+    }
     await endAnyOffice(trx, clubId, self);
     await withdrawFromClub(trx, { clubId, userId }, clock.now());
     await members.deleteMembership(trx, clubId, userId);

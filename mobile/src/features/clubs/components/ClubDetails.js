@@ -69,9 +69,10 @@ const Details = ({ club }) => {
       )}
       {wayOut && (
         <ConfirmButton
+          key={status}
           command={leaveClub}
           {...wayOut}
-          argument={club.id}
+          argument={club}
           onDone={() => navigation.popTo('Main')}
         />
       )}

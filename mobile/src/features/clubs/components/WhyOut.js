@@ -6,10 +6,13 @@ import { whyOutOf } from '../membership';
 /** Says that the club rejected or removed me, until I take it off my list. Else draws nothing. */
 export const WhyOut = ({ club }) => {
   const { run, busy, error } = useCommand(leaveClub);
-  const hide = { title: 'Hide', label: `Hide ${club.name}`, busy, onPress: () => run(club.id) };
+  const why = whyOutOf(club);
+  if (!why) return null;
+
+  const hide = { title: 'Hide', label: `Hide ${club.name}`, busy, onPress: () => run(club) };
   return (
     <>
-      <Notice tone="info" message={whyOutOf(club)} action={hide} />
+      <Notice tone="info" message={why} action={hide} />
       <Notice message={error?.message} />
     </>
   );
