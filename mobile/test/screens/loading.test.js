@@ -31,7 +31,7 @@ const retry = async () => {
 test('a slow call gives a spinner, and then Retry', async () => {
   await openBird({ delayMs: 60_000 });
   expect(screen.getByLabelText('Loading')).toBeVisible();
-  expect(await screen.findByText(/taking too long/, {}, { timeout: 40_000 })).toBeVisible();
+  await see(/taking too long/);
   await retry();
 });
 
