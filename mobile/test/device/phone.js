@@ -11,7 +11,7 @@
  * setWallClock(ms)   the user sets the clock; trueTime() is not moved by it
  * background(), foreground(), wake() (a background fetch), openLink(url)
  *                    out of sight, the app's timers and GPS stop: see mayRunTimers
- * kill(), reboot()   the app's subscriptions end, and the test starts it again
+ * kill(), reboot()   the app's subscriptions, timers and requests end, and the test starts it again
  * fillDisk(bytesLeft) other apps take the rest; with diskFull = true, deleting does not help
  * interruptCamera(), resumeCamera(), loseKeystore() (Android)
  * hasTorch, cameraBroken, bootIdHidden, contacts ([{ name, phone }]), pickerCancels
@@ -73,6 +73,7 @@ const newState = () => ({
   secrets: new Map(),
   dialog: null,
   subscriptions: new Set(),
+  appRun: Symbol('run'),
 });
 
 const createPhone = () => {
@@ -128,7 +129,7 @@ const createPhone = () => {
     },
     kill: () => {
       phone.subscriptions.clear();
-      phone.service = null;
+      Object.assign(phone, { service: null, appRun: Symbol('run') });
     },
     reboot: () => {
       phone.kill();

@@ -1,4 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { phone } from './phone';
 
@@ -14,12 +14,14 @@ export const pickDateTime = async (label, ms, index = 0) => {
   }
 };
 
-/** Chooses the option with this text in the SelectInput with this label. */
+/** Chooses the option with this text in the SelectInput with this label, once it has loaded. */
 export const pickOption = async (label, text, index = 0) => {
-  const field = screen.getAllByTestId(`select ${label}`)[index];
+  const field = (await screen.findAllByTestId(`select ${label}`))[index];
   if (Platform.OS === 'ios') fireEvent.press(field);
-  const picker = Platform.OS === 'ios' ? screen.root : field;
-  const [wheel] = picker.findAll((node) => node.props.choose);
-  await act(async () => wheel.props.choose(text));
+  const choices = () =>
+    (Platform.OS === 'ios' ? screen.root : field).findAll(({ props }) => props.choices)[0].props
+      .choices;
+  await waitFor(() => expect(Object.keys(choices())).toContain(text));
+  await act(async () => choices()[text]());
   if (Platform.OS === 'ios') fireEvent.press(screen.getByTestId('done_button'));
 };

@@ -1,3 +1,4 @@
+import { phoneFetch } from './link';
 import { phone } from './phone';
 import { installTimers } from './timers';
 
@@ -10,12 +11,7 @@ export const installRuntime = () => {
   });
   performance.now = phone.awakeMs;
   installTimers();
-
-  const realFetch = globalThis.fetch;
-  globalThis.fetch = async (...request) => {
-    if (!phone.online) throw new TypeError('Network request failed');
-    return realFetch(...request);
-  };
+  globalThis.fetch = phoneFetch;
 
   // React Native sends the file behind a { uri } part, where Node would send "[object Object]".
   globalThis.FormData = class extends FormData {

@@ -28,9 +28,11 @@ export const installTimers = () => {
       if (!isCalledByApp(startTimer)) return start(run, ms, ...details);
       // Not when it fires, which may be after Jest has stopped loading modules.
       platform ??= require('react-native').Platform.OS;
+      const { appRun } = phone;
       const fire = () => {
         letGo(timer);
-        if (phone.mayRunTimers(platform)) run(...details);
+        if (phone.appRun !== appRun) clearInterval(timer);
+        else if (phone.mayRunTimers(platform)) run(...details);
         else
           heldBack.set(
             timer,

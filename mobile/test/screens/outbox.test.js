@@ -192,7 +192,7 @@ test('a reinstall makes a key of its own, though the keychain outlived the app',
 
   closeApp();
   phone.databases = {};
-  await openApp();
+  await act((await openApp()).wake);
   await openCameraAt('08:21');
   await clockBird('08:22', 'TN-24-0118');
   expect((await day.received(2)).map(verdictOf)).toMatchObject([{ flags: [] }, { flags: [] }]);

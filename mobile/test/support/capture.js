@@ -17,6 +17,7 @@ import {
   see,
   server,
   signUp,
+  skipTo,
   waitFor,
 } from './index';
 
@@ -25,10 +26,7 @@ export const RING = 'TN-24-0117';
 const { trueTime } = phone;
 
 /** Time stands still between calls of this, so that a stamp can be checked to the millisecond. */
-export const timeStandsAt = async (time) => {
-  await act(() => server.set({ fixedTime: at(time) }));
-  await act(async () => phone.advance(at(time) - phone.trueTime()));
-};
+export const timeStandsAt = (time) => skipTo(at(time), () => ({ fixedTime: at(time) }));
 
 const stopTime = () => {
   const stoppedAt = trueTime() - phone.skippedMs;

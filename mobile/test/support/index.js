@@ -3,6 +3,7 @@
 import { act, configure, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { at, PASSWORD } from '../../../server/test/support/api';
 import { phone } from '../device';
+import { betweenRequests } from '../device/link';
 import { server, startServer, stopServer } from './server';
 
 export * from '../../../server/test/support/api';
@@ -14,12 +15,22 @@ configure({ asyncUtilTimeout: 60_000 });
 
 let running = null;
 
-/** Lets true time pass, for the phone and the server alike. Both clocks then run on. */
-export const timeIs = async (time) => {
-  await server.set({ fixedTime: null, clockOffsetMs: phone.skippedMs + time - phone.trueTime() });
-  const advance = () => phone.advance(time - phone.trueTime());
-  await (running ? act(async () => advance()) : advance());
+/** Lets true time pass, for the phone and the server alike. `switches()` set the server's clock. */
+export const skipTo = async (time, switches) => {
+  const skip = () =>
+    betweenRequests(async () => {
+      await server.set(switches());
+      phone.advance(time - phone.trueTime());
+    });
+  await (running ? act(skip) : skip());
 };
+
+/** Both clocks then run on. */
+export const timeIs = (time) =>
+  skipTo(time, () => ({
+    fixedTime: null,
+    clockOffsetMs: phone.skippedMs + time - phone.trueTime(),
+  }));
 
 export const closeApp = () => {
   running?.view.unmount();

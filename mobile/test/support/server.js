@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { resolve } from 'node:path';
-import { phone } from '../device';
+import { directFetch } from '../device/link';
 
 const STAND_IN = resolve(__dirname, '../../../server/test/support/standInProcess.js');
 
@@ -27,14 +27,7 @@ export const server = {
   reset: () => tell({ reset: true }),
   backUp: () => tell({ backUp: true }),
   restore: () => tell({ restore: true }),
-  // Other people's calls go through, whether or not the phone under test has a signal.
-  fetch: (...request) => {
-    const { online } = phone;
-    phone.online = true;
-    const reply = fetch(...request);
-    phone.online = online;
-    return reply;
-  },
+  fetch: directFetch,
 };
 
 export const startServer = async () => {

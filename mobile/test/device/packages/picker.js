@@ -1,14 +1,13 @@
 import { Children } from 'react';
 import { View } from 'react-native';
 
+/** `choices` holds, by label, what choosing each item does. */
 export const Picker = ({ children, onValueChange, testID }) => {
-  const items = Children.map(children, (item) => item.props);
-  const choose = (text) => {
-    const index = items.findIndex(({ label }) => label === text);
-    if (index < 0) throw new Error(`No "${text}" among ${items.map(({ label }) => label)}`);
-    onValueChange(items[index].value, index);
-  };
-  return <View testID={testID} choose={choose} />;
+  const choices = Children.toArray(children).map(({ props }, index) => [
+    props.label,
+    () => onValueChange(props.value, index),
+  ]);
+  return <View testID={testID} choices={Object.fromEntries(choices)} />;
 };
 
 Picker.Item = () => null;
