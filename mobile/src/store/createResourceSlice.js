@@ -9,8 +9,7 @@ const createResource = ({ name: sliceName, actions }, name, fetch) => {
   // Immer walks every row of whatever is not frozen.
   const put = (argument, data) => actions.stored({ key: keyOf(argument), data: freeze(data) });
 
-  /** Never rejects. Of two loads of one thing, only the later counts. */
-  const load =
+  const fetchAndPut =
     (argument, { count, retry } = {}) =>
     async (dispatch, getState) => {
       const key = keyOf(argument);
@@ -27,6 +26,18 @@ const createResource = ({ name: sliceName, actions }, name, fetch) => {
       if (next !== held) dispatch(put(argument, next));
       dispatch(loadEnded({ key, error }));
     };
+
+  const latest = new Map();
+
+  /** Never rejects. Of two loads of one thing only the later counts, and both end with it. */
+  const load = (argument, options) => (dispatch) => {
+    const key = keyOf(argument);
+    const loading = dispatch(fetchAndPut(argument, options)).then(() =>
+      latest.get(key) === loading ? latest.delete(key) : latest.get(key),
+    );
+    latest.set(key, loading);
+    return loading;
+  };
 
   return { keyOf, select, put, load };
 };
