@@ -1,6 +1,6 @@
 import { isIP } from 'node:net';
 import { join, resolve } from 'node:path';
-import { isSupportedCountry } from 'libphonenumber-js';
+import { isSupportedCountry } from 'libphonenumber-js/max';
 
 const LOG_LEVELS = ['silent', 'error', 'warn', 'info', 'debug'];
 const HOST_NAME = /^[a-z\d]([a-z\d.-]*[a-z\d])?$/i;

@@ -1,5 +1,4 @@
 import { migrate } from './migrate.js';
-import { openPostgres } from './postgres.js';
 import { openSqlite } from './sqlite.js';
 
 export { lockRow, prepared, preparedRow } from './prepared.js';
@@ -18,7 +17,9 @@ export { SQLITE_FILE } from './sqlite.js';
  * `db.copyInto(folder)` writes a copy of one moment, and gives its path.
  */
 export const openDatabase = async ({ url, file = ':memory:', writerScript } = {}) => {
-  const db = url ? openPostgres(url) : await openSqlite(file, writerScript);
+  const db = url
+    ? (await import('./postgres.js')).openPostgres(url)
+    : await openSqlite(file, writerScript);
   db.writeApart ??= (work, input) => db.write((trx) => work(trx, input), { urgent: true });
   try {
     await migrate(db);

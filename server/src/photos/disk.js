@@ -12,15 +12,19 @@ export const syncToDisk = async (path) => {
   await handle.sync().finally(() => handle.close());
 };
 
-/** Callers share a sync, but only one that begins after they asked. */
+/**
+ * Callers share a sync, but only one that begins after they asked. Each trip to the thread pool
+ * costs a turn of a busy event loop, so they wait for neither the opening nor the closing alone.
+ */
 export const sharedSync = (path) => {
-  let running = Promise.resolve();
-  let next = null;
-  return () =>
-    (next ??= Promise.allSettled([running]).then(() => {
-      next = null;
-      return (running = syncToDisk(path));
-    }));
+  let [running, next] = [null, null];
+  const syncNext = async () => {
+    const ready = Promise.all([open(path), Promise.allSettled([running])]);
+    const [handle] = await ready.finally(() => (next = null));
+    running = handle.sync();
+    await running.finally(() => void handle.close().catch(() => {}));
+  };
+  return () => (next ??= syncNext());
 };
 
 /** Straight to disk, so that a thousand slow uploads hold no photo in memory. */

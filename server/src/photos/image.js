@@ -42,11 +42,7 @@ const metadataOf = async (bytes) => {
   return reading.catch(blamingPhoto(notAPhoto));
 };
 
-/** Gives { pixels, isPlainJpeg, isTooLargeToDecode }. It reads the file only if `start` is too short. */
-export const readHeader = async (path, start) => {
-  const { format, width, height, isProgressive } = await metadataOf(start).catch(async () =>
-    metadataOf(await readFile(path)),
-  );
+const judgeHeader = ({ format, width, height, isProgressive }) => {
   const pixels = width * height;
   if (pixels > LIMITS.photoPixels) throw tooManyPixels(pixels);
   const isPng = format === 'png';
@@ -57,6 +53,16 @@ export const readHeader = async (path, start) => {
       (isProgressive && pixels > DECODING_LIMITS.progressivePixels) ||
       (isPng && width > DECODING_LIMITS.pngWidth),
   };
+};
+
+/**
+ * Sets to work on a file's first bytes, while the rest may still be on their way. Gives
+ * `finish(path)`, which gives { pixels, isPlainJpeg, isTooLargeToDecode }, and reads the file only
+ * if `start` was too short.
+ */
+export const beginHeader = (start) => {
+  const early = metadataOf(start).catch(() => null);
+  return async (path) => judgeHeader((await early) ?? (await metadataOf(await readFile(path))));
 };
 
 const toJpeg = (image, longestSide) =>

@@ -5,7 +5,7 @@ import { dirname, join } from 'node:path';
 import { DAY } from '#rules';
 import { notFound } from '../http/errors.js';
 import { readStart, sharedSync, syncToDisk, unlessMissing, writeDurably } from './disk.js';
-import { DECODING_LIMITS, imageTypeOf, readHeader, shrink, START_BYTES } from './image.js';
+import { beginHeader, DECODING_LIMITS, imageTypeOf, shrink, START_BYTES } from './image.js';
 import { tooLargeToDecode } from './refusals.js';
 import { createReserve } from './reserve.js';
 import { createThumbnails } from './thumbnails.js';
@@ -38,21 +38,30 @@ export const openPhotoStore = async (folder, { reserveMb } = {}) => {
   const thumbnailOf = (key) => join(thumbnails, `${key}.jpg`);
   const pathOf = (key) => join(originals, key);
 
-  const spool = async (chunks, use) => {
+  const spool = async (chunks, use, onChunk) => {
     const path = join(incoming, randomUUID());
     const hash = createHash('sha256');
-    let start;
     try {
       await writeDurably(path, chunks, (chunk) => {
         hash.update(chunk);
-        start ??= chunk;
+        onChunk?.(chunk);
         return reserve.take(chunk.length);
       });
-      return await use({ path, start: start ?? Buffer.alloc(0), key: hash.digest('hex') });
+      return await use({ path, key: hash.digest('hex') });
     } catch (error) {
       await rm(path, { force: true });
       throw error;
     }
+  };
+
+  /** As `spool`, for bytes from outside. The upload also has `readHeader()`. */
+  const receive = (chunks, use) => {
+    let finishHeader = null;
+    const withHeader = (upload) => {
+      finishHeader ??= beginHeader(Buffer.alloc(0));
+      return use({ readHeader: () => finishHeader(upload.path), ...upload });
+    };
+    return spool(chunks, withHeader, (chunk) => (finishHeader ??= beginHeader(chunk)));
   };
 
   const keep = async ({ path, key }) => {
@@ -78,15 +87,15 @@ export const openPhotoStore = async (folder, { reserveMb } = {}) => {
      * is called before the header is judged.
      */
     save: (chunks, checkKey) =>
-      spool(chunks, async (upload) => {
+      receive(chunks, async (upload) => {
         checkKey(upload.key);
-        await readHeader(upload.path, upload.start);
+        await upload.readHeader();
         return keep(upload);
       }),
 
     saveWithoutMetadata: (chunks) =>
-      spool(chunks, async ({ path, start }) => {
-        const header = await readHeader(path, start);
+      receive(chunks, async ({ path, readHeader }) => {
+        const header = await readHeader();
         if (header.isTooLargeToDecode) throw tooLargeToDecode(DECODING_LIMITS);
         const key = await spool([await shrink(path, header, FOR_DISPLAY)], keep);
         await rm(path);

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { LRUCache } from 'lru-cache';
 import { notFound } from '../http/errors.js';
 import { readStart, unlessMissing } from './disk.js';
-import { readHeader, shrink, START_BYTES } from './image.js';
+import { beginHeader, shrink, START_BYTES } from './image.js';
 import { damaged, isFaultOfPhoto } from './refusals.js';
 
 const THUMBNAIL = { longestSide: 640, forReview: true };
@@ -19,7 +19,7 @@ export const createThumbnails = ({ originalOf, thumbnailOf, write }) => {
     const start = await readStart(path, START_BYTES).catch(unlessMissing);
     if (!start) throw notFound('photo');
     try {
-      const header = await readHeader(path, start);
+      const header = await beginHeader(start)(path);
       if (header.isTooLargeToDecode) return null;
       const bytes = await shrink(path, header, THUMBNAIL);
       // Review goes on when the disk is full.

@@ -37,6 +37,10 @@ const alreadyStored = async (trx, id, text) => {
   return arrivalView(await findRace(trx, stored.raceId), stored, stored.position);
 };
 
+// A spread of rows this wide makes Node 20 build new hidden classes each time, which only a full
+// collection frees.
+const merged = (...parts) => Object.assign({}, ...parts);
+
 const UNTOUCHED = {
   ...{ rulesVersion: RULES_VERSION, photoDamaged: 0, rejectReason: null, reversalReason: null },
   ...{ witness: null, namedRing: null, claimedRing: null },
@@ -49,7 +53,8 @@ export const storeArrival = async (trx, race, facts, record) => {
       `This bird has been clocked ${LIMITS.attemptsPerEntry} times in this category, which is the most. Ask an admin.`,
     );
   }
-  const arrival = { ...UNTOUCHED, ...facts, revision: race.revision, receiptNumber: race.revision };
+  const { revision } = race;
+  const arrival = merged(UNTOUCHED, facts, { revision, receiptNumber: revision });
   Object.assign(arrival, judge(race, arrival, record));
   arrival.status = undecidedStatus(arrival);
   return (await insertArrival(trx, arrival)) && arrival;
@@ -85,12 +90,7 @@ export const storeRecord = async (
     photoAt: entry.photoHeldAt,
     receiptFlags: JSON.stringify(flags),
   };
-  const arrival = await storeArrival(
-    trx,
-    race,
-    { ...entry, ...record, ...signed, ...receipt },
-    record,
-  );
+  const arrival = await storeArrival(trx, race, merged(entry, record, signed, receipt), record);
   // Another server process may have taken the same send while this one waited for the race.
   return arrival ? arrivalView(race, arrival, null) : alreadyStored(trx, id, signed.record);
 };

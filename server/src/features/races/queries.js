@@ -23,11 +23,11 @@ const categoryRows = prepared((db, { raceId }) =>
 
 /** A row of `races` in the form that the rules take. */
 export const readRace = ({ libLat, libLng, pauses, nights, clockSteps, ...race }) => ({
-  ...race,
   liberation: { lat: libLat, lng: libLng },
   pauses: JSON.parse(pauses),
   nights: JSON.parse(nights),
   clockSteps: JSON.parse(clockSteps),
+  ...race,
 });
 
 /** The race with its categories, or undefined. */
@@ -38,7 +38,7 @@ export const findRace = async (db, raceId) => {
     ...category,
     pointsLadder: JSON.parse(category.pointsLadder),
   }));
-  return { ...readRace(row), categories };
+  return { categories, ...readRace(row) };
 };
 
 /** SQL for a published race that `raceStatus` would call neither closed nor cancelled. */
