@@ -1,41 +1,46 @@
+import { memo } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { colors, radius, space } from '../theme/theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-/** Each tab is { value, label }, with a `colour` if it has one of its own. */
-export const SegmentTabs = ({ tabs, value, onChange }) => (
-  <ScrollView
-    horizontal
-    role="tablist"
-    showsHorizontalScrollIndicator={false}
-    style={styles.bar}
-    contentContainerStyle={styles.tabs}
+const Tab = memo(({ value, label, colour, selected, onChange }) => (
+  <Touchable
+    role="tab"
+    aria-selected={selected}
+    onPress={() => onChange(value)}
+    style={[styles.tab, selected && { borderBottomColor: colour ?? colors.accent }]}
   >
-    {tabs.map((tab) => {
-      const selected = tab.value === value;
-      return (
-        <Touchable
-          key={tab.value}
-          role="tab"
-          aria-selected={selected}
-          onPress={() => onChange(tab.value)}
-          style={[styles.tab, selected && { borderBottomColor: tab.colour ?? colors.accent }]}
-        >
-          {tab.colour && <View style={[styles.dot, { backgroundColor: tab.colour }]} />}
-          <Text
-            variant="strong"
-            tone={selected ? 'text' : 'muted'}
-            numberOfLines={1}
-            style={styles.label}
-          >
-            {tab.label}
-          </Text>
-        </Touchable>
-      );
-    })}
-  </ScrollView>
-);
+    {colour && <View style={[styles.dot, { backgroundColor: colour }]} />}
+    <Text
+      variant="strong"
+      tone={selected ? 'text' : 'muted'}
+      numberOfLines={1}
+      style={styles.label}
+    >
+      {label}
+    </Text>
+  </Touchable>
+));
+
+/** Each tab is { value, label }, with a `colour` if it has one of its own. */
+export const SegmentTabs = ({ tabs, value, onChange }) => {
+  const change = useLatestCallback(onChange);
+  return (
+    <ScrollView
+      horizontal
+      role="tablist"
+      showsHorizontalScrollIndicator={false}
+      style={styles.bar}
+      contentContainerStyle={styles.tabs}
+    >
+      {tabs.map((tab) => (
+        <Tab key={tab.value} {...tab} selected={tab.value === value} onChange={change} />
+      ))}
+    </ScrollView>
+  );
+};
 
 const styles = StyleSheet.create({
   bar: { flexGrow: 0, flexShrink: 0, borderBottomWidth: 1, borderBottomColor: colors.border },

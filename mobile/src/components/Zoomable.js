@@ -13,9 +13,14 @@ import { MOST_ZOOM, panned, UNZOOMED, zoomed } from './zoom';
 
 const STEP = 2;
 
-/** Its children fill it, and can be pinched, dragged, or zoomed with buttons. */
-export const Zoomable = ({ children }) => {
+/** Its children fill it, and can be pinched, dragged, or zoomed with buttons. A new `subject` starts unzoomed. */
+export const Zoomable = ({ subject, children }) => {
   const [{ scale, x, y }, setView] = useState(UNZOOMED);
+  const [shown, setShown] = useState(subject);
+  if (subject !== shown) {
+    setShown(subject);
+    setView(UNZOOMED);
+  }
   const frame = useRef({ width: 0, height: 0 });
   const zoomBy = (factor, focus) => setView((view) => zoomed(view, factor, frame.current, focus));
 

@@ -1,8 +1,23 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useSelector } from 'react-redux';
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useSyncExternalStore } from 'react';
+import { useStore } from 'react-redux';
 
-/** Keeps its last value while another screen is over this one, and catches up on the way back. */
+/**
+ * Draws nothing again while another screen opens or lies over this one, and catches up on the way
+ * back. `select` must give a part of the state as it is.
+ */
 export const useSelectorInView = (select) => {
-  const inView = useIsFocused();
-  return useSelector(select, (before, after) => !inView || before === after);
+  const store = useStore();
+  const navigation = useNavigation();
+  const subscribe = useCallback(
+    (notify) => {
+      const stops = [
+        store.subscribe(() => navigation.isFocused() && notify()),
+        navigation.addListener('focus', notify),
+      ];
+      return () => stops.forEach((stop) => stop());
+    },
+    [store, navigation],
+  );
+  return useSyncExternalStore(subscribe, () => select(store.getState()));
 };

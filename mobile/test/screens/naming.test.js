@@ -67,6 +67,23 @@ test('shots named out of order, among picked birds and in two categories, are in
   expect(await clockedBirds(day, 6)).toEqual(expected.flatMap((line) => [line, line]));
 });
 
+test('the next shot opens unzoomed, and is not asked the question that discarded the last', async () => {
+  await readyToClock();
+  await openCameraAt('08:19');
+  await shootUnnamed('08:20');
+  await shootUnnamed('08:21');
+  await press('2 to name');
+  await press('Zoom in');
+  expect(screen.getByRole('button', { name: 'Zoom out' })).toBeEnabled();
+  await press('Discard shot');
+  await press('Yes, discard it');
+
+  await see(`Clocked at ${shown('08:21')}`);
+  expect(screen.queryByText(/^Discard the time/)).toBeNull();
+  expect(screen.getByRole('button', { name: 'Zoom out' })).toBeDisabled();
+  expect(capturesOnPhone()).toHaveLength(1);
+});
+
 test('a press does not wait for the one before it, whose photo may be ready later', async () => {
   const [a, b] = ringsOf(2);
   const day = await readyToClock({ rings: [a, b] });

@@ -1,11 +1,11 @@
-import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { createRef } from 'react';
 import { Text } from 'react-native';
 import { CameraView } from '../../src/services/camera';
 import { DateTimeInput } from '../../src/services/DateTimeInput';
 import { hashPhoto, keepPhoto } from '../../src/services/files';
 import { Glyph } from '../../src/services/Glyph';
-import { useKeepAwake } from '../../src/services/keepAwake';
+import { keepAwake } from '../../src/services/keepAwake';
 import { KeyboardScroll } from '../../src/services/KeyboardScroll';
 import { holdReserve } from '../../src/services/reserve';
 import { SelectInput } from '../../src/services/SelectInput';
@@ -103,12 +103,10 @@ describe('the camera', () => {
 });
 
 test('the screen stays on until the last that wants it has let go', () => {
-  const race = renderHook(useKeepAwake, { initialProps: false });
-  expect(phone.screenKeptOn).toBe(false);
-  race.rerender(true);
-  renderHook(() => useKeepAwake()).unmount();
+  const [race, camera] = [keepAwake(), keepAwake()];
+  camera();
   expect(phone.screenKeptOn).toBe(true);
-  race.rerender(false);
+  race();
   expect(phone.screenKeptOn).toBe(false);
 });
 

@@ -1,5 +1,6 @@
 import { canClock, MINUTE, SECOND } from '@pigeon-race/rules';
-import { useMemo } from 'react';
+import { copyWithStructuralSharing } from '@reduxjs/toolkit/query';
+import { useMemo, useRef } from 'react';
 import { useSelector } from 'react-redux';
 import { useResource } from '../../store/useResource';
 import { useSelectorInView } from '../../store/useSelectorInView';
@@ -71,6 +72,11 @@ export const useRaceClocking = (raceId, { poll, naming } = {}) => {
   const listed = useResource(myRaceArrivals, raceId, poll ? polling : { pollMs: MINUTE });
   const rows = useRows(listed.data, raceId);
   const inOrder = useMemo(() => labelled(entered ?? []), [entered]);
-  const birds = useMemo(() => birdsToClock(inOrder, rows), [inOrder, rows]);
-  return { races, race, past, rows, birds };
+  // Most steps of a bird's sending change nothing on the tiles.
+  const birds = useRef([]);
+  birds.current = useMemo(
+    () => copyWithStructuralSharing(birds.current, birdsToClock(inOrder, rows)),
+    [inOrder, rows],
+  );
+  return { races, race, past, rows, birds: birds.current };
 };

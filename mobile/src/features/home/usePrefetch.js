@@ -1,18 +1,28 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { useDispatch, useSelector } from 'react-redux';
+import { useStore } from 'react-redux';
 import { selectIsSending } from '../arrivals/outboxSlice';
 import { prefetchClubs } from './prefetch';
 
-/** Prefetches whenever Home comes into view or its data is outdated, unless arrivals are being sent. */
+const selectGenerationDue = (state) => (selectIsSending(state) ? null : state.requests.generation);
+
+/**
+ * Prefetches whenever Home comes into view or its data is outdated, unless arrivals are being sent.
+ * A selector hook would draw Home again, under the camera, for each bird that is sent.
+ */
 export const usePrefetch = (clubs, raceDay) => {
-  const dispatch = useDispatch();
-  const generation = useSelector((state) =>
-    selectIsSending(state) ? null : state.requests.generation,
-  );
+  const store = useStore();
   useFocusEffect(
     useCallback(() => {
-      if (clubs && generation !== null) dispatch(prefetchClubs(clubs, raceDay));
-    }, [dispatch, clubs, raceDay, generation]),
+      let seen = null;
+      const prefetchIfDue = () => {
+        const before = seen;
+        seen = selectGenerationDue(store.getState());
+        if (clubs && seen !== null && seen !== before)
+          store.dispatch(prefetchClubs(clubs, raceDay));
+      };
+      prefetchIfDue();
+      return store.subscribe(prefetchIfDue);
+    }, [store, clubs, raceDay]),
   );
 };

@@ -1,6 +1,7 @@
-import { useCallback, useRef, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import useLatestCallback from 'use-latest-callback';
 import { IconButton, SearchInput, Stack } from '../../../components';
 import { colors, radius, size, space } from '../../../theme/theme';
 import { useRingSearch } from '../../birds/useRingSearch';
@@ -30,12 +31,10 @@ export const CapturePanel = ({ birds = [], pickedId, onPick, children }) => {
   const insets = useSafeAreaInsets();
   const [searching, setSearching] = useState(false);
   // The same function each time, so that the tiles are not drawn again as arrivals are sent.
-  const latestOnPick = useRef(null);
-  latestOnPick.current = onPick;
-  const pick = useCallback((id) => {
-    latestOnPick.current(id);
+  const pick = useLatestCallback((id) => {
+    onPick(id);
     setSearching(false);
-  }, []);
+  });
   const tiles = { birds, pickedId, onPick: pick };
   const onSearch = birds.length > SEEN_AT_ONCE ? () => setSearching(true) : undefined;
 

@@ -1,31 +1,22 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { ConfirmDialog, LoadState, Notice, Stack } from '../../../components';
-import { buzz } from '../../../services/device';
+import { Stack } from '../../../components';
 import { AboveKeyboard } from '../../../services/KeyboardScroll';
-import { isPermitted } from '../../../services/permissions';
-import { useCommand } from '../../../store/useCommand';
-import { colors, size, space } from '../../../theme/theme';
-import { formatClockTime } from '../../../utils/times';
+import { colors, size } from '../../../theme/theme';
 import { useSteadyFor } from '../../../utils/useSteady';
-import { saveFailure } from '../checks';
-import { nameCapture, submitCapture } from '../clocking';
-import { isUnnamed, timeOf } from '../engine/capture';
-import { CapturePanel } from './CapturePanel';
+import { isUnnamed } from '../engine/capture';
+import { Pane } from './Pane';
 import { PreviewHeading } from './PreviewHeading';
-import { ShotChecks } from './ShotChecks';
-import { ShotPhoto } from './ShotPhoto';
-import { ThumbBar, ThumbButton } from './ThumbBar';
+import { ShotNaming } from './ShotNaming';
+import { ShotSubmission } from './ShotSubmission';
 
 // The second half of a double tap must not act on a photo that nobody has seen.
 const DOUBLE_TAP_MS = 600;
 
-const timesOf = (captures) => captures.map((it) => formatClockTime(timeOf(it))).join(' and ');
-
 /**
- * A shot that waits to be named or submitted. Where the shutter was lies only the way back to it,
- * so a stray press there costs nothing. `onCamera(birdId)` is left out if there is no camera.
+ * A shot that waits to be named or submitted. It stays as one shot follows another.
+ * `onCamera(birdId)` is left out if there is no camera.
  */
 export const Preview = ({
   capture,
@@ -36,35 +27,15 @@ export const Preview = ({
   onSubmitted,
   ...heading
 }) => {
-  const { race, birds, past } = clocking;
   const insets = useSafeAreaInsets();
-  const [changing, setChanging] = useState(false);
-  const [choosing, setChoosing] = useState(false);
-  const name = useCommand(nameCapture);
-  const submit = useCommand(submitCapture);
-  const busy = !useSteadyFor(DOUBLE_TAP_MS) || submit.busy || name.busy;
+  const [changingId, setChangingId] = useState(null);
+  if (changingId && changingId !== capture.id) setChangingId(null);
+  const steady = useSteadyFor(DOUBLE_TAP_MS, capture.id);
 
-  const picking = changing || isUnnamed(capture);
-  const birdWithId = (birdId) => birds.find(({ id }) => id === birdId);
+  const picking = changingId === capture.id || isUnnamed(capture);
   const sameBird = shots.filter(({ birdId }) => birdId === capture.birdId);
   const rivals = sameBird.filter(({ id }) => id !== capture.id);
-  const lacking = !capture.fix && !isPermitted(location.state) && location;
-
-  const onPick = async (birdId) => {
-    const { error } = await name.run({ id: capture.id, bird: birdWithId(birdId) });
-    if (!error) setChanging(false);
-  };
-  const onSubmit = async () => {
-    const { error } = await submit.run({ id: capture.id, insteadOf: rivals });
-    setChoosing(false);
-    if (error) return;
-    buzz();
-    onSubmitted(capture);
-  };
-  const toCamera = (icon, words, birdId) =>
-    onCamera && (
-      <ThumbButton {...{ icon, words }} disabled={busy} onPress={() => onCamera(birdId)} />
-    );
+  const shot = { capture, clocking, steady, onCamera };
 
   return (
     <View style={[StyleSheet.absoluteFill, styles.ground, { paddingTop: insets.top }]}>
@@ -73,61 +44,18 @@ export const Preview = ({
           <PreviewHeading
             {...{ capture, picking, ...heading }}
             shots={picking || rivals.length === 0 ? shots : sameBird}
-            onChangeBird={() => setChanging(true)}
+            onChangeBird={() => setChangingId(capture.id)}
           />
-          {picking ? (
-            <Stack grow style={styles.padded}>
-              <ShotPhoto capture={capture} zoomable />
-              {!race && <LoadState resource={past} />}
-            </Stack>
-          ) : (
-            <ShotChecks {...{ capture, rivals, race, lacking }} bird={birdWithId(capture.birdId)} />
-          )}
-          <CapturePanel
-            birds={picking ? birds : undefined}
-            pickedId={capture.birdId}
-            onPick={onPick}
-          >
-            {(onSearch) => (
-              <>
-                <Notice message={saveFailure(submit.error ?? name.error)} />
-                <ThumbBar
-                  left={
-                    picking
-                      ? onSearch && (
-                          <ThumbButton icon="magnify" words="Find a ring" onPress={onSearch} />
-                        )
-                      : toCamera('camera-retake-outline', 'Retake', capture.birdId)
-                  }
-                  middle={toCamera('camera-outline', 'Next bird', null)}
-                  right={
-                    !picking && (
-                      <ThumbButton
-                        kind="primary"
-                        icon="check-bold"
-                        words="Submit"
-                        disabled={busy || Boolean(lacking)}
-                        onPress={rivals.length > 0 ? () => setChoosing(true) : onSubmit}
-                      />
-                    )
-                  }
-                />
-              </>
+          <Stack gap="none" grow>
+            <Pane hidden={!picking}>
+              <ShotNaming {...shot} onNamed={() => setChangingId(null)} />
+            </Pane>
+            {!picking && (
+              <ShotSubmission key={capture.id} {...shot} {...{ rivals, location, onSubmitted }} />
             )}
-          </CapturePanel>
+          </Stack>
         </Stack>
       </AboveKeyboard>
-      {choosing && (
-        <ConfirmDialog
-          title={`Keep ${timesOf([capture])}?`}
-          message={`${capture.ring} was also photographed at ${timesOf(rivals)}. That is discarded for good.`}
-          confirmTitle="Yes, submit this one"
-          kind="primary"
-          busy={submit.busy}
-          onConfirm={onSubmit}
-          onClose={() => setChoosing(false)}
-        />
-      )}
     </View>
   );
 };
@@ -135,5 +63,4 @@ export const Preview = ({
 const styles = StyleSheet.create({
   ground: { backgroundColor: colors.ground },
   column: { alignSelf: 'center', width: '100%', maxWidth: size.column },
-  padded: { paddingHorizontal: space.md, paddingTop: space.sm },
 });

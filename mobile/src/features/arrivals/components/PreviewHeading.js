@@ -71,7 +71,7 @@ export const PreviewHeading = ({ capture, shots, picking, onChangeBird, onOpen, 
       {!picking && (
         <Action icon="pencil-outline" words="Change" label="Change bird" onPress={onChangeBird} />
       )}
-      <Discard capture={capture} />
+      <Discard key={capture.id} capture={capture} />
     </Row>
     {shots.length > 1 && (
       <SegmentTabs

@@ -1,6 +1,7 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
 import { Button, SectionTitle } from '../../../components';
-import { useKeepAwake } from '../../../services/keepAwake';
+import { keepAwake } from '../../../services/keepAwake';
 import { useClockable, useRaceClocking } from '../useArrivals';
 import { ArrivalCard } from './ArrivalCard';
 import { ClockArrivalButton } from './ClockArrivalCards';
@@ -15,7 +16,7 @@ export const RaceClocking = ({ race: { id, status }, children }) => {
   const [clockable] = useClockable(race ? [race] : []);
   const offer = clockable && (status === 'closed' ? 'late' : clockable.offer);
   // An iPhone that locks loses the proof of its clock, and any phone loses GPS.
-  useKeepAwake(useIsFocused() && offer === 'live');
+  useFocusEffect(useCallback(() => (offer === 'live' ? keepAwake() : undefined), [offer]));
   const showAll = () => navigation.popTo('Main', { screen: 'Arrivals' });
 
   return (

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { photoSource } from '../../../api';
 import { Zoomable } from '../../../components/Zoomable';
@@ -8,21 +9,21 @@ import { usePhotoUri } from '../usePhoneState';
 const FILL = { resizeMode: 'contain', style: StyleSheet.absoluteFill };
 
 /** It takes whatever room is left. `zoomable` is for reading the ring. */
-const Frame = ({ zoomable, children }) => (
+const Frame = ({ zoomable, subject, children }) => (
   <View style={[styles.photo, zoomable && styles.zoomable]}>
-    {zoomable ? <Zoomable>{children}</Zoomable> : children}
+    {zoomable ? <Zoomable subject={subject}>{children}</Zoomable> : children}
   </View>
 );
 
-export const ShotPhoto = ({ capture, zoomable }) => {
+export const ShotPhoto = memo(function ShotPhoto({ capture, zoomable }) {
   const uri = usePhotoUri(capture);
   const label = `Photo of ${capture.ring ?? 'a bird to name'}`;
   return (
-    <Frame zoomable={zoomable}>
+    <Frame zoomable={zoomable} subject={capture.id}>
       {uri && <Image source={{ uri }} aria-label={label} {...FILL} />}
     </Frame>
   );
-};
+});
 
 export const SentPhoto = ({ arrival: { id, ring } }) => (
   <Frame zoomable>

@@ -34,6 +34,17 @@ export const ThumbButton = ({ icon, words, label = words, kind, ...props }) => (
   </Touchable>
 );
 
+/** Where the shutter was lies only the way back to it, so a stray press there costs nothing. */
+export const NextBirdButton = ({ disabled, onCamera }) =>
+  onCamera && (
+    <ThumbButton
+      icon="camera-outline"
+      words="Next bird"
+      disabled={disabled}
+      onPress={() => onCamera(null)}
+    />
+  );
+
 const styles = StyleSheet.create({
   middle: { width: SHUTTER, minHeight: SHUTTER, justifyContent: 'center' },
   note: { alignItems: 'center' },

@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { Notice, Stack } from '../../../components';
 import { CameraView } from '../../../services/camera';
 import { buzz, canOpenSettings, openSettings } from '../../../services/device';
@@ -10,6 +10,7 @@ import { shoot, warmUpSigner } from '../clocking';
 import { CaptureBanner } from './CaptureBanner';
 import { CaptureHeader } from './CaptureHeader';
 import { CapturePanel } from './CapturePanel';
+import { Pane } from './Pane';
 import { ShutterBar } from './ShutterBar';
 
 // The picture ends behind the panel, so that its middle is the middle of what can be seen.
@@ -89,7 +90,7 @@ export const Viewfinder = ({ clocking, shots, picked, saved, location, covered, 
   return (
     <>
       <CameraView key={camera.attempt} ref={view} style={styles.camera} {...camera.props} />
-      <View style={[styles.controls, covered && styles.covered]} pointerEvents="box-none">
+      <Pane hidden={covered}>
         <AboveKeyboard>
           <CaptureHeader
             race={race}
@@ -110,26 +111,22 @@ export const Viewfinder = ({ clocking, shots, picked, saved, location, covered, 
             />
             <CaptureBanner picked={picked} saved={saved} onWrongBird={onWrongBird} />
           </Stack>
-          {!covered && (
-            <CapturePanel birds={birds} pickedId={picked?.id} onPick={onPick}>
-              {(onSearch) => (
-                <ShutterBar
-                  {...{ birds, shots, onSearch, onOpen, onShutter }}
-                  disabled={!camera.isRunning}
-                />
-              )}
-            </CapturePanel>
-          )}
+          <CapturePanel birds={birds} pickedId={picked?.id} onPick={onPick}>
+            {(onSearch) => (
+              <ShutterBar
+                {...{ birds, shots, onSearch, onOpen, onShutter }}
+                disabled={!camera.isRunning}
+              />
+            )}
+          </CapturePanel>
         </AboveKeyboard>
-      </View>
+      </Pane>
     </>
   );
 };
 
 const styles = StyleSheet.create({
   camera: { position: 'absolute', top: 0, left: 0, right: 0, bottom: BEHIND_PANEL },
-  controls: { flex: 1 },
-  covered: { display: 'none' },
   messages: {
     flexGrow: 1,
     justifyContent: 'flex-end',

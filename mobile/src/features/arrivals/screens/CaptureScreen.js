@@ -1,8 +1,8 @@
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSelector } from 'react-redux';
 import { Button, EmptyState, LoadState, Screen } from '../../../components';
-import { useKeepAwake } from '../../../services/keepAwake';
+import { keepAwake } from '../../../services/keepAwake';
 import { isPermitted } from '../../../services/permissions';
 import { colors } from '../../../theme/theme';
 import { countOf } from '../../../utils/words';
@@ -62,7 +62,7 @@ export const CaptureScreen = ({ navigation, route: { params } }) => {
   const [pickedId, setPickedId] = useState(null);
   const [saved, setSaved] = useState(null);
   const hasCamera = Boolean(clocking.race) && isPermitted(camera.state);
-  useKeepAwake();
+  useEffect(keepAwake, []);
 
   // A session that expires takes the screens beneath this one with it.
   const onClose = useCallback(
@@ -107,7 +107,6 @@ export const CaptureScreen = ({ navigation, route: { params } }) => {
       )}
       {open && (
         <Preview
-          key={open.id}
           {...shared}
           capture={open}
           onCamera={hasCamera ? (birdId) => show(null, { birdId }) : undefined}
