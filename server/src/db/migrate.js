@@ -8,10 +8,10 @@ import { clubUpkeep } from './migrations/004-clubs.js';
  * The format's version is the number of these that have run. Add to the end, and edit none.
  * Each gives its steps: SQL, or `async (trx) => {}`.
  */
-const MIGRATIONS = [firstRelease, correctionsAndBasketing, signIns, clubUpkeep];
+export const MIGRATIONS = [firstRelease, correctionsAndBasketing, signIns, clubUpkeep];
 
 /** One transaction, so that a crash leaves nothing half made and a second process waits. */
-export const migrate = (db) =>
+export const migrate = (db, migrations = MIGRATIONS) =>
   db.write(
     async (trx) => {
       if (db.engine === 'postgres') {
@@ -19,14 +19,14 @@ export const migrate = (db) =>
       }
       await sql`create table if not exists migrations (version integer primary key)`.execute(trx);
       const { length: stored } = await trx.selectFrom('migrations').selectAll().execute();
-      if (stored > MIGRATIONS.length) {
+      if (stored > migrations.length) {
         throw new Error(
           `The database has format ${stored}, from a newer release; this one knows up to ` +
-            `${MIGRATIONS.length}. Upgrade pigeon-race, or restore a backup that it made.`,
+            `${migrations.length}. Upgrade pigeon-race, or restore a backup that it made.`,
         );
       }
-      for (let version = stored + 1; version <= MIGRATIONS.length; version += 1) {
-        for (const step of MIGRATIONS[version - 1](db.engine)) {
+      for (let version = stored + 1; version <= migrations.length; version += 1) {
+        for (const step of migrations[version - 1](db.engine)) {
           await (typeof step === 'string' ? sql.raw(step).execute(trx) : step(trx));
         }
         await trx.insertInto('migrations').values({ version }).execute();
