@@ -1,5 +1,5 @@
 import { FLAG_LIMITS, SECOND } from '@pigeon-race/rules';
-import { useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { useSelector } from 'react-redux';
 import { cameraPermission, requestCameraPermission } from '../../services/camera';
 import { readClock } from '../../services/clock';
@@ -20,7 +20,12 @@ const RECHECK_MS = 2 * SECOND;
 const useReading = (read, readFirst = read) => {
   const [value, setValue] = useState(null);
   useEffect(() => {
-    const show = (reading) => reading.then(setValue, () => {});
+    // A permission can bring the whole camera with it, which is a lot to draw in one turn.
+    const show = (reading) =>
+      reading.then(
+        (found) => startTransition(() => setValue(found)),
+        () => {},
+      );
     show(readFirst());
     return onForeground(() => show(read()));
   }, [read, readFirst]);

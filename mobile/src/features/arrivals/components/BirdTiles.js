@@ -1,4 +1,4 @@
-import { memo } from 'react';
+import { memo, useEffect, useRef } from 'react';
 import { FlatList, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon, Row, Text, Touchable } from '../../../components';
 import { colors, radius, size, space } from '../../../theme/theme';
@@ -52,7 +52,16 @@ const Tile = memo(({ id, label, ring, clockedAt, picked, width, onPick }) => {
   );
 });
 
-export const BirdTiles = memo(function BirdTiles({ birds, pickedId, onPick }) {
+// With a `gap`, the list misjudges where unseen rows lie, and draws many at once.
+const RowGap = () => <View style={styles.rowGap} />;
+
+/** A new `search` shows its birds from the first. */
+export const BirdTiles = memo(function BirdTiles({ birds, search, pickedId, onPick }) {
+  const list = useRef(null);
+  useEffect(() => {
+    list.current.scrollToOffset({ offset: 0, animated: false });
+  }, [search]);
+
   const window = useWindowDimensions();
   const room = Math.min(window.width, size.column) - 2 * space.md + space.sm;
   const mostColumns = Math.floor(room / (NARROWEST_TILE * window.fontScale + space.sm));
@@ -64,6 +73,7 @@ export const BirdTiles = memo(function BirdTiles({ birds, pickedId, onPick }) {
     <View role="radiogroup" aria-label="Your birds" style={[styles.group, { maxHeight }]}>
       <FlatList
         key={columns}
+        ref={list}
         data={birds}
         extraData={pickedId}
         numColumns={columns}
@@ -72,7 +82,7 @@ export const BirdTiles = memo(function BirdTiles({ birds, pickedId, onPick }) {
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         columnWrapperStyle={styles.row}
-        contentContainerStyle={styles.rows}
+        ItemSeparatorComponent={RowGap}
         renderItem={({ item: { id, label, ring, clockedAt } }) => (
           <Tile {...{ id, label, ring, clockedAt, width, onPick }} picked={id === pickedId} />
         )}
@@ -88,7 +98,7 @@ export const BirdTiles = memo(function BirdTiles({ birds, pickedId, onPick }) {
 
 const styles = StyleSheet.create({
   group: { flexShrink: 1 },
-  rows: { gap: space.sm },
+  rowGap: { height: space.sm },
   row: { gap: space.sm, justifyContent: 'center' },
   tile: {
     alignItems: 'center',

@@ -9,20 +9,6 @@ import { BirdTiles } from './BirdTiles';
 
 const SEEN_AT_ONCE = 6;
 
-const RingSearch = ({ birds, onClose, ...tiles }) => {
-  const { found, searchProps } = useRingSearch(birds);
-  return (
-    <>
-      <BirdTiles birds={found} {...tiles} />
-      <SearchInput
-        {...searchProps}
-        autoFocus
-        trailing={<IconButton icon="close" label="Close search" onPress={onClose} />}
-      />
-    </>
-  );
-};
-
 /**
  * All that the thumb does: the tiles of any `birds`, and under them `children(onSearch)`.
  * `onSearch` is given when there are too many birds to see at once.
@@ -30,23 +16,31 @@ const RingSearch = ({ birds, onClose, ...tiles }) => {
 export const CapturePanel = ({ birds = [], pickedId, onPick, children }) => {
   const insets = useSafeAreaInsets();
   const [searching, setSearching] = useState(false);
+  const { found, searchProps } = useRingSearch(birds);
+  const endSearch = () => {
+    setSearching(false);
+    searchProps.onChangeText('');
+  };
   // The same function each time, so that the tiles are not drawn again as arrivals are sent.
   const pick = useLatestCallback((id) => {
     onPick(id);
-    setSearching(false);
+    endSearch();
   });
-  const tiles = { birds, pickedId, onPick: pick };
   const onSearch = birds.length > SEEN_AT_ONCE ? () => setSearching(true) : undefined;
 
   return (
     <Stack style={[styles.panel, { paddingBottom: insets.bottom + space.md }]}>
+      {birds.length > 0 && (
+        <BirdTiles birds={found} search={searchProps.value} pickedId={pickedId} onPick={pick} />
+      )}
       {searching ? (
-        <RingSearch {...tiles} onClose={() => setSearching(false)} />
+        <SearchInput
+          {...searchProps}
+          autoFocus
+          trailing={<IconButton icon="close" label="Close search" onPress={endSearch} />}
+        />
       ) : (
-        <>
-          {birds.length > 0 && <BirdTiles {...tiles} />}
-          {children(onSearch)}
-        </>
+        children(onSearch)
       )}
     </Stack>
   );
