@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import {
   GestureDetector,
+  GestureHandlerRootView,
   usePanGesture,
   usePinchGesture,
   useSimultaneousGestures,
@@ -40,7 +41,8 @@ export const Zoomable = ({ subject, children }) => {
   const transform = [{ translateX: x }, { translateY: y }, { scale }];
 
   return (
-    <View style={styles.frame}>
+    // A root of its own works in a modal too, and keeps the library out of the app's start.
+    <GestureHandlerRootView style={styles.frame}>
       <GestureDetector gesture={useSimultaneousGestures(pinch, drag)}>
         <View
           collapsable={false}
@@ -66,7 +68,7 @@ export const Zoomable = ({ subject, children }) => {
           onPress={() => zoomBy(STEP)}
         />
       </Row>
-    </View>
+    </GestureHandlerRootView>
   );
 };
 

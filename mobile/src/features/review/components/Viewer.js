@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
-import { Modal, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton, Notice, Row, Stack, Text } from '../../../components';
 import { colors, space } from '../../../theme/theme';
@@ -29,8 +28,7 @@ export const Viewer = ({ viewer, notice, asking, onRunningOut, children }) => {
       backdropColor={colors.ground}
       onRequestClose={close}
     >
-      {/* A modal is a window of its own on Android, outside the app's gesture root. */}
-      <GestureHandlerRootView style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
+      <View style={[styles.viewer, { paddingTop: top, paddingBottom: bottom }]}>
         <Row gap="none" style={styles.bar}>
           <IconButton icon="close" label="Close the photo" onPress={close} />
           <Stack grow>
@@ -68,7 +66,7 @@ export const Viewer = ({ viewer, notice, asking, onRunningOut, children }) => {
           layoutKey={`${card.version} ${asking}`}
         />
         {children}
-      </GestureHandlerRootView>
+      </View>
     </Modal>
   );
 };

@@ -1,7 +1,12 @@
-import { ReviewCardScreen } from './ReviewCardScreen';
-import { ReviewScreen } from './ReviewScreen';
-
 export const reviewRoutes = [
-  { name: 'Review', path: 'races/:raceId/review', component: ReviewScreen },
-  { name: 'ReviewCard', path: 'races/:raceId/review/:arrivalId', component: ReviewCardScreen },
+  {
+    name: 'Review',
+    path: 'races/:raceId/review',
+    getComponent: () => require('./ReviewScreen').ReviewScreen,
+  },
+  {
+    name: 'ReviewCard',
+    path: 'races/:raceId/review/:arrivalId',
+    getComponent: () => require('./ReviewCardScreen').ReviewCardScreen,
+  },
 ];
