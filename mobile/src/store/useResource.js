@@ -1,6 +1,8 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useRef } from 'react';
+import { useCallback } from 'react';
 import { useDispatch, useSelector, useStore } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
+import { afterFrame } from '../utils/later';
 import { FIRST_PAGE } from './fetched';
 import { selectRequest } from './requestsSlice';
 
@@ -24,23 +26,30 @@ export const useResource = (resource, argument, { pollMs, enabled = true } = {})
   const generation = useSelector((state) => state.requests.generation);
 
   const held = data?.items?.length ?? 0;
-  const load = (options) =>
-    dispatch(resource.load(argument, { count: Math.max(held, FIRST_PAGE), ...options }));
-  const isLoading = () => Boolean(selectRequest(store.getState(), key)?.requestId);
+  const load = useLatestCallback((options) =>
+    dispatch(resource.load(argument, { count: Math.max(held, FIRST_PAGE), ...options })),
+  );
 
-  const latest = useRef(null);
-  latest.current = { load, isLoading };
+  // What is held is drawn first, since setting a request off takes a while.
+  const begin = useLatestCallback(() => {
+    if (data !== undefined) return afterFrame(load);
+    load();
+    return undefined;
+  });
+  const poll = useLatestCallback(() => selectRequest(store.getState(), key)?.requestId || load());
 
   // Unlike useIsFocused, this does not draw a screen again as another opens over it.
   const loadKey = enabled && `${key} ${generation}`;
   useFocusEffect(
     useCallback(() => {
       if (!loadKey) return undefined;
-      latest.current.load();
-      if (!pollMs) return undefined;
-      const timer = setInterval(() => latest.current.isLoading() || latest.current.load(), pollMs);
-      return () => clearInterval(timer);
-    }, [loadKey, pollMs]),
+      const cancel = begin();
+      const timer = pollMs && setInterval(poll, pollMs);
+      return () => {
+        cancel?.();
+        clearInterval(timer);
+      };
+    }, [loadKey, pollMs, begin, poll]),
   );
 
   return {

@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useStore } from 'react-redux';
+import { afterFrame } from '../../utils/later';
 import { selectIsSending } from '../arrivals/outboxSlice';
 import { prefetchClubs } from './prefetch';
 
@@ -21,8 +22,11 @@ export const usePrefetch = (clubs, raceDay) => {
         if (clubs && seen !== null && seen !== before)
           store.dispatch(prefetchClubs(clubs, raceDay));
       };
-      prefetchIfDue();
-      return store.subscribe(prefetchIfDue);
+      let stop = afterFrame(() => {
+        stop = store.subscribe(prefetchIfDue);
+        prefetchIfDue();
+      });
+      return () => stop();
     }, [store, clubs, raceDay]),
   );
 };
