@@ -31,7 +31,7 @@ export default [
       'import-x/resolver-next': [createNodeResolver()],
     },
     rules: {
-      'import-x/no-cycle': ['error', { ignoreExternal: true }],
+      'import-x/no-cycle': ['error', { ignoreExternal: true, commonjs: true }],
       'import-x/no-restricted-paths': ['error', { zones: featureZones }],
       'import-x/named': 'error',
       'import-x/no-duplicates': 'error',

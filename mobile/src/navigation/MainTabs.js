@@ -1,10 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useSelector } from 'react-redux';
 import { TabBar } from '../components';
-import { ProfileScreen } from '../features/profile/screens/ProfileScreen';
 import { selectUnsentCount } from '../features/arrivals/outboxSlice';
-import { ArrivalsScreen } from '../features/arrivals/screens/ArrivalsScreen';
-import { LoftScreen } from '../features/birds/screens/LoftScreen';
 import { HomeScreen } from '../features/home/screens/HomeScreen';
 
 const Tabs = createBottomTabNavigator();
@@ -22,12 +19,20 @@ export const MainTabs = () => (
     screenOptions={{ headerShown: false }}
   >
     <Tabs.Screen name="Home" component={HomeScreen} options={{ icon: 'home' }} />
-    <Tabs.Screen name="Loft" component={LoftScreen} options={{ title: 'My Loft', icon: 'bird' }} />
+    <Tabs.Screen
+      name="Loft"
+      getComponent={() => require('../features/birds/screens/LoftScreen').LoftScreen}
+      options={{ title: 'My Loft', icon: 'bird' }}
+    />
     <Tabs.Screen
       name="Arrivals"
-      component={ArrivalsScreen}
+      getComponent={() => require('../features/arrivals/screens/ArrivalsScreen').ArrivalsScreen}
       options={{ icon: 'timer-check-outline' }}
     />
-    <Tabs.Screen name="Profile" component={ProfileScreen} options={{ icon: 'account' }} />
+    <Tabs.Screen
+      name="Profile"
+      getComponent={() => require('../features/profile/screens/ProfileScreen').ProfileScreen}
+      options={{ icon: 'account' }}
+    />
   </Tabs.Navigator>
 );

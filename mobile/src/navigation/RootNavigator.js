@@ -1,9 +1,11 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { me, selectSession } from '../features/accounts/accountsSlice';
 import { serverUrl } from '../services/config';
 import { navigationTheme } from '../theme/theme';
+import { prepareScreens } from './prepareScreens';
 import { ROUTES } from './routes';
 
 const Stack = createNativeStackNavigator();
@@ -27,14 +29,16 @@ const selectStage = (state) => {
 
 export const RootNavigator = () => {
   const stage = useSelector(selectStage);
-  if (stage === 'starting') return null;
+  const isStarting = stage === 'starting';
+  useEffect(() => (isStarting ? undefined : prepareScreens(ROUTES)), [isStarting]);
+  if (isStarting) return null;
 
   const routes = ROUTES.filter(({ stages = ['ready'] }) => stages.includes(stage));
   return (
     <NavigationContainer linking={linking} theme={navigationTheme} documentTitle={documentTitle}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        {routes.map(({ name, component }) => (
-          <Stack.Screen key={name} name={name} component={component} />
+        {routes.map(({ name, getComponent }) => (
+          <Stack.Screen key={name} name={name} getComponent={getComponent} />
         ))}
       </Stack.Navigator>
     </NavigationContainer>

@@ -17,11 +17,12 @@ import { basketingRoutes } from '../features/basketing/screens/routes';
 import { MAIN_TAB_PATHS, MainTabs } from './MainTabs';
 
 /**
- * Each is { name, path, component }, with `screens` for the paths of its tabs, and `stages` if it
- * is not only for a signed-in user with a profile. A stage opens on its first route.
+ * Each is { name, path, getComponent }, with `screens` for the paths of its tabs, and `stages` if
+ * it is not only for a signed-in user with a profile. A stage opens on its first route.
+ * `getComponent` requires the screen, so that a start runs no screen's code but the one it shows.
  */
 export const ROUTES = [
-  { name: 'Main', path: '', component: MainTabs, screens: MAIN_TAB_PATHS },
+  { name: 'Main', path: '', getComponent: () => MainTabs, screens: MAIN_TAB_PATHS },
   ...profileRoutes,
   ...arrivalRoutes,
   ...birdRoutes,

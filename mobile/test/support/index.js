@@ -107,6 +107,7 @@ beforeAll(async () => {
   await startServer();
   // With a cold cache this compiles for a minute or more, which must not pass on a test's clock.
   require('../../App');
+  require('../../src/navigation/routes').ROUTES.forEach((route) => route.getComponent());
 });
 afterAll(stopServer);
 afterEach(closeApp);

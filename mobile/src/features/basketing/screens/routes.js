@@ -1,11 +1,12 @@
-import { BasketingLoftScreen } from './BasketingLoftScreen';
-import { BasketingScreen } from './BasketingScreen';
-
 export const basketingRoutes = [
-  { name: 'Basketing', path: 'races/:raceId/basketing', component: BasketingScreen },
+  {
+    name: 'Basketing',
+    path: 'races/:raceId/basketing',
+    getComponent: () => require('./BasketingScreen').BasketingScreen,
+  },
   {
     name: 'BasketingLoft',
     path: 'races/:raceId/basketing/:userId',
-    component: BasketingLoftScreen,
+    getComponent: () => require('./BasketingLoftScreen').BasketingLoftScreen,
   },
 ];

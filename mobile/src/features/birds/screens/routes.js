@@ -1,7 +1,8 @@
-import { BirdFormScreen } from './BirdFormScreen';
-import { BirdScreen } from './BirdScreen';
-
 export const birdRoutes = [
-  { name: 'Bird', path: 'birds/:birdId', component: BirdScreen },
-  { name: 'BirdForm', path: 'bird-form', component: BirdFormScreen },
+  { name: 'Bird', path: 'birds/:birdId', getComponent: () => require('./BirdScreen').BirdScreen },
+  {
+    name: 'BirdForm',
+    path: 'bird-form',
+    getComponent: () => require('./BirdFormScreen').BirdFormScreen,
+  },
 ];

@@ -1,5 +1,7 @@
-import { ChampionFormScreen } from './ChampionFormScreen';
-
 export const championRoutes = [
-  { name: 'ChampionForm', path: 'clubs/:clubId/champion-form', component: ChampionFormScreen },
+  {
+    name: 'ChampionForm',
+    path: 'clubs/:clubId/champion-form',
+    getComponent: () => require('./ChampionFormScreen').ChampionFormScreen,
+  },
 ];

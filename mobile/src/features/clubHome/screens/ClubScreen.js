@@ -20,10 +20,6 @@ const TABS = [
   { name: 'Members', icon: 'account-group', Tab: MembersTab, isFor: isAdminOf },
 ];
 
-export const CLUB_TAB_PATHS = Object.fromEntries(
-  TABS.map(({ name }) => [name, name.toLowerCase()]),
-);
-
 export const ClubScreen = ({ navigation, route }) => {
   const { clubId } = route.params;
   const resource = useClub(clubId);

@@ -1,5 +1,14 @@
-import { CLUB_TAB_PATHS, ClubScreen } from './ClubScreen';
-
 export const clubHomeRoutes = [
-  { name: 'Club', path: 'clubs/:clubId', component: ClubScreen, screens: CLUB_TAB_PATHS },
+  {
+    name: 'Club',
+    path: 'clubs/:clubId',
+    getComponent: () => require('./ClubScreen').ClubScreen,
+    screens: {
+      Races: 'races',
+      Leaderboard: 'leaderboard',
+      Champions: 'champions',
+      Chat: 'chat',
+      Members: 'members',
+    },
+  },
 ];

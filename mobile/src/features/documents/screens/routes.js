@@ -1,19 +1,32 @@
-import { BasketingSheetScreen } from './BasketingSheetScreen';
-import { CertificatesScreen } from './CertificatesScreen';
-import { FontLicencesScreen } from './FontLicencesScreen';
-import { ResultsCsvScreen } from './ResultsCsvScreen';
-import { ResultsPdfScreen } from './ResultsPdfScreen';
-import { ResultsTextScreen } from './ResultsTextScreen';
-
 export const documentRoutes = [
-  { name: 'ResultsPdf', path: 'races/:raceId/pdf', component: ResultsPdfScreen },
-  { name: 'ResultsCsv', path: 'races/:raceId/csv', component: ResultsCsvScreen },
-  { name: 'ResultsText', path: 'races/:raceId/text', component: ResultsTextScreen },
+  {
+    name: 'ResultsPdf',
+    path: 'races/:raceId/pdf',
+    getComponent: () => require('./ResultsPdfScreen').ResultsPdfScreen,
+  },
+  {
+    name: 'ResultsCsv',
+    path: 'races/:raceId/csv',
+    getComponent: () => require('./ResultsCsvScreen').ResultsCsvScreen,
+  },
+  {
+    name: 'ResultsText',
+    path: 'races/:raceId/text',
+    getComponent: () => require('./ResultsTextScreen').ResultsTextScreen,
+  },
   {
     name: 'BasketingSheet',
     path: 'races/:raceId/basketing-sheet',
-    component: BasketingSheetScreen,
+    getComponent: () => require('./BasketingSheetScreen').BasketingSheetScreen,
   },
-  { name: 'Certificates', path: 'races/:raceId/certificates', component: CertificatesScreen },
-  { name: 'FontLicences', path: 'font-licences', component: FontLicencesScreen },
+  {
+    name: 'Certificates',
+    path: 'races/:raceId/certificates',
+    getComponent: () => require('./CertificatesScreen').CertificatesScreen,
+  },
+  {
+    name: 'FontLicences',
+    path: 'font-licences',
+    getComponent: () => require('./FontLicencesScreen').FontLicencesScreen,
+  },
 ];

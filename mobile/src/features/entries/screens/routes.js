@@ -1,7 +1,12 @@
-import { EnrolScreen } from './EnrolScreen';
-import { EntriesScreen } from './EntriesScreen';
-
 export const entryRoutes = [
-  { name: 'Enrol', path: 'races/:raceId/enrol', component: EnrolScreen },
-  { name: 'Entries', path: 'races/:raceId/entries', component: EntriesScreen },
+  {
+    name: 'Enrol',
+    path: 'races/:raceId/enrol',
+    getComponent: () => require('./EnrolScreen').EnrolScreen,
+  },
+  {
+    name: 'Entries',
+    path: 'races/:raceId/entries',
+    getComponent: () => require('./EntriesScreen').EntriesScreen,
+  },
 ];

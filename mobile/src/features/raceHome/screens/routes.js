@@ -1,3 +1,3 @@
-import { RaceScreen } from './RaceScreen';
-
-export const raceHomeRoutes = [{ name: 'Race', path: 'races/:raceId', component: RaceScreen }];
+export const raceHomeRoutes = [
+  { name: 'Race', path: 'races/:raceId', getComponent: () => require('./RaceScreen').RaceScreen },
+];

@@ -1,5 +1,7 @@
-import { RaceLogScreen } from './RaceLogScreen';
-
 export const raceLogRoutes = [
-  { name: 'RaceLog', path: 'races/:raceId/log', component: RaceLogScreen },
+  {
+    name: 'RaceLog',
+    path: 'races/:raceId/log',
+    getComponent: () => require('./RaceLogScreen').RaceLogScreen,
+  },
 ];

@@ -1,3 +1,7 @@
-import { RaceFormScreen } from './RaceFormScreen';
-
-export const raceRoutes = [{ name: 'RaceForm', path: 'race-form', component: RaceFormScreen }];
+export const raceRoutes = [
+  {
+    name: 'RaceForm',
+    path: 'race-form',
+    getComponent: () => require('./RaceFormScreen').RaceFormScreen,
+  },
+];

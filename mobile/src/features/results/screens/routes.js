@@ -1,5 +1,7 @@
-import { ResultsScreen } from './ResultsScreen';
-
 export const resultRoutes = [
-  { name: 'Results', path: 'races/:raceId/results', component: ResultsScreen },
+  {
+    name: 'Results',
+    path: 'races/:raceId/results',
+    getComponent: () => require('./ResultsScreen').ResultsScreen,
+  },
 ];

@@ -1,5 +1,7 @@
-import { SuggestionsScreen } from './SuggestionsScreen';
-
 export const suggestionRoutes = [
-  { name: 'Suggestions', path: 'races/:raceId/suggestions', component: SuggestionsScreen },
+  {
+    name: 'Suggestions',
+    path: 'races/:raceId/suggestions',
+    getComponent: () => require('./SuggestionsScreen').SuggestionsScreen,
+  },
 ];
