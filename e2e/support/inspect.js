@@ -35,7 +35,16 @@ const layoutFaults = ({ target, text }) => {
     const { left, right } = element.getBoundingClientRect();
     return (left < -1 || right > innerWidth + 1) && !scrollsSideways(element);
   });
+  // Every icon is as wide as it is high, and what a browser draws for one that it lacks is not.
+  const pen = document.createElement('canvas').getContext('2d');
+  pen.font = '100px MaterialDesignIcons';
+  const blank = [...document.querySelectorAll('[dir="auto"][aria-hidden="true"]')].filter(
+    (element) =>
+      getComputedStyle(element).fontFamily.includes('MaterialDesignIcons') &&
+      Math.round(pen.measureText(element.textContent).width) !== 100,
+  );
   return [
+    ...blank.map((element) => `missing icon: ${nameOf(element.parentElement)}`),
     ...small.map((element) => `small target: ${nameOf(element)}`),
     ...tiny.map((element) => `tiny text: ${nameOf(element)}`),
     ...cut.map((element) => `off the screen: ${nameOf(element)}`),
