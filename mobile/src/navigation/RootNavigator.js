@@ -3,9 +3,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useEffect } from 'react';
 import { useSelector } from 'react-redux';
 import { me, selectSession } from '../features/accounts/accountsSlice';
+import { getCaptureScreen } from '../features/arrivals/screens/routes';
 import { serverUrl } from '../services/config';
 import { navigationTheme } from '../theme/theme';
-import { prepareScreens } from './prepareScreens';
+import { afterFrame } from '../utils/later';
 import { ROUTES } from './routes';
 
 const Stack = createNativeStackNavigator();
@@ -30,7 +31,8 @@ const selectStage = (state) => {
 export const RootNavigator = () => {
   const stage = useSelector(selectStage);
   const isStarting = stage === 'starting';
-  useEffect(() => (isStarting ? undefined : prepareScreens(ROUTES)), [isStarting]);
+  // The camera's code runs ahead of need, so that Clock Arrival does not wait for it.
+  useEffect(() => (isStarting ? undefined : afterFrame(getCaptureScreen)), [isStarting]);
   if (isStarting) return null;
 
   const routes = ROUTES.filter(({ stages = ['ready'] }) => stages.includes(stage));

@@ -1,8 +1,10 @@
+export const getCaptureScreen = () => require('./CaptureScreen').CaptureScreen;
+
 export const arrivalRoutes = [
   {
     name: 'Capture',
     path: 'races/:raceId/clock',
-    getComponent: () => require('./CaptureScreen').CaptureScreen,
+    getComponent: getCaptureScreen,
     // Clocking needs no token, so a 401 never closes the camera.
     stages: ['ready', 'expired'],
   },
