@@ -1,7 +1,8 @@
 import { checkInput } from '@pigeon-race/rules';
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { get, set, useForm } from 'react-hook-form';
 import { useDispatch } from 'react-redux';
+import useLatestCallback from 'use-latest-callback';
 
 // The server's own check, so that both sides give one message for one mistake.
 const resolverOf = (schema) => (input) => {
@@ -43,11 +44,10 @@ export const useSchemaForm = ({ schema, defaultValues, save, onSaved, onRefused 
   );
 
   // After the render that lifts the question about leaving, since onSaved often leaves.
-  const latestOnSaved = useRef(null);
-  latestOnSaved.current = onSaved;
+  const finish = useLatestCallback((reply) => onSaved?.(reply));
   useEffect(() => {
-    if (saved) latestOnSaved.current?.(saved.reply);
-  }, [saved]);
+    if (saved) finish(saved.reply);
+  }, [saved, finish]);
 
   return { ...form, submit, problem, saving: isSubmitting, unsaved: isDirty && !saved };
 };
