@@ -21,7 +21,10 @@ const categoryRows = prepared((db, { raceId }) =>
     .orderBy('place'),
 );
 
-/** A row of `races` in the form that the rules take. */
+/**
+ * A row of `races` in the form that the rules take. The spread comes last, here and in `findRace`:
+ * a property added after one makes Node 20 build new hidden classes each time.
+ */
 export const readRace = ({ libLat, libLng, pauses, nights, clockSteps, ...race }) => ({
   liberation: { lat: libLat, lng: libLng },
   pauses: JSON.parse(pauses),
