@@ -17,8 +17,8 @@ const quotedWords = async () => {
 };
 
 /**
- * Gives the module `{ fontFamily, fontUrl, glyphs }`, for only those of the font's 7,000 icons that the source
- * names. So an icon's name must be written out whole.
+ * Gives the module `{ fontFamily, fontUrl, glyphs }`, for only those of the font's 7,000 icons that
+ * the source names. So an icon's name must be written out whole.
  */
 export const usedIcons = {
   name: 'used-icons',
