@@ -46,6 +46,18 @@ const SOURCES = {
   'a git URL': () => `git+${pathToFileURL('.')}`,
 };
 
+/** The text of every script that the page names. */
+const scriptsAt = async (url) => {
+  const page = await (await fetch(url)).text();
+  return Promise.all(
+    page.match(/(?<=(src|href)=")[^"]+\.js(?=")/g).map(async (path) => {
+      const script = await fetch(new URL(path, url));
+      assert.match(script.headers.get('content-type'), /javascript/, `${path} is not served.`);
+      return script.text();
+    }),
+  );
+};
+
 for (const [name, sourceIn] of Object.entries(SOURCES)) {
   test(`installed from ${name}, the demo serves the API and the web app`, async (t) => {
     const cwd = mkdtempSync(join(tmpdir(), 'pigeon-race-install-'));
@@ -59,9 +71,7 @@ for (const [name, sourceIn] of Object.entries(SOURCES)) {
     const demo = await startCommand('demo', {}, { program, cwd });
     t.after(() => demo.stop());
 
-    const page = await (await fetch(demo.url)).text();
-    const script = await fetch(new URL(page.match(/src="([^"]+\.js)"/)[1], demo.url));
-    assert.match(await script.text(), /Clock Arrival/);
+    assert.match((await scriptsAt(demo.url)).join(), /Clock Arrival/);
     const signIn = { login: 'fancier@example.org', password: PASSWORD };
     const { token } = await ok(clientOf(demo).post('/sessions', signIn));
     assert.equal((await ok(clientOf(demo, token).get('/me/races'))).items[0].status, 'live');
